@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { emailSchema, idSchema } from '../http/fieldSchemas.js';
+
+export const roleSchema = z.enum(['admin', 'contractor', 'supervisor']).meta({ id: 'Role' });
+
+const memberFields = { projectId: idSchema, inviteEmail: emailSchema, role: roleSchema };
+
+export const memberInputSchema = z.object(memberFields).meta({ id: 'MemberInput' });
+
+export const memberSchema = z
+  .object({
+    id: idSchema,
+    ...memberFields,
+    userId: idSchema.nullable(),
+    status: z.enum(['invited', 'active', 'removed']),
+    displayName: z.string(),
+    organisation: z.string(),
+  })
+  .meta({ id: 'Member' });
+
+export type Role = z.output<typeof roleSchema>;
+export type MemberInput = z.output<typeof memberInputSchema>;
+export type Member = z.output<typeof memberSchema>;

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { captionSchema } from '../attachments/schemas.js';
+import { idSchema, longTextSchema, timestampSchema, versionSchema } from '../http/fieldSchemas.js';
+import { stakeSchema } from '../http/stakeSchemas.js';
+import { roleSchema } from '../members/schemas.js';
+import { checkpointSchema, MAX_LIST_LENGTH } from './contentSchemas.js';
+import * as extras from './extraSchemas.js';
+
+const actionNameSchema = z
+  .enum(['submit', 'approve', 'return', 'reject', 'reply', 'close', 'resubmit'])
+  .meta({ id: 'ActionName' });
+
+export const actionInputSchema = z
+  .object({
+    version: versionSchema,
+    comment: longTextSchema,
+    attachmentIds: z
+      .array(idSchema)
+      .max(MAX_LIST_LENGTH)
+      .refine(ids => new Set(ids).size === ids.length, 'must not contain duplicates')
+      .optional()
+      .meta({
+        description:
+          'The files of a submission or reply, in order. When omitted, a submission holds the ' +
+          "record's current files and a reply holds none.",
+      }),
+    attachmentCaptions: z.record(idSchema, captionSchema).default({}),
+  })
+  .meta({ id: 'ActionInput' });
+
+const recordSnapshotSchema = z
+  .object({
+    title: z.string(),
+    description: z.string(),
+    workItemId: idSchema,
+    workItemPath: z.array(z.string()),
+    alignment: z.string(),
+    stakeFrom: stakeSchema,
+    stakeTo: stakeSchema,
+    occurredAt: timestampSchema,
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    dueAt: timestampSchema.nullable(),
+    checkpoints: z.array(checkpointSchema),
+    extra: z.union([
+      extras.briefingExtraSchema,
+      extras.firstPieceExtraSchema,
+      extras.teamFirstPieceExtraSchema,
+      extras.inspectionRequestExtraSchema,
+      extras.concealedWorkExtraSchema,
+      extras.qualityCheckExtraSchema,
+      extras.completionTestExtraSchema,
+      extras.standbyExtraSchema,
+      extras.instructionExtraSchema,
+      extras.patrolExtraSchema,
+    ]),
+    attachments: z.array(z.object({ id: idSchema, caption: z.string() })),
+  })
+  .meta({ id: 'RecordSnapshot' });
+
+export const approvalActionSchema = z
+  .object({
+    id: idSchema,
+    recordId: idSchema,
+    actorId: idSchema,
+    actorName: z.string(),
+    actorRole: roleSchema,
+    action: actionNameSchema,
+    comment: z.string(),
+    at: timestampSchema,
+    isOverride: z.boolean(),
+    attachmentIds: z.array(idSchema),
+    snapshot: recordSnapshotSchema.nullable(),
+  })
+  .meta({ id: 'ApprovalAction' });
+
+/** A client never requests `resubmit`: it is how `submit` on a returned record is logged. */
+export type RequestedAction = Exclude<z.output<typeof actionNameSchema>, 'resubmit'>;
+export type ActionInput = z.output<typeof actionInputSchema>;
