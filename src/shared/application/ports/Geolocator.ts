@@ -1,0 +1,12 @@
+export interface GeoPosition {
+  lat: number;
+  lng: number;
+}
+
+export type PositionResult =
+  { status: 'found'; position: GeoPosition } | { status: 'denied' | 'unavailable' };
+
+export interface Geolocator {
+  /** Always settles and never rejects. A cached position counts as unavailable. */
+  getCurrentPosition(): Promise<PositionResult>;
+}
