@@ -1,0 +1,44 @@
+import type { Workspace } from '../infrastructure/openWorkspace';
+import type { FailureCode } from '../infrastructure/outbox/operations';
+import {
+  deleteOutboxItem,
+  findOutboxItem,
+  type OutboxRequest,
+} from '../infrastructure/outbox/outboxStore';
+
+const FIRST_ATTEMPT_TIMEOUT_MS = 6_000;
+
+export type WriteOutcome =
+  { status: 'confirmed' | 'queued' | 'conflict' } | { status: 'refused'; code: FailureCode };
+
+async function waitAtMost(promise: Promise<void>, timeoutMs: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<void>(resolve => {
+    timer = setTimeout(resolve, timeoutMs);
+  });
+  await Promise.race([promise, timeout]);
+  clearTimeout(timer);
+}
+
+/**
+ * Queues a write and waits for its first attempt. A refused write leaves the outbox, because the
+ * caller still has what the user typed and shows the reason there.
+ */
+export async function sendWrite(
+  workspace: Workspace,
+  request: OutboxRequest,
+): Promise<WriteOutcome> {
+  const itemId = workspace.enqueueWrite(request);
+  await waitAtMost(workspace.syncEngine.push(), FIRST_ATTEMPT_TIMEOUT_MS);
+
+  const item = findOutboxItem(workspace.database, itemId);
+  if (!item) return { status: 'confirmed' };
+  if (item.state === 'pending') return { status: 'queued' };
+  if (item.state !== 'failed') {
+    await waitAtMost(workspace.syncEngine.pull(), FIRST_ATTEMPT_TIMEOUT_MS);
+    return { status: 'conflict' };
+  }
+  deleteOutboxItem(workspace.database, itemId);
+  workspace.notifyDataChanged();
+  return { status: 'refused', code: item.lastError?.code ?? 'unexpected' };
+}

@@ -1,0 +1,3 @@
+export * from './localTables';
+export * from './recordTables';
+export * from './resourceTables';

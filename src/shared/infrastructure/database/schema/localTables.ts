@@ -1,0 +1,70 @@
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Change } from '../../../domain/models';
+import type { OutboxFailure, OutboxOperation, OutboxState } from '../../outbox/operations';
+
+// What exists only on this phone. A change to the shape of a JSON column needs a migration.
+
+export const draftTable = sqliteTable(
+  'drafts',
+  {
+    kind: text().$type<'record' | 'action' | 'logEntry'>().notNull(),
+    id: text().notNull(),
+    projectId: text().notNull(),
+    /** Form values exactly as typed. The feature that owns `kind` defines their shape. */
+    values: text({ mode: 'json' }).notNull(),
+    /** The version of the server copy that the draft started from, or null when it is new. */
+    baseVersion: integer(),
+    updatedAt: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.kind, table.id] })],
+);
+
+export const outboxTable = sqliteTable('outbox', {
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  /** Also the idempotency key. */
+  id: text().notNull().unique(),
+  projectId: text().notNull(),
+  entity: text().$type<OutboxOperation['entity']>().notNull(),
+  entityId: text().notNull(),
+  /** Names the item in the upload queue. */
+  title: text().notNull(),
+  payload: text({ mode: 'json' }).$type<OutboxOperation>().notNull(),
+  state: text().$type<OutboxState>().notNull().default('pending'),
+  attempts: integer().notNull().default(0),
+  nextAttemptAtMs: integer().notNull().default(0),
+  lastError: text({ mode: 'json' }).$type<OutboxFailure>(),
+  /** The record's version once a submission's content is on the server. */
+  savedVersion: integer(),
+  uploadedFileIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  createdAt: text().notNull(),
+});
+
+export const pullStateTable = sqliteTable('pull_states', {
+  projectId: text().primaryKey(),
+  cursor: text().notNull(),
+  /** The counts give the progress of a pull that has more pages. */
+  receivedCount: integer().notNull(),
+  remainingCount: integer().notNull(),
+  /** When the phone last held every change, or null before that. */
+  completedAt: text(),
+});
+
+/** Server copies that the server no longer has after it was restored from a backup. */
+export const lostCopyTable = sqliteTable('lost_copies', {
+  id: text().primaryKey(),
+  projectId: text().notNull(),
+  entity: text().$type<Change['entity']>().notNull(),
+  data: text({ mode: 'json' }).$type<NonNullable<Change['data']>>().notNull(),
+});
+
+/** Files that the server also has, and that can therefore be evicted. */
+export const cachedFileTable = sqliteTable('cached_files', {
+  fileName: text().primaryKey(),
+  attachmentId: text().notNull(),
+  sizeBytes: integer().notNull(),
+  lastUsedAtMs: integer().notNull(),
+});
+
+export type OutboxItem = typeof outboxTable.$inferSelect;
+export type PullState = typeof pullStateTable.$inferSelect;

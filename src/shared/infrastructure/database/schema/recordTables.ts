@@ -1,0 +1,81 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ActionName, QualityRecord, RecordStatus, RecordType } from '../../../domain/models';
+
+/** The server copy of each record, with its timeline and attachments. */
+export const recordDocumentTable = sqliteTable('record_documents', {
+  id: text().primaryKey(),
+  projectId: text().notNull(),
+  data: text({ mode: 'json' }).$type<QualityRecord>().notNull(),
+});
+
+/** The columns that lists filter and sort by. `summarizeRecord` derives them from the document. */
+export const recordSummaryTable = sqliteTable(
+  'record_summaries',
+  {
+    id: text().primaryKey(),
+    projectId: text().notNull(),
+    type: text().$type<RecordType>().notNull(),
+    status: text().$type<RecordStatus>().notNull(),
+    serialNo: text(),
+    title: text().notNull(),
+    /** The title and serial number in lower case, since SQLite folds the case of ASCII only. */
+    searchText: text().notNull(),
+    workItemId: text().notNull(),
+    fromMeters: integer().notNull(),
+    toMeters: integer().notNull(),
+    occurredAt: text().notNull(),
+    /** A standby's end. For other types it equals `occurredAt`. */
+    endedAt: text().notNull(),
+    dueAt: text(),
+    requestedFor: text(),
+    /** The server's time of the latest action. */
+    statusChangedAt: text().notNull(),
+    lastActorId: text().notNull(),
+    returnCount: integer().notNull(),
+    createdBy: text().notNull(),
+    version: integer().notNull(),
+    processName: text().notNull(),
+    processKey: text().notNull(),
+    teamName: text().notNull(),
+    teamKey: text().notNull(),
+    sourceRecordId: text(),
+    coverPhotoId: text(),
+    attachmentCount: integer().notNull(),
+    signatureCount: integer().notNull(),
+  },
+  table => [
+    index('record_summaries_by_type').on(table.projectId, table.type, table.occurredAt),
+    index('record_summaries_by_status').on(
+      table.projectId,
+      table.status,
+      table.type,
+      table.returnCount,
+    ),
+    index('record_summaries_by_work_item').on(table.workItemId, table.status, table.type),
+    index('record_summaries_by_process').on(
+      table.projectId,
+      table.type,
+      table.processKey,
+      table.teamKey,
+      table.status,
+    ),
+    index('record_summaries_by_source').on(table.sourceRecordId),
+  ],
+);
+
+/** One row per timeline entry, to find a user's actions by time. */
+export const recordActionTable = sqliteTable(
+  'record_actions',
+  {
+    id: text().primaryKey(),
+    projectId: text().notNull(),
+    recordId: text().notNull(),
+    actorId: text().notNull(),
+    action: text().$type<ActionName>().notNull(),
+    at: text().notNull(),
+  },
+  table => [index('record_actions_by_actor').on(table.projectId, table.actorId, table.at)],
+);
+
+export type RecordSummary = typeof recordSummaryTable.$inferSelect;

@@ -1,0 +1,80 @@
+import type { Services } from '../application/ports/Services';
+import { ApiClient } from './api/ApiClient';
+import type { LocalDatabase } from './database/LocalDatabase';
+import { openLocalDatabase } from './database/openLocalDatabase';
+import { AttachmentStore } from './files/AttachmentStore';
+import { insertOutboxItem, type OutboxRequest } from './outbox/outboxStore';
+import { ServerClock } from './sync/ServerClock';
+import type { SyncContext } from './sync/SyncContext';
+import { SyncEngine } from './sync/SyncEngine';
+import { SyncStatusStore } from './sync/SyncStatusStore';
+
+/** One signed-in user's database, files, API client and sync. Nothing in it is shared with another. */
+export interface Workspace extends SyncContext {
+  userId: string;
+  syncEngine: SyncEngine;
+  /**
+   * Queues a write, starts a push and returns the item's id. `writeAlongside` runs in the same
+   * transaction, so that a draft is deleted only if its submission is stored.
+   */
+  enqueueWrite: (
+    request: OutboxRequest,
+    writeAlongside?: (transaction: LocalDatabase) => void,
+  ) => string;
+}
+
+interface WorkspaceOptions {
+  userId: string;
+  token: string;
+  notifyDataChanged: () => void;
+}
+
+export async function openWorkspace(
+  services: Services,
+  { userId, token, notifyDataChanged }: WorkspaceOptions,
+): Promise<Workspace> {
+  const { clock, fileStore, operatingSystem } = services;
+  const database = await openLocalDatabase(await services.openSqliteClient(`user-${userId}.db`));
+  const serverClock = new ServerClock(services);
+  const statusStore = new SyncStatusStore();
+  const api = new ApiClient(services, {
+    token,
+    observer: {
+      onTransportError: () => statusStore.updateStatus({ isOffline: true }),
+      onServerResponse: (status, serverTimeMs) => {
+        serverClock.setServerTime(serverTimeMs);
+        statusStore.updateStatus({
+          isOffline: false,
+          ...(status === 401 && { isSessionExpired: true }),
+        });
+      },
+    },
+  });
+  const attachmentStore = new AttachmentStore({ userId, api, clock, database, fileStore });
+  await attachmentStore.deleteOrphanedFiles();
+
+  const context: SyncContext = {
+    api,
+    attachmentStore,
+    clock,
+    database,
+    fileStore,
+    notifyDataChanged,
+    serverClock,
+    statusStore,
+  };
+  const syncEngine = new SyncEngine(context);
+
+  const enqueueWrite: Workspace['enqueueWrite'] = (request, writeAlongside) => {
+    const id = operatingSystem.createUuid();
+    database.transaction(transaction => {
+      insertOutboxItem(transaction, { ...request, id, createdAt: serverClock.getTimestamp() });
+      writeAlongside?.(transaction);
+    });
+    notifyDataChanged();
+    void syncEngine.push();
+    return id;
+  };
+
+  return { ...context, userId, syncEngine, enqueueWrite };
+}

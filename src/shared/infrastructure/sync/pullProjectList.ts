@@ -1,0 +1,47 @@
+import type { RoadProject } from '../../domain/models';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import { projectTable } from '../database/schema';
+import { storeProject, unlistProjects } from './serverCopies';
+import type { SyncContext } from './SyncContext';
+
+function getRevision(project: RoadProject): string {
+  return `${project.version}:${project.role}`;
+}
+
+function getListedRevisions(database: LocalDatabase): Map<string, string> {
+  const projects = database
+    .select()
+    .from(projectTable)
+    .all()
+    .filter(project => project.isListed);
+  return new Map(projects.map(project => [project.id, getRevision(project)]));
+}
+
+/** Stores the user's projects, hides those that are no longer theirs, and returns the list. */
+export async function pullProjectList({
+  api,
+  database,
+  notifyDataChanged,
+}: SyncContext): Promise<RoadProject[]> {
+  const revisionsBefore = getListedRevisions(database);
+  const { items: projects } = await api.sendRequest<{ items: RoadProject[] }>('GET', '/projects');
+  const revisions = getListedRevisions(database);
+
+  // A push that completed during the request stored something newer than this list.
+  const isUnchangedByPush = (id: string): boolean => revisions.get(id) === revisionsBefore.get(id);
+  const changedProjects = projects.filter(
+    project => isUnchangedByPush(project.id) && revisions.get(project.id) !== getRevision(project),
+  );
+  const removedIds = [...revisions.keys()].filter(
+    id => isUnchangedByPush(id) && !projects.some(project => project.id === id),
+  );
+
+  if (changedProjects.length > 0 || removedIds.length > 0) {
+    database.transaction(transaction => {
+      changedProjects.forEach(project => storeProject(transaction, project));
+      unlistProjects(transaction, removedIds);
+    });
+    notifyDataChanged();
+  }
+  return projects;
+}

@@ -1,0 +1,45 @@
+import { inArray } from 'drizzle-orm';
+
+import type { QualityRecord } from '../../domain/models';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import { recordActionTable, recordDocumentTable, recordSummaryTable } from '../database/schema';
+import { summarizeRecord } from './summarizeRecord';
+
+function getStoredVersions(database: LocalDatabase, ids: string[]): Map<string, number> {
+  const { id, version } = recordSummaryTable;
+  const rows = database
+    .select({ id, version })
+    .from(recordSummaryTable)
+    .where(inArray(id, ids))
+    .all();
+  return new Map(rows.map(row => [row.id, row.version]));
+}
+
+/**
+ * Stores each record unless the phone has a later version. A draft on the server is a submission
+ * that is still uploading: its author's outbox stands for it, so it is not stored.
+ */
+export function storeRecords(database: LocalDatabase, records: QualityRecord[]): void {
+  const storedVersions = getStoredVersions(
+    database,
+    records.map(record => record.id),
+  );
+  const newRecords = records.filter(
+    record => record.status !== 'draft' && record.version >= (storedVersions.get(record.id) ?? 0),
+  );
+  if (newRecords.length === 0) return;
+
+  const replacedIds = newRecords.map(record => record.id).filter(id => storedVersions.has(id));
+  if (replacedIds.length > 0) {
+    database.delete(recordSummaryTable).where(inArray(recordSummaryTable.id, replacedIds)).run();
+    database.delete(recordDocumentTable).where(inArray(recordDocumentTable.id, replacedIds)).run();
+  }
+
+  const documentRows = newRecords.map(data => ({ id: data.id, projectId: data.projectId, data }));
+  const actionRows = newRecords.flatMap(({ projectId, actions }) =>
+    actions.map(action => ({ ...action, projectId })),
+  );
+  database.insert(recordSummaryTable).values(newRecords.map(summarizeRecord)).run();
+  database.insert(recordDocumentTable).values(documentRows).run();
+  database.insert(recordActionTable).values(actionRows).onConflictDoNothing().run();
+}
