@@ -1,0 +1,42 @@
+export const projects = {
+  createTitle: 'New project',
+  editTitle: 'Project settings',
+  create: 'Create project',
+  created: 'Project created',
+  saved: 'Project saved',
+  adminOnly: 'Only the project’s admin can change its settings.',
+  sections: { route: 'Route', organisations: 'Organisations', archive: 'When the contract ends' },
+  fields: {
+    name: 'Project name',
+    namePlaceholder: 'Name of the road or contract',
+    code: 'Project code',
+    codeHint: 'A short, unique code, usually the contract number.',
+    startStake: 'Start stake',
+    endStake: 'End stake',
+    length: '{{kilometers}} km of road',
+    contractorOrg: 'Contractor organisation',
+    supervisorOrg: 'Supervisor organisation',
+    organisationHint: 'Both are printed on the QC documents.',
+  },
+  errors: { nameRequired: 'Enter the project’s name.', codeRequired: 'Enter a project code.' },
+  archive: {
+    action: 'Archive project',
+    hint: 'Members can still read it, but nothing can change.',
+    title: 'Archive this project?',
+    message:
+      'It becomes read-only for everyone, and records still waiting on phones are refused until you restore it.',
+    done: 'Project archived',
+  },
+  archived: {
+    title: 'This project is archived',
+    hint: 'Its records are kept and read-only. Restore it to continue the work.',
+    restore: 'Restore project',
+    restored: 'Project restored',
+  },
+  unavailable: {
+    header: 'Project',
+    title: 'You’re no longer on this project',
+    hint: 'Anything you hadn’t uploaded is kept in Profile.',
+    action: 'Back to projects',
+  },
+};

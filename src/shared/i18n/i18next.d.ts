@@ -1,0 +1,7 @@
+import type { Translations } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Translations };
+  }
+}

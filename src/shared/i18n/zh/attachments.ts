@@ -1,0 +1,3 @@
+import type { Translations } from '../en';
+
+export const attachments: Translations['attachments'] = {};

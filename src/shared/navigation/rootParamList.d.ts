@@ -1,0 +1,7 @@
+import type { MainStackParams } from './routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends MainStackParams {}
+  }
+}

@@ -1,0 +1,58 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import type { ButtonAction } from './Button';
+
+interface PillProps extends ButtonAction {
+  isSelected?: boolean;
+  /** Adds a chevron: the pill opens a sheet of options. */
+  hasMenu?: boolean;
+}
+
+/** A filter or a section shortcut. */
+export function Pill({
+  label,
+  onPress,
+  icon,
+  isSelected = false,
+  hasMenu = false,
+}: PillProps): ReactElement {
+  const color = isSelected ? 'on-primary' : 'foreground';
+  return (
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+      className="min-h-touch justify-center"
+    >
+      <View
+        className={`min-h-9 max-w-56 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+      >
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+        {hasMenu && <Icon icon={ChevronDown} size={15} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Scrolls pills from edge to edge, so its parent has no horizontal padding. */
+export function PillRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-gutter"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

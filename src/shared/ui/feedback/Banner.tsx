@@ -1,0 +1,51 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconSource } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { usePalette } from '../theme/themeContext';
+import type { Tone } from '../theme/tokens';
+
+const BANNER_CLASS_NAME = 'min-h-touch flex-row items-center gap-2.5 rounded-button px-3.5 py-2.5';
+
+interface BannerProps {
+  icon: IconSource;
+  tone: Tone;
+  /** The opening sentence, in bold. */
+  title?: string;
+  message?: string;
+  onPress?: () => void;
+}
+
+export function Banner({ icon, tone, title, message, onPress }: BannerProps): ReactElement {
+  const style = { backgroundColor: usePalette()[`${tone}-fill`] };
+  const content = (
+    <>
+      <Icon icon={icon} size={18} color={tone} />
+      <Text variant="note" color={tone} className="flex-1">
+        {title ? (
+          <Text variant="labelStrong" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {title && message ? ' ' : null}
+        {message}
+      </Text>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View aria-live="polite" className={BANNER_CLASS_NAME} style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={() => onPress()} className={BANNER_CLASS_NAME} style={style}>
+      {content}
+      <Icon icon={ChevronRight} size={18} color={tone} />
+    </Touchable>
+  );
+}

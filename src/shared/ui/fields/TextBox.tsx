@@ -1,0 +1,60 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { Icon, type IconSource } from '../primitives/Icon';
+import { useActiveColorScheme, usePalette } from '../theme/themeContext';
+import { MAX_FONT_SCALE } from '../theme/tokens';
+import { getInputBoxClassName } from './Field';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className'> {
+  /** Read by screen readers. */
+  label: string;
+  hasError?: boolean;
+  icon?: IconSource;
+  trailing?: ReactNode;
+  isMonospaced?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A text input without a visible label. TextField adds the label and the error. */
+export function TextBox({
+  label,
+  hasError = false,
+  icon,
+  trailing,
+  isMonospaced = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextBoxProps): ReactElement {
+  const palette = usePalette();
+  const colorScheme = useActiveColorScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View className={getInputBoxClassName(hasError, isFocused)}>
+      {icon && <Icon icon={icon} size={18} color="muted-foreground" />}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={palette['muted-foreground']}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        className={`min-w-0 flex-1 px-0 py-3 text-[16px] text-foreground ${isMonospaced ? 'font-mono font-medium' : 'font-sans'} ${inputProps.multiline ? 'min-h-28 leading-[22px]' : 'min-h-[46px]'}`}
+        style={styles.input}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+// The border of the box shows the focus.
+const styles = StyleSheet.create({ input: { outlineStyle: 'solid', outlineWidth: 0 } });

@@ -1,0 +1,47 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../buttons/Button';
+import { ActionBar } from '../layout/ActionBar';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { ConflictSheet } from '../sync/ConflictSheet';
+import { FormScrollView } from './FormScrollView';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import type { ResourceForm } from './useResourceForm';
+
+interface ResourceFormScreenProps<Values> extends ResourceForm<Values> {
+  title: string;
+  subtitle?: string;
+  submitLabel?: string;
+  children: ReactNode;
+}
+
+export function ResourceFormScreen<Values>({
+  form,
+  conflictSheet,
+  title,
+  subtitle,
+  submitLabel,
+  children,
+}: ResourceFormScreenProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader variant="editor" title={title} subtitle={subtitle} />
+      <FormScrollView form={form}>{children}</FormScrollView>
+      <ActionBar>
+        <Button
+          icon={Check}
+          label={submitLabel ?? t('common.save')}
+          isLoading={form.isSubmitting}
+          onPress={form.handleSubmit}
+          className="flex-1"
+        />
+      </ActionBar>
+      <UnsavedChangesGuard form={form} />
+      <ConflictSheet {...conflictSheet} />
+    </Screen>
+  );
+}

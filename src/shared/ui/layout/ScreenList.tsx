@@ -1,0 +1,41 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GUTTER } from '../theme/tokens';
+import { useScrollBottomPadding } from './useBottomInset';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  onRefresh?: () => Promise<unknown>;
+  hasFloatingButton?: boolean;
+  /** False for rows that join into one card through CardSegment. */
+  hasGaps?: boolean;
+}
+
+function Gap(): ReactElement {
+  return <View className="h-3" />;
+}
+
+/** A virtualized list with the standard gutter, gap and pull-to-refresh. */
+export function ScreenList<Item>({
+  onRefresh,
+  hasFloatingButton = false,
+  hasGaps = true,
+  ...listProps
+}: ScreenListProps<Item>): ReactElement {
+  const paddingBottom = useScrollBottomPadding(hasFloatingButton);
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Otherwise a row inserted at the top is scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      ItemSeparatorComponent={hasGaps ? Gap : undefined}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView } from 'react-native';
+
+import { GAP, GUTTER } from '../theme/tokens';
+import { useScrollBottomPadding } from './useBottomInset';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenScrollViewProps {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  hasFloatingButton?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+/** Scrolling content with the standard gutter and gap. For unbounded rows, use ScreenList. */
+export function ScreenScrollView({
+  children,
+  onRefresh,
+  hasFloatingButton = false,
+  ref,
+}: ScreenScrollViewProps): ReactElement {
+  const paddingBottom = useScrollBottomPadding(hasFloatingButton);
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: GAP,
+        paddingHorizontal: GUTTER,
+        paddingTop: 4,
+        paddingBottom,
+      }}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import type { ButtonAction } from '../buttons/Button';
+import { TextButton } from '../buttons/TextButton';
+import { Text } from '../primitives/Text';
+
+interface SectionProps extends Pick<ViewProps, 'onLayout'> {
+  title: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+/** A capitalized label, with an optional link, above a group of cards. */
+export function Section({ title, action, children, onLayout }: SectionProps): ReactElement {
+  return (
+    <View className="-mt-1.5" onLayout={onLayout}>
+      <View className="min-h-touch flex-row items-center justify-between gap-3">
+        <Text role="heading" variant="section" className="shrink">
+          {title}
+        </Text>
+        {action && <TextButton {...action} />}
+      </View>
+      <View className="gap-3">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLocalQuery } from '../../application/useLocalQuery';
+import { useRefresh } from '../../application/useRefresh';
+import { useSyncStatus } from '../../application/useSyncStatus';
+import { describeError } from '../../i18n/describeError';
+import { listOutboxHeaders } from '../../infrastructure/outbox/outboxStore';
+import { Banner } from '../feedback/Banner';
+
+function OfflineBanner(): ReactElement {
+  const { t } = useTranslation();
+  const { data: items = [] } = useLocalQuery(['pendingOutboxHeaders'], database =>
+    listOutboxHeaders(database, { states: ['pending'] }),
+  );
+  const countKey = items.every(item => item.entity === 'record') ? 'records' : 'changes';
+  const message =
+    items.length === 0
+      ? t('sync.offline.message')
+      : t(`sync.offline.${countKey}`, { count: items.length });
+  return <Banner icon={CloudOff} tone="gray" title={t('sync.offline.title')} message={message} />;
+}
+
+function useBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refresh = useRefresh();
+  const isSessionExpired = useSyncStatus('isSessionExpired');
+  const isOffline = useSyncStatus('isOffline');
+  const pullError = useSyncStatus('pullError');
+
+  if (isSessionExpired) {
+    return (
+      <Banner
+        icon={LogIn}
+        tone="amber"
+        title={t('sync.expired.title')}
+        message={t('sync.expired.message')}
+        onPress={() => navigation.navigate('Reauthentication')}
+      />
+    );
+  }
+  if (isOffline) return <OfflineBanner />;
+  if (!pullError) return null;
+  return (
+    <Banner
+      icon={CloudAlert}
+      tone="red"
+      title={t('sync.pullFailed')}
+      message={describeError(pullError)}
+      onPress={() => void refresh()}
+    />
+  );
+}
+
+/** Sits below a ScreenHeader and says why the screen may be out of date. Otherwise it is absent. */
+export function SyncBanner(): ReactElement | null {
+  const banner = useBanner();
+  return banner && <View className="px-gutter pb-2 pt-1">{banner}</View>;
+}

@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { sendWrite } from '../../application/sendWrite';
+import { useWorkspace } from '../../application/workspaceContext';
+import { describeFailure, UserFacingError } from '../../i18n/describeError';
+import { keepConflictingItems, type OutboxRequest } from '../../infrastructure/outbox/outboxStore';
+import { useToast } from '../feedback/ToastProvider';
+
+interface WriteWithFeedback {
+  request: OutboxRequest;
+  successMessage: string;
+}
+
+/** For a write without a form, such as archiving or deleting: a toast shows the outcome. */
+export function useWriteWithFeedback(): UseMutationResult<void, Error, WriteWithFeedback> {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const toast = useToast();
+  return useMutation({
+    mutationFn: async ({ request, successMessage }) => {
+      const outcome = await sendWrite(workspace, request);
+      if (outcome.status === 'refused') throw new UserFacingError(describeFailure(outcome.code));
+      if (outcome.status === 'conflict') {
+        keepConflictingItems(workspace.database, request.entityId);
+        workspace.notifyDataChanged();
+        throw new UserFacingError(describeFailure('version_conflict'));
+      }
+      toast.showSuccess(outcome.status === 'queued' ? t('sync.savedOffline') : successMessage);
+    },
+    onError: error => toast.showError(error),
+  });
+}
