@@ -1,0 +1,4 @@
+export { ProjectGate } from './components/ProjectGate';
+export { findProject, listProjects } from './infrastructure/projectQueries';
+export { ProjectCreationScreen } from './screens/ProjectCreationScreen';
+export { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
