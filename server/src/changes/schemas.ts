@@ -31,12 +31,9 @@ export const changePageSchema = z
     nextCursor: z.string(),
     hasMore: z.boolean(),
     remainingCount: z.int().meta({ description: 'An upper bound on the items after this page.' }),
-    reset: z
-      .enum(['role_changed', 'server_restored'])
-      .nullable()
-      .meta({
-        description: 'Why the cursor was discarded and this page starts from the beginning.',
-      }),
+    reset: z.enum(['role_changed', 'server_restored']).nullable().meta({
+      description: 'Why the cursor was discarded and this page starts from the beginning.',
+    }),
   })
   .meta({ id: 'ChangePage' });
 

@@ -1,0 +1,78 @@
+import type { Knex } from 'knex';
+import { selectValue } from '../database/connection.js';
+import { selectPage } from '../database/pagination.js';
+import { requireRow } from '../database/rows.js';
+import { createFieldError, createNotFoundError } from '../http/errors.js';
+import type { Page, PageQuery } from '../http/pageSchemas.js';
+import { requireRole } from './roles.js';
+import type { Member, MemberInput } from './schemas.js';
+
+function selectMembers(transaction: Knex.Transaction): Knex.QueryBuilder<object, Member[]> {
+  return transaction<object>('memberships')
+    .leftJoin('users', 'users.id', 'memberships.user_id')
+    .select(
+      'memberships.id',
+      'project_id as projectId',
+      'user_id as userId',
+      'invite_email as inviteEmail',
+      'role',
+      'status',
+      transaction.raw(`coalesce(display_name, '') as "displayName"`),
+      transaction.raw(`coalesce(organisation, '') as organisation`),
+    );
+}
+
+export async function findMembers(transaction: Knex.Transaction, ids: string[]): Promise<Member[]> {
+  return selectMembers(transaction).whereIn('memberships.id', ids);
+}
+
+export async function listMembers(
+  transaction: Knex.Transaction,
+  projectId: string,
+  query: PageQuery,
+): Promise<Page<Member>> {
+  await requireRole(transaction, projectId);
+  return selectPage(selectMembers(transaction).where('project_id', projectId), query);
+}
+
+/** Invites an address or changes a role. Saving a removed membership invites its address again. */
+export async function saveMember(
+  transaction: Knex.Transaction,
+  id: string,
+  input: MemberInput,
+): Promise<Member> {
+  await requireRole(transaction, input.projectId, ['admin']);
+  const [stored] = await findMembers(transaction, [id]);
+
+  if (!stored) {
+    // An id that is taken in an invisible project inserts nothing, and ends as 404 below.
+    await transaction('memberships')
+      .insert({
+        id,
+        project_id: input.projectId,
+        invite_email: input.inviteEmail,
+        role: input.role,
+      })
+      .onConflict('id')
+      .ignore();
+  } else if (stored.projectId !== input.projectId) {
+    throw createNotFoundError('member', id);
+  } else if (stored.inviteEmail !== input.inviteEmail) {
+    throw createFieldError('inviteEmail', 'cannot be changed');
+  } else {
+    await transaction('memberships')
+      .where({ id })
+      .update({ role: input.role, status: stored.status === 'removed' ? 'invited' : undefined });
+  }
+  return requireRow(await findMembers(transaction, [id]), 'member', id);
+}
+
+export async function removeMember(transaction: Knex.Transaction, id: string): Promise<void> {
+  const member = requireRow(await findMembers(transaction, [id]), 'member', id);
+  await requireRole(transaction, member.projectId, ['admin']);
+  await transaction('memberships').where({ id }).update({ status: 'removed' });
+}
+
+export async function activateInvitations(transaction: Knex.Transaction): Promise<void> {
+  await selectValue(transaction, 'app.activate_invitations()');
+}
