@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, useColorScheme, useWindowDimensions, View } from 'react-native';
+
+import { ColorSchemeContext, ThemeRoot } from '../../src/shared/ui';
+import { signInWithoutCode } from '../devApi';
+import { PreviewPanel } from './PreviewPanel';
+
+const PHONE_WIDTH = 390;
+const PHONE_HEIGHT = 844;
+const FRAME_MARGIN = 56;
+
+/** Shows the app in a phone-sized frame, which also confines its sheets, beside the panel. */
+export function PreviewShell(): ReactElement {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const height = Math.min(PHONE_HEIGHT, useWindowDimensions().height - FRAME_MARGIN);
+  const [launchCount, setLaunchCount] = useState(0);
+
+  const restartApp = (): void => setLaunchCount(count => count + 1);
+
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <ThemeRoot>
+        <View className="flex-1 flex-row items-center justify-center gap-12 bg-background">
+          <View className="overflow-hidden rounded-[34px] border-[10px] border-asphalt bg-asphalt">
+            <iframe
+              key={launchCount}
+              title="Kilopost"
+              src={location.pathname}
+              style={{ width: PHONE_WIDTH, height, border: 0 }}
+            />
+          </View>
+          <ScrollView className="w-[340px] grow-0" style={{ maxHeight: height }}>
+            <PreviewPanel
+              onSignIn={email => void signInWithoutCode(email).then(restartApp)}
+              onRestart={restartApp}
+            />
+          </ScrollView>
+        </View>
+      </ThemeRoot>
+    </ColorSchemeContext>
+  );
+}

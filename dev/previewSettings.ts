@@ -1,0 +1,28 @@
+const STORAGE_KEY = 'previewSettings';
+
+/** What the panel simulates. The app's frame reads it from localStorage. */
+export interface PreviewSettings {
+  apiUrl: string;
+  isOffline: boolean;
+  isCameraDenied: boolean;
+  isLocationDenied: boolean;
+}
+
+const DEFAULT_SETTINGS: PreviewSettings = {
+  apiUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? 'http://127.0.0.1:3000',
+  isOffline: false,
+  isCameraDenied: false,
+  isLocationDenied: false,
+};
+
+function readStoredSettings(): Partial<PreviewSettings> {
+  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<PreviewSettings>;
+}
+
+export function readPreviewSettings(): PreviewSettings {
+  return { ...DEFAULT_SETTINGS, ...readStoredSettings() };
+}
+
+export function updatePreviewSettings(changes: Partial<PreviewSettings>): void {
+  localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...readStoredSettings(), ...changes }));
+}
