@@ -1,1 +1,1 @@
-export {};
+export { canCreateRecord, listAllowedActions, type RequestedAction } from './domain/workflow';
