@@ -37,11 +37,17 @@ function defineDevRoutes(mailer: ConsoleMailer, ownerDatabase: Knex): Route[] {
       summary: 'Sign in as any address',
       method: 'post',
       path: '/sign-in',
-      body: z.object({ email: emailSchema }),
+      body: z.object({ email: emailSchema, canCreateProjects: z.boolean().default(false) }),
       response: sessionSchema,
-      handle({ services, body, ipAddress }) {
+      async handle({ services, body, ipAddress }) {
         if (!LOOPBACK_ADDRESS.test(ipAddress)) {
           throw new ApiError('forbidden', `the caller must be on loopback, is ${ipAddress}`);
+        }
+        if (body.canCreateProjects) {
+          await ownerDatabase('project_creators')
+            .insert({ email: body.email })
+            .onConflict()
+            .ignore();
         }
         return signInWithoutCode(ownerDatabase, services.authSecret, body.email);
       },

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import type { RequestListener, Server } from 'node:http';
@@ -16,7 +17,7 @@ import {
 import { migrateDatabase } from '../src/database/migrations.js';
 import { createDiskStorage } from '../src/storage/fileStorage.js';
 import { createConsoleMailer } from './consoleMailer.js';
-import { DEV_DATABASE_URL } from './databaseServer.js';
+import { DEV_DATABASE_URL, dropDatabase, getDatabaseUrl } from './databaseServer.js';
 import { createDevApp } from './devApp.js';
 import { prepareDevDatabase, setSeedState } from './devDatabase.js';
 import { seedDevDatabase } from './seed/index.js';
@@ -25,6 +26,15 @@ import { PROJECT_CREATOR_EMAILS, TEST_LOGINS } from './testLogins.js';
 
 // Constant, so that tokens survive a restart.
 const AUTH_SECRET = 'kilopost-development-only-auth-secret';
+
+const FLAG_OPTIONS = {
+  /** Drops the dev database and seeds it again. */
+  reset: { type: 'boolean', default: false },
+  /** Runs on a new database beside the dev one, and drops it on SIGINT or SIGTERM. */
+  temporary: { type: 'boolean', default: false },
+  /** Leaves a temporary database without the demo data. */
+  empty: { type: 'boolean', default: false },
+} as const;
 
 async function startServer(app: RequestListener, host: string, port: number): Promise<Server> {
   const server = createHttpServer(app).listen(port, host);
@@ -60,26 +70,49 @@ async function runSeed(
   await setSeedState(ownerDatabase, databaseName, 'complete');
 }
 
+function getDevDatabaseName(): string {
+  const databaseName = URL.parse(DEV_DATABASE_URL)?.pathname.slice(1) ?? '';
+  if (!/^[\w-]+$/.test(databaseName)) {
+    throw new StartupError('DATABASE_URL must end in a database name of letters, digits, _ or -.');
+  }
+  return databaseName;
+}
+
+/** Repeated signals are ignored: a terminal and npm each deliver the same Ctrl-C. */
+function cleanUpOnSignal(cleanUp: () => Promise<void>): void {
+  void new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve))
+    .then(cleanUp)
+    .finally(() => process.exit());
+}
+
 async function startDevServer(): Promise<void> {
-  const { values: flags } = parseArgs({ options: { reset: { type: 'boolean', default: false } } });
+  const { values: flags } = parseArgs({ options: FLAG_OPTIONS });
+  if (flags.empty && !flags.temporary) {
+    throw new StartupError('--empty requires --temporary.');
+  }
   const { HOST, PORT } = parseConfig(
     serverConfigSchema.pick({ HOST: true, PORT: true }),
     process.env,
   );
-  const databaseName = new URL(DEV_DATABASE_URL).pathname.slice(1);
-  if (!/^[\w-]+$/.test(databaseName)) {
-    throw new StartupError('DATABASE_URL must end in a database name of letters, digits, _ or -.');
-  }
+  // Fails on a busy port before any database is created or seeded.
+  (await startServer((_request, response) => response.destroy(), HOST, PORT)).close();
 
+  const databaseName = flags.temporary
+    ? `kilopost_temporary_${randomBytes(4).toString('hex')}`
+    : getDevDatabaseName();
   const { isSeeded } = await prepareDevDatabase(databaseName, flags.reset);
   const storageDirectory = path.join(import.meta.dirname, '..', '.dev-storage', databaseName);
+  const deleteStorage = (): Promise<void> => rm(storageDirectory, { recursive: true, force: true });
   if (!isSeeded) {
-    await rm(storageDirectory, { recursive: true, force: true });
+    await deleteStorage();
+  }
+  if (flags.temporary) {
+    cleanUpOnSignal(() => dropDatabase(databaseName).then(deleteStorage));
   }
 
-  const ownerDatabase = createOwnerDatabase(DEV_DATABASE_URL);
+  const ownerDatabase = createOwnerDatabase(getDatabaseUrl(databaseName));
   await migrateDatabase(ownerDatabase, PROJECT_CREATOR_EMAILS);
-  const database = createApiDatabase(DEV_DATABASE_URL);
+  const database = createApiDatabase(getDatabaseUrl(databaseName));
   await assertRowSecurityActive(database);
 
   const services = {
@@ -90,7 +123,7 @@ async function startDevServer(): Promise<void> {
     authSecret: AUTH_SECRET,
   };
   const app = createDevApp(services, ownerDatabase);
-  if (!isSeeded) {
+  if (!isSeeded && !flags.empty) {
     await runSeed(app, ownerDatabase, databaseName);
   }
 
