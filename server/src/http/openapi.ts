@@ -46,9 +46,9 @@ function describeOperation(route: Route, resourceName: string): ZodOpenApiOperat
     tags: [resourceName],
     security: route.kind === 'public' ? [] : [{ bearerToken: [] }],
     requestParams: {
-      path: params,
-      query,
-      header: hasIdempotencyKey ? idempotencyHeadersSchema : undefined,
+      ...(params && { path: params }),
+      ...(query && { query }),
+      ...(hasIdempotencyKey && { header: idempotencyHeadersSchema }),
     },
     requestBody: describeRequestBody(route),
     responses: {

@@ -9,7 +9,7 @@ import type { Member, MemberInput } from './schemas.js';
 
 function selectMembers(transaction: Knex.Transaction): Knex.QueryBuilder<object, Member[]> {
   return transaction<object>('memberships')
-    .leftJoin('users', 'users.id', 'memberships.user_id')
+    .leftJoin<object>('users', 'users.id', 'memberships.user_id')
     .select(
       'memberships.id',
       'project_id as projectId',

@@ -10,6 +10,17 @@ const actionNameSchema = z
   .enum(['submit', 'approve', 'return', 'reject', 'reply', 'close', 'resubmit'])
   .meta({ id: 'ActionName' });
 
+// The size is checked first: reporting on each of 100,000 entries takes seconds.
+const attachmentCaptionsSchema = z.preprocess(
+  (captions, context) => {
+    if (captions instanceof Object && Object.keys(captions).length > MAX_LIST_LENGTH) {
+      context.addIssue(`must have at most ${MAX_LIST_LENGTH} entries`);
+    }
+    return captions;
+  },
+  z.record(idSchema, captionSchema),
+);
+
 export const actionInputSchema = z
   .object({
     version: versionSchema,
@@ -24,7 +35,7 @@ export const actionInputSchema = z
           'The files of a submission or reply, in order. When omitted, a submission holds the ' +
           "record's current files and a reply holds none.",
       }),
-    attachmentCaptions: z.record(idSchema, captionSchema).default({}),
+    attachmentCaptions: attachmentCaptionsSchema.default({}),
   })
   .meta({ id: 'ActionInput' });
 
@@ -42,17 +53,18 @@ const recordSnapshotSchema = z
     lng: z.number().nullable(),
     dueAt: timestampSchema.nullable(),
     checkpoints: z.array(checkpointSchema),
+    // Strict, because with its defaults the first member would match the extra of every type.
     extra: z.union([
-      extras.briefingExtraSchema,
-      extras.firstPieceExtraSchema,
-      extras.teamFirstPieceExtraSchema,
-      extras.inspectionRequestExtraSchema,
-      extras.concealedWorkExtraSchema,
-      extras.qualityCheckExtraSchema,
-      extras.completionTestExtraSchema,
-      extras.standbyExtraSchema,
-      extras.instructionExtraSchema,
-      extras.patrolExtraSchema,
+      extras.briefingExtraSchema.strict(),
+      extras.firstPieceExtraSchema.strict(),
+      extras.teamFirstPieceExtraSchema.strict(),
+      extras.inspectionRequestExtraSchema.strict(),
+      extras.concealedWorkExtraSchema.strict(),
+      extras.qualityCheckExtraSchema.strict(),
+      extras.completionTestExtraSchema.strict(),
+      extras.standbyExtraSchema.strict(),
+      extras.instructionExtraSchema.strict(),
+      extras.patrolExtraSchema.strict(),
     ]),
     attachments: z.array(z.object({ id: idSchema, caption: z.string() })),
   })
