@@ -1,0 +1,48 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useActiveColorScheme, usePalette } from '../theme/themeContext';
+import { MAX_FONT_SCALE } from '../theme/tokens';
+
+interface NumberCellProps extends Omit<TextInputProps, 'style' | 'className'> {
+  /** Read by screen readers. */
+  label: string;
+  value: string;
+  isActive: boolean;
+  hasError: boolean;
+  /** The number is valid, but breaks a limit. */
+  isFlagged: boolean;
+  ref?: Ref<TextInput>;
+}
+
+function getBorderClassName({ value, isActive, hasError }: NumberCellProps): string {
+  if (hasError) return 'border-solid border-red-solid';
+  if (isActive) return 'border-solid border-blue-solid';
+  return value === '' ? 'border-dashed border-gray-solid' : 'border-solid border-transparent';
+}
+
+/** A compact input for one number of a grid. Its return key keeps the keyboard open. */
+export function NumberCell(props: NumberCellProps): ReactElement {
+  const { label, isActive, hasError, isFlagged, ...inputProps } = props;
+  const palette = usePalette();
+  const colorScheme = useActiveColorScheme();
+  const restingFill = inputProps.value === '' || hasError ? 'bg-card' : 'bg-muted';
+  return (
+    <TextInput
+      aria-label={label}
+      keyboardType="numeric"
+      returnKeyType="next"
+      submitBehavior="submit"
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={palette['muted-foreground']}
+      className={`min-h-touch w-full rounded-[10px] border-[1.5px] p-0 font-mono text-[15px] font-medium ${getBorderClassName(props)} ${isFlagged ? 'bg-red-fill text-red' : `${restingFill} text-foreground`}`}
+      style={styles.input}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { outlineStyle: 'solid', outlineWidth: 0, textAlign: 'center' },
+});
