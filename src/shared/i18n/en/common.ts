@@ -1,6 +1,7 @@
 export const common = {
   add: 'Add',
   addPlus: 'Add the plus sign',
+  alertChannel: 'Reminders',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
