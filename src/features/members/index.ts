@@ -1,1 +1,1 @@
-export {};
+export { findMemberByUserId, listMembers } from './infrastructure/memberQueries';

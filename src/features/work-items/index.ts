@@ -1,1 +1,4 @@
-export {};
+export { WorkItemField } from './components/WorkItemField';
+export { WorkItemPickerSheet } from './components/WorkItemPickerSheet';
+export { formatWorkItemPath, formatWorkItemStakes } from './domain/workItemText';
+export { findWorkItem, getWorkItemPaths } from './infrastructure/workItemQueries';

@@ -1,3 +1,65 @@
 import type { Translations } from '../en';
 
-export const workItems: Translations['workItems'] = {};
+export const workItems: Translations['workItems'] = {
+  title: '工程划分',
+  fieldLabel: '工程部位',
+  search: '搜索名称、编号或桩号',
+  matchLimit: '仅显示前 {{limit}} 条结果，可增加关键词或桩号缩小范围。',
+  expand: '展开{{name}}',
+  collapse: '收起{{name}}',
+  archived: '已归档',
+  adminOnly: '只有项目管理员可以修改工程划分。',
+  levels: { unit: '单位工程', subunit: '分部工程', item: '分项工程' },
+  add: { unit: '添加单位工程', subunit: '添加分部工程', item: '添加分项工程' },
+  empty: {
+    title: '还没有工程划分',
+    hint: '请划分单位、分部和分项工程，每条记录都归属其中之一。',
+  },
+  picker: {
+    title: '选择工程部位',
+    recent: '最近使用',
+    all: '全部工程部位',
+    clear: '不限工程部位',
+    emptyHint: '工程划分由项目管理员添加，完成后会显示在这里。',
+  },
+  menu: {
+    open: '查看进展和记录',
+    archive: '归档',
+    archiveHint: '新建记录时不再可选。',
+    inUseHint: '已有记录或下级工程，不能删除。',
+    restore: '恢复',
+    restoreHint: '新建记录时重新可选。',
+  },
+  deletion: {
+    title: '删除“{{name}}”？',
+    message: '没有记录使用它。删除后无法恢复。',
+  },
+  toasts: {
+    added: '工程部位已添加',
+    saved: '工程部位已保存',
+    archived: '工程部位已归档',
+    restored: '工程部位已恢复',
+    deleted: '工程部位已删除',
+  },
+  editor: {
+    newTitles: { unit: '新建单位工程', subunit: '新建分部工程', item: '新建分项工程' },
+    editTitles: { unit: '编辑单位工程', subunit: '编辑分部工程', item: '编辑分项工程' },
+    name: '名称',
+    namePlaceholders: {
+      unit: '如路基工程、某大桥、某隧道',
+      subunit: '如路基土石方、下部构造',
+      item: '如土方路基、墩柱',
+    },
+    nameRequired: '请输入名称。',
+    stakeFrom: '起点桩号',
+    stakeTo: '终点桩号',
+    outsideRange: '超出了“{{name}}”的范围（{{range}}），仍可保存。',
+    optional: '选填',
+    code: '编号',
+    alignment: '线别',
+    alignmentHint: '桩号 K 前的字母：左线 Z、右线 Y、A 匝道 A。主线留空。',
+    workProcess: '工序',
+    missingTitle: '该工程部位已不存在',
+    missingHint: '它已在其他设备上被删除。',
+  },
+};
