@@ -1,1 +1,15 @@
-export {};
+export { AttachedPdfViewer } from './components/AttachedPdfViewer';
+export { AttachmentGallery } from './components/AttachmentGallery';
+export { AttachmentsField } from './components/AttachmentsField';
+export { PdfFirstPage } from './components/PdfFirstPage';
+export { PdfRow } from './components/PdfRow';
+export { PdfViewer } from './components/PdfViewer';
+export { PhotoImage, PhotoThumbnail } from './components/PhotoImage';
+export { PhotoViewer } from './components/PhotoViewer';
+export { ShareFileButton } from './components/ShareFileButton';
+export { TransferProgress } from './components/TransferProgress';
+export { MAX_ATTACHMENT_COUNT, type SizedFile } from './domain/fileRules';
+export { usePdfFetcher } from './hooks/pdfQueries';
+export { copyAttachedFiles } from './infrastructure/copyAttachedFiles';
+export { importPdf } from './infrastructure/importPdf';
+export { prefetchPreviews } from './infrastructure/photoCopies';
