@@ -1,3 +1,10 @@
-export { Fragment as AccountSetupGate } from 'react';
+export { AccountFields } from './components/AccountFields';
+export { AccountRefreshEffect } from './components/AccountRefreshEffect';
+export { AccountSetupGate } from './components/AccountSetupGate';
 export { SessionProvider } from './components/SessionProvider';
 export { useAccount, useSession } from './hooks/sessionContext';
+export { useAccountForm } from './hooks/useAccountForm';
+export { useSignOut } from './hooks/useSignOut';
+export { CodeEntryScreen } from './screens/CodeEntryScreen';
+export { ReauthenticationScreen } from './screens/ReauthenticationScreen';
+export { SignInScreen } from './screens/SignInScreen';

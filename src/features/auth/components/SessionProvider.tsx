@@ -1,8 +1,16 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import type { SessionStorage } from '../../../shared/application/ports/SessionStorage';
 import { useServices } from '../../../shared/application/servicesContext';
-import type { Session } from '../../../shared/domain/models';
+import type { Account, Session } from '../../../shared/domain/models';
 import { LaunchView } from '../../../shared/ui';
 import { SessionContext, type SessionState } from '../hooks/sessionContext';
 
@@ -19,21 +27,37 @@ async function readStoredSession(sessionStorage: SessionStorage): Promise<Sessio
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const { sessionStorage } = useServices();
   const [session, setSession] = useState<Session | null>();
+  // Changes before the keychain does, so that a slow write cannot undo a later sign-out.
+  const latestSession = useRef<Session | null>(null);
 
   useEffect(() => {
-    void readStoredSession(sessionStorage).then(setSession);
+    void readStoredSession(sessionStorage).then(storedSession => {
+      latestSession.current = storedSession;
+      setSession(storedSession);
+    });
   }, [sessionStorage]);
 
+  const storeSession = useCallback(
+    async (nextSession: Session | null) => {
+      latestSession.current = nextSession;
+      if (nextSession) await sessionStorage.writeSession(JSON.stringify(nextSession));
+      else await sessionStorage.clearSession();
+      if (latestSession.current === nextSession) setSession(nextSession);
+    },
+    [sessionStorage],
+  );
+
+  const storeAccount = useCallback(
+    async (user: Account) => {
+      const current = latestSession.current;
+      if (current?.user.id === user.id) await storeSession({ ...current, user });
+    },
+    [storeSession],
+  );
+
   const state = useMemo<SessionState>(
-    () => ({
-      session: session ?? null,
-      storeSession: async nextSession => {
-        if (nextSession) await sessionStorage.writeSession(JSON.stringify(nextSession));
-        else await sessionStorage.clearSession();
-        setSession(nextSession);
-      },
-    }),
-    [session, sessionStorage],
+    () => ({ session: session ?? null, storeSession, storeAccount }),
+    [session, storeAccount, storeSession],
   );
 
   if (session === undefined) return <LaunchView />;

@@ -7,6 +7,8 @@ export interface SessionState {
   session: Session | null;
   /** Stores the session in the keychain, or removes it for null. Local data is never touched. */
   storeSession: (session: Session | null) => Promise<void>;
+  /** Ignores an account that arrives after its user has signed out. */
+  storeAccount: (account: Account) => Promise<void>;
 }
 
 export const SessionContext = createContext<SessionState | null>(null);

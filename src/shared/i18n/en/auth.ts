@@ -1,1 +1,46 @@
-export const auth = {};
+export const auth = {
+  signOut: 'Sign out',
+  slow: 'This is taking longer than usual. Keep waiting, or try again where the signal is better.',
+  signIn: {
+    tagline: 'Every stake inspected, approved and on record.',
+    title: 'Sign in',
+    message: 'We’ll e-mail you a six-digit code.',
+    email: 'E-mail',
+    emailPlaceholder: 'you@company.com',
+    sendCode: 'Send code',
+    enterEarlierCode: 'I already have a code',
+  },
+  code: {
+    title: 'Check your e-mail',
+    message: 'Enter the six-digit code we sent to',
+    label: 'Six-digit code',
+    hint: 'The code works for 10 minutes. If it hasn’t arrived, look in your junk folder.',
+    checking: 'Checking the code…',
+    sending: 'Sending a new code…',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'New code sent',
+    changeAddress: 'Use another address',
+  },
+  setup: {
+    title: 'Welcome to Kilopost',
+    message: 'Tell the site who you are. You’re signed in as',
+    continue: 'Continue',
+  },
+  account: {
+    name: 'Full name',
+    nameHint: 'It appears on every record you submit or approve.',
+    nameRequired: 'Enter your name.',
+    organisation: 'Organisation',
+    organisationHint: 'The company you work for.',
+    organisationRequired: 'Enter your organisation.',
+  },
+  expired: {
+    header: 'Sign in again',
+    title: 'Your sign-in has expired',
+    message: 'We’ll e-mail a six-digit code to',
+    safeTitle: 'Nothing is lost.',
+    safeMessage: 'Your work stays on this phone, and uploads carry on once you sign in.',
+    keepWorking: 'Keep working offline',
+  },
+};
