@@ -18,3 +18,8 @@ function isActiveAdmin(member: Member): boolean {
 export function isLastAdmin(member: Member, members: Member[]): boolean {
   return isActiveAdmin(member) && members.filter(isActiveAdmin).length === 1;
 }
+
+export function getRemovalKind(member: Member, userId: string): 'invitation' | 'self' | 'member' {
+  if (member.status === 'invited') return 'invitation';
+  return member.userId === userId ? 'self' : 'member';
+}

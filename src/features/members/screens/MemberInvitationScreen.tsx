@@ -1,0 +1,79 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentProject } from '../../../shared/application/projectContext';
+import { useServices } from '../../../shared/application/servicesContext';
+import type { MainScreenProps } from '../../../shared/navigation/routes';
+import {
+  bindTextField,
+  Field,
+  NotAllowedView,
+  ResourceFormScreen,
+  Screen,
+  ScreenHeader,
+  TextField,
+  useResourceForm,
+} from '../../../shared/ui';
+import { RoleList } from '../components/RoleList';
+import { createInvitationSchema, getInvitationFormValues } from '../domain/invitationForm';
+import { useMembers } from '../hooks/useMembers';
+import { createBlankInvitation, createMemberRequest } from '../infrastructure/memberWrites';
+
+export function MemberInvitationScreen({
+  navigation,
+}: MainScreenProps<'MemberInvitation'>): ReactElement {
+  const { t } = useTranslation();
+  const { operatingSystem } = useServices();
+  const project = useCurrentProject();
+  const { data: members = [] } = useMembers();
+  const [invitation] = useState(() =>
+    createBlankInvitation(operatingSystem.createUuid(), project.id),
+  );
+  const { form, conflictSheet } = useResourceForm({
+    resource: invitation,
+    getValues: getInvitationFormValues,
+    schema: createInvitationSchema(members.filter(member => member.id !== invitation.id)),
+    createRequest: createMemberRequest,
+    fieldByFailureCode: { duplicate_member: 'inviteEmail' },
+    successMessage: t('members.invite.done'),
+    onSaved: () => navigation.goBack(),
+  });
+  const headerProps = { title: t('members.invite.title'), subtitle: project.name };
+
+  if (project.role !== 'admin' || project.archived) {
+    return (
+      <Screen>
+        <ScreenHeader {...headerProps} />
+        <NotAllowedView
+          hint={t(project.archived ? 'errors.project_archived' : 'members.adminOnly')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <ResourceFormScreen
+      {...headerProps}
+      form={form}
+      conflictSheet={conflictSheet}
+      submitLabel={t('members.invite.submit')}
+    >
+      <TextField
+        icon={Mail}
+        label={t('members.invite.email')}
+        hint={t('members.invite.emailHint')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        {...bindTextField(form, 'inviteEmail')}
+      />
+      <Field label={t('members.role.label')}>
+        <RoleList
+          selectedRole={form.values.role}
+          onSelect={role => void form.setFieldValue('role', role)}
+        />
+      </Field>
+    </ResourceFormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentProject } from '../../../shared/application/projectContext';
+import type { MainScreenProps } from '../../../shared/navigation/routes';
+import {
+  EmptyView,
+  FloatingButton,
+  NotAllowedView,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  SyncBanner,
+} from '../../../shared/ui';
+import { MemberDirectory } from '../components/MemberDirectory';
+import { useMembers } from '../hooks/useMembers';
+
+export function MembersScreen({ navigation }: MainScreenProps<'Members'>): ReactElement {
+  const { t } = useTranslation();
+  const project = useCurrentProject();
+  const query = useMembers();
+  const isAdmin = project.role === 'admin';
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('members.title')} subtitle={project.name} />
+      <SyncBanner />
+      {isAdmin ? (
+        <QueryView query={query}>
+          {members =>
+            members.length > 0 ? (
+              <MemberDirectory members={members} />
+            ) : (
+              <EmptyView
+                icon={Users}
+                title={t('members.empty.title')}
+                hint={t('members.empty.hint')}
+              />
+            )
+          }
+        </QueryView>
+      ) : (
+        <NotAllowedView hint={t('members.adminOnly')} />
+      )}
+      {isAdmin && !project.archived && (
+        <FloatingButton
+          icon={UserPlus}
+          label={t('members.invite.action')}
+          onPress={() => navigation.navigate('MemberInvitation', { projectId: project.id })}
+        />
+      )}
+    </Screen>
+  );
+}
