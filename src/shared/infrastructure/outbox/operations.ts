@@ -55,6 +55,8 @@ export interface SubmitOperation {
   comment: string;
   /** Every file of the submission in order, whether or not the server has it already. */
   files: AttachedFile[];
+  /** Of a `kept` draft that was not valid yet: the editor's values, which `content` cannot hold. */
+  formValues?: unknown;
 }
 
 /** A decision or a reply on the record's `version` that the user saw. */
