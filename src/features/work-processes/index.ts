@@ -1,1 +1,3 @@
-export {};
+export { WorkProcessField } from './components/WorkProcessField';
+export { useWorkProcesses } from './hooks/useWorkProcesses';
+export { findWorkProcessByName, listWorkProcesses } from './infrastructure/workProcessQueries';

@@ -1,1 +1,3 @@
-export {};
+export { WorkTeamField } from './components/WorkTeamField';
+export { canEditWorkTeams, describeTeam } from './domain/workTeams';
+export { findWorkTeamByName, listWorkTeams } from './infrastructure/workTeamQueries';

@@ -1,4 +1,5 @@
 const CJK_CHARACTER = /[\u3400-\u9fff]/;
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 
 /** Returns the key by which team and process names match, ignoring case and white space. */
 export function getNameKey(name: string): string {
@@ -23,4 +24,9 @@ export function getInitials(name: string): string {
     .map(word => Array.from(word)[0] ?? '');
   if (CJK_CHARACTER.test(first)) return first;
   return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
+}
+
+/** Orders numbers by value, so that `Bridge 2` comes before `Bridge 10`. */
+export function compareNames(firstName: string, secondName: string): number {
+  return NAME_COLLATOR.compare(firstName, secondName);
 }

@@ -16,6 +16,7 @@ export * from './fields/DateTimeField';
 export * from './fields/errorViewRegistry';
 export * from './fields/Field';
 export * from './fields/InputKey';
+export * from './fields/LookupField';
 export * from './fields/NumberCell';
 export * from './fields/NumberField';
 export * from './fields/SearchField';

@@ -30,6 +30,11 @@ export const common = {
   tryAgain: 'Try again',
   roles: { admin: 'Admin', contractor: 'Contractor', supervisor: 'Supervisor' },
   tabs: { home: 'Home', todo: 'To-do', route: 'Route', drawings: 'Drawings', profile: 'Profile' },
+  lookup: {
+    search: 'Search or type a name',
+    use: 'Use “{{name}}” here only',
+    clear: 'Leave empty',
+  },
   noMatch: {
     title: 'Nothing matches',
     searchHint: 'Check the spelling or try fewer words.',

@@ -1,1 +1,3 @@
-export const workProcesses = {};
+export const workProcesses = {
+  field: 'Work process',
+};

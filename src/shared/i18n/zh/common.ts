@@ -32,6 +32,7 @@ export const common: Translations['common'] = {
   tryAgain: '重试',
   roles: { admin: '管理员', contractor: '施工单位', supervisor: '监理' },
   tabs: { home: '首页', todo: '待办', route: '路线', drawings: '图纸', profile: '我的' },
+  lookup: { search: '搜索或输入名称', use: '仅在此处使用“{{name}}”', clear: '留空' },
   noMatch: {
     title: '没有匹配的结果',
     searchHint: '请检查输入，或减少关键词。',

@@ -1,3 +1,58 @@
 import type { Translations } from '../en';
 
-export const readiness: Translations['readiness'] = {};
+export const readiness: Translations['readiness'] = {
+  title: '班组开工条件',
+  clearedCount: '{{clearedCount}}/{{rowCount}} 具备开工条件',
+  cleared: '具备开工条件',
+  search: '搜索班组和工序',
+  unbriefedCount_one: '{{count}} 人未交底',
+  unbriefedCount_other: '{{count}} 人未交底',
+  cellLabel: '{{team}}，{{process}}，{{step}}：{{state}}',
+  steps: { briefing: '技术交底', firstPiece: '首件认可', teamFirstPiece: '班组首件' },
+  states: {
+    approved: '已批准',
+    submitted: '审批中',
+    queued: '等待上传',
+    refused: '上传被拒',
+    returned: '已退回',
+    draft: '草稿',
+    unsigned: '无人签字',
+    rejected: '已驳回',
+    missing: '未开始',
+  },
+  summaries: {
+    submitted: '{{step}}审批中',
+    queued: '{{step}}等待上传',
+    refused: '{{step}}上传被拒',
+    returned: '{{step}}已退回',
+    draft: '{{step}}尚为草稿',
+    unsigned: '{{step}}无人签字',
+    rejected: '{{step}}已驳回',
+  },
+  missingSteps: {
+    briefing: '待技术交底',
+    firstPiece: '待首件认可',
+    teamFirstPiece: '待班组首件',
+  },
+  empty: {
+    title: '尚无班组承担工序',
+    hint: '为各班组选择承担的工序后，即可查看谁具备开工条件。',
+    action: '打开班组列表',
+  },
+  restart: {
+    message: '此记录不能作为开工依据，需要重新发起。',
+    open: '查看记录',
+    start: '重新发起',
+  },
+  team: {
+    processes: '承担工序',
+    noProcesses: '该班组尚未承担任何工序。',
+    roster: '花名册',
+    noRoster: '花名册尚无人员。技术交底时可据此填入参加人员。',
+    chooseProcesses: '选择工序',
+    addWorkers: '添加人员',
+    leader: '班组长',
+    allBriefed: '花名册人员均已交底',
+    startBriefing: '发起交底',
+  },
+};

@@ -1,3 +1,5 @@
 import type { Translations } from '../en';
 
-export const workProcesses: Translations['workProcesses'] = {};
+export const workProcesses: Translations['workProcesses'] = {
+  field: '工序',
+};

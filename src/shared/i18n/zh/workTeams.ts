@@ -1,3 +1,53 @@
 import type { Translations } from '../en';
 
-export const workTeams: Translations['workTeams'] = {};
+export const workTeams: Translations['workTeams'] = {
+  title: '施工班组',
+  field: '班组',
+  teamCount_one: '{{count}} 个班组',
+  teamCount_other: '{{count}} 个班组',
+  workerCount_one: '{{count}} 人',
+  workerCount_other: '{{count}} 人',
+  noRoster: '暂无花名册',
+  ledBy: '班组长 {{leader}}',
+  addNamed: '将“{{name}}”添加为班组',
+  search: '搜索班组和人员',
+  create: '新建班组',
+  edit: '编辑班组',
+  saved: '班组已保存',
+  notAllowed: '只有施工单位和管理员可以维护在建项目的班组。',
+  empty: {
+    title: '暂无施工班组',
+    hint: '班组花名册可直接填入技术交底，并显示谁尚未交底。',
+  },
+  missing: { title: '班组不存在', hint: '该班组已从项目中删除。' },
+  fields: {
+    name: '班组名称',
+    namePlaceholder: '如：桥梁一班',
+    leader: '班组长',
+  },
+  processes: {
+    title: '承担工序',
+    hint: '该班组承担的工序，将逐项跟踪其开工条件。',
+    none: '请先由管理员或监理添加项目的工序。',
+  },
+  roster: {
+    title: '花名册',
+    input: '添加人员',
+    placeholder: '姓名，工种',
+    hint: '每行一人，如“李伟，钢筋工”。可直接粘贴整份名单。',
+    add_one: '添加 {{count}} 人',
+    add_other: '添加 {{count}} 人',
+    name: '第 {{number}} 人，姓名',
+    namePlaceholder: '姓名',
+    trade: '第 {{number}} 人，工种',
+    tradePlaceholder: '工种',
+    remove: '移除第 {{number}} 人',
+  },
+  errors: {
+    nameRequired: '请填写班组名称。',
+    workerNameRequired: '请填写姓名。',
+    duplicateWorker: '花名册中有两个“{{name}}”，请加以区分。',
+    workerLimit: '花名册最多 {{maxCount}} 人。',
+    processLimit: '一个班组最多承担 {{maxCount}} 道工序。',
+  },
+};

@@ -1,8 +1,15 @@
 import { inArray } from 'drizzle-orm';
 
 import type { QualityRecord } from '../../domain/models';
+import { getNameKey } from '../../domain/names';
+import { listBriefedNames } from '../../domain/recordFields';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { recordActionTable, recordDocumentTable, recordSummaryTable } from '../database/schema';
+import {
+  briefedWorkerTable,
+  recordActionTable,
+  recordDocumentTable,
+  recordSummaryTable,
+} from '../database/schema';
 import { summarizeRecord } from './summarizeRecord';
 
 function getStoredVersions(database: LocalDatabase, ids: string[]): Map<string, number> {
@@ -13,6 +20,19 @@ function getStoredVersions(database: LocalDatabase, ids: string[]): Map<string, 
     .where(inArray(id, ids))
     .all();
   return new Map(rows.map(row => [row.id, row.version]));
+}
+
+/** An approved briefing is immutable, so its rows are only ever added. */
+function storeBriefedWorkers(database: LocalDatabase, record: QualityRecord): void {
+  if (record.type !== 'briefing' || record.status !== 'approved') return;
+  const hasAttachment = record.attachments.some(attachment => !attachment.isRemoved);
+  const rows = listBriefedNames(record, hasAttachment).map(name => ({
+    projectId: record.projectId,
+    processKey: getNameKey(record.extra.workProcess),
+    teamKey: getNameKey(record.extra.teamName),
+    workerKey: getNameKey(name),
+  }));
+  if (rows.length > 0) database.insert(briefedWorkerTable).values(rows).onConflictDoNothing().run();
 }
 
 /**
@@ -42,4 +62,5 @@ export function storeRecords(database: LocalDatabase, records: QualityRecord[]):
   database.insert(recordSummaryTable).values(newRecords.map(summarizeRecord)).run();
   database.insert(recordDocumentTable).values(documentRows).run();
   database.insert(recordActionTable).values(actionRows).onConflictDoNothing().run();
+  for (const record of newRecords) storeBriefedWorkers(database, record);
 }

@@ -4,6 +4,7 @@ import type { Change, RoadProject } from '../../domain/models';
 import { getStakeMeters } from '../../domain/stakes';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import {
+  briefedWorkerTable,
   drawingTable,
   logEntryTable,
   memberTable,
@@ -86,6 +87,7 @@ export function deleteServerCopies(database: LocalDatabase, projectId: string): 
     recordSummaryTable,
     recordDocumentTable,
     recordActionTable,
+    briefedWorkerTable,
   ];
   for (const table of tables) database.delete(table).where(eq(table.projectId, projectId)).run();
 }

@@ -48,6 +48,14 @@ CREATE TABLE `pull_states` (
 	`completed_at` text
 );
 --> statement-breakpoint
+CREATE TABLE `briefed_workers` (
+	`project_id` text NOT NULL,
+	`process_key` text NOT NULL,
+	`team_key` text NOT NULL,
+	`worker_key` text NOT NULL,
+	PRIMARY KEY(`project_id`, `process_key`, `team_key`, `worker_key`)
+);
+--> statement-breakpoint
 CREATE TABLE `record_actions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
@@ -97,7 +105,7 @@ CREATE TABLE `record_summaries` (
 CREATE INDEX `record_summaries_by_type` ON `record_summaries` (`project_id`,`type`,`occurred_at`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_status` ON `record_summaries` (`project_id`,`status`,`type`,`return_count`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_work_item` ON `record_summaries` (`work_item_id`,`status`,`type`);--> statement-breakpoint
-CREATE INDEX `record_summaries_by_process` ON `record_summaries` (`project_id`,`type`,`process_key`,`team_key`,`status`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_process` ON `record_summaries` (`project_id`,`type`,`process_key`,`team_key`,`status`,`status_changed_at`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_source` ON `record_summaries` (`source_record_id`);--> statement-breakpoint
 CREATE TABLE `drawings` (
 	`id` text PRIMARY KEY NOT NULL,

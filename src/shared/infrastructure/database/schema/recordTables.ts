@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ActionName, QualityRecord, RecordStatus, RecordType } from '../../../domain/models';
 
@@ -59,6 +59,7 @@ export const recordSummaryTable = sqliteTable(
       table.processKey,
       table.teamKey,
       table.status,
+      table.statusChangedAt,
     ),
     index('record_summaries_by_source').on(table.sourceRecordId),
   ],
@@ -76,6 +77,20 @@ export const recordActionTable = sqliteTable(
     at: text().notNull(),
   },
   table => [index('record_actions_by_actor').on(table.projectId, table.actorId, table.at)],
+);
+
+/** Who attended an approved briefing, by name key, so that readiness reads no documents. */
+export const briefedWorkerTable = sqliteTable(
+  'briefed_workers',
+  {
+    projectId: text().notNull(),
+    processKey: text().notNull(),
+    teamKey: text().notNull(),
+    workerKey: text().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.projectId, table.processKey, table.teamKey, table.workerKey] }),
+  ],
 );
 
 export type RecordSummary = typeof recordSummaryTable.$inferSelect;

@@ -1,0 +1,11 @@
+export { listUnbriefedWorkers } from './briefedWorkers';
+export { listReadiness, type ProcessReadiness, type TeamReadinessRow } from './readinessMatrix';
+export {
+  findApprovedSample,
+  findLatestBriefing,
+  type FirstPieceWarning,
+  getFirstPieceWarning,
+  getTeamReadiness,
+  type TeamReadiness,
+} from './readinessQueries';
+export type { Readiness, ReadinessState, ReadinessStep } from './readinessRules';
