@@ -1,1 +1,35 @@
-export { canCreateRecord, listAllowedActions, type RequestedAction } from './domain/workflow';
+export { FirstPieceWarning } from './components/FirstPieceWarning';
+export { RecordCard } from './components/RecordCard';
+export { RecordLinkCard } from './components/RecordLinkCard';
+export { RecordRow } from './components/RecordRow';
+export { OverdueChip, RECORD_STATUS_STYLES, RecordStatusChip } from './components/RecordStatusChip';
+export { SignatureImage } from './components/SignatureImage';
+export type { DetailRow } from './domain/detailRows';
+export { getSubmittedFiles } from './domain/recordFiles';
+export { getActionLabel, getStatusLabel, isSavedAsFinal } from './domain/recordLabels';
+export { isOverdue } from './domain/recordTimes';
+export { SIGNATURE_SIZE } from './domain/signaturePath';
+export { formatDeviation, isTestItemPassed } from './domain/testItems';
+export {
+  canCreateRecord,
+  canEditRecord,
+  getWorkflowPosition,
+  listAllowedActions,
+  type RequestedAction,
+} from './domain/workflow';
+export { useRecordOpening } from './hooks/useRecordOpening';
+export { getRecordListEntries } from './infrastructure/recordListQueries';
+export {
+  findRecordDocument,
+  findRecordSummary,
+  getRecordState,
+  type RecordState,
+} from './infrastructure/recordQueries';
+export {
+  discardSubmission,
+  recoverAsNewDraft,
+  reopenSubmission,
+} from './infrastructure/refusedSubmissions';
+export * from './readiness';
+export { getDetailRows } from './types/definitions';
+export { RECORD_TYPE_STYLES, RECORD_TYPES } from './types/recordTypeStyles';

@@ -1,6 +1,13 @@
 import { setup, transition } from 'xstate';
 
-import type { ActionName, RecordStatus, RecordType, Role } from '../../../shared/domain/models';
+import type {
+  ActionName,
+  QualityRecord,
+  RecordStatus,
+  RecordType,
+  RoadProject,
+  Role,
+} from '../../../shared/domain/models';
 
 /** A client never requests `resubmit`: it is how `submit` on a returned record is logged. */
 export type RequestedAction = Exclude<ActionName, 'resubmit'>;
@@ -119,4 +126,27 @@ export function listAllowedActions(position: WorkflowPosition): RequestedAction[
 export function canCreateRecord(role: Role, type: RecordType): boolean {
   const ownDraft = { type, role, status: 'draft', isAuthor: true, isLastActor: false } as const;
   return getNextStatus({ ...ownDraft, action: 'submit' }) !== null;
+}
+
+export function getWorkflowPosition(
+  record: QualityRecord,
+  role: Role,
+  userId: string,
+): WorkflowPosition {
+  return {
+    type: record.type,
+    status: record.status,
+    role,
+    isAuthor: record.createdBy === userId,
+    isLastActor: record.actions.at(-1)?.actorId === userId,
+  };
+}
+
+export function canEditRecord(
+  record: QualityRecord,
+  project: RoadProject,
+  userId: string,
+): boolean {
+  const position = getWorkflowPosition(record, project.role, userId);
+  return !project.archived && getNextStatus({ ...position, action: 'submit' }) !== null;
 }

@@ -1,1 +1,37 @@
-export const firstPiece = {};
+export const firstPiece = {
+  briefing: 'Briefing it follows',
+  chooseBriefing: 'Link a briefing',
+  changeBriefing: 'Change briefing',
+  noBriefing: 'No briefing',
+  sample: 'Approved sample',
+  noSample: {
+    title: 'No approved sample for this process.',
+    message: 'You can still submit this one.',
+  },
+  parameters: {
+    title: 'Method parameters',
+    add: 'Add parameter',
+    name: 'Name of parameter {{number}}',
+    namePlaceholder: 'Parameter',
+    value: 'Value of parameter {{number}}',
+    valuePlaceholder: 'Value',
+    remove: 'Remove parameter {{number}}',
+  },
+  problems: {
+    title: 'Problems and treatment',
+    sectionTitle: 'Problems',
+    add: 'Add problem',
+    problem: 'Problem {{number}}',
+    problemPlaceholder: 'What went wrong',
+    treatment: 'Treatment',
+    treatmentPlaceholder: 'How it was put right',
+    remove: 'Remove problem {{number}}',
+  },
+  addConclusion: 'Add conclusion',
+  conclusionPlaceholder: 'Is this method fit for the rest of the work?',
+  errors: {
+    processRequired: 'Choose or type the work process.',
+    teamRequired: 'Choose or type the team.',
+    parameterNameRequired: 'Name this parameter, or remove it.',
+  },
+};

@@ -1,1 +1,26 @@
-export const inspections = {};
+export const inspections = {
+  requestedFor: 'Requested for',
+  requestedForHint: 'When the work will be ready for the supervisor.',
+  requestedAt: 'Requested for {{time}}',
+  coveringWork: 'Covering work',
+  coveringWorkPlaceholder: 'What will cover it, such as backfill',
+  testItems: {
+    progress: 'Test items · {{passCount}} of {{totalCount}} passed',
+    add: 'Add test item',
+    name: 'Test item {{number}}',
+    namePlaceholder: 'Such as thickness',
+    unit: 'Unit',
+    designValue: 'Design value',
+    tolerance: 'Tolerance ±',
+    measured: 'Measured value',
+    deviation: 'Deviation',
+    passed: 'Passed',
+    failed: 'Failed',
+    remove: 'Remove test item {{number}}',
+  },
+  errors: {
+    testItemRequired: 'Add at least one test item.',
+    testItemNameRequired: 'Name this test item.',
+    negativeTolerance: 'A tolerance can’t be negative.',
+  },
+};

@@ -1,3 +1,40 @@
 import type { Translations } from '../en';
 
-export const briefing: Translations['briefing'] = {};
+export const briefing: Translations['briefing'] = {
+  level: '交底级别',
+  levels: { project: '项目级', section: '工区级', team: '班组级' },
+  briefer: '交底人',
+  contentTitle: '交底内容',
+  topic: '交底主题',
+  method: '施工方法',
+  qualityRequirements: '质量要求',
+  safetyMeasures: '安全措施',
+  addText: '填写施工方法、质量和安全要求',
+  signedCount: '{{signedCount}} 人已签字',
+  outdatedSignature: '签字早于内容修改',
+  signatureOf: '{{name}}的签字',
+  attendees: {
+    progress: '参加人员 · 已签字 {{signedCount}}/{{totalCount}}',
+    name: '参加人姓名',
+    namePlaceholder: '输入姓名添加',
+    add: '添加参加人',
+    addRoster: '从{{team}}名册添加 {{count}} 人',
+    duplicate: '{{name}}已在名单中。如为同名，请加注区分。',
+    remove: '移除{{name}}',
+    removeTitle: '移除{{name}}？',
+    removeMessage: '其签字也将一并移除。',
+    sign: '签字',
+    signAs: '{{name}}签字',
+    collect: '依次签字',
+  },
+  signing: {
+    position: '{{number}}/{{totalCount}}',
+    statement: '本人已参加本次交底，并理解交底内容。',
+    pad: '签字板',
+    padHint: '请用手指在此签字',
+    clear: '清除',
+    skip: '跳过',
+    saveAndNext: '保存，下一位',
+    saveAndFinish: '保存并完成',
+  },
+};

@@ -1,3 +1,32 @@
 import type { Translations } from '../en';
 
-export const supervision: Translations['supervision'] = {};
+export const supervision: Translations['supervision'] = {
+  operation: '旁站工序',
+  operationPlaceholder: '如盖梁混凝土浇筑',
+  startAt: '开始时间',
+  endAt: '结束时间',
+  startNow: '现在开始',
+  endNow: '现在结束',
+  duration: '时长',
+  running: '已旁站 {{duration}}。',
+  lasted: '共旁站 {{duration}}。',
+  crossesMidnight: '跨越零点，将列入各天的监理日志。',
+  findings: '巡视情况',
+  findingsPlaceholder: '现场情况和发现的问题',
+  findingsHint: '定稿后可据此签发监理指令。',
+  targetOrg: '接收单位',
+  requirement: '指令要求',
+  requirementPlaceholder: '施工单位须完成的事项及须提供的证明',
+  dueAt: '回复期限',
+  noDueDate: '不设期限',
+  dueInDays: '{{dayCount}} 天后',
+  due: '回复期限：{{day}}',
+  pastDueDate: '该日期已过，签发后即为逾期。',
+  source: '来源记录',
+  errors: {
+    startRequired: '请填写旁站开始时间。',
+    endRequired: '请填写旁站结束时间。',
+    endBeforeStart: '结束时间须晚于开始时间。',
+    requirementRequired: '请填写指令要求。',
+  },
+};

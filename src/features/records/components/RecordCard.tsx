@@ -1,0 +1,138 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import Milestone from 'lucide-react-native/icons/milestone';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatStakeRange } from '../../../shared/domain/stakes';
+import {
+  formatRelativeDateTime,
+  formatRelativeDay,
+  formatTime,
+} from '../../../shared/i18n/dateFormats';
+import {
+  Card,
+  type ColorName,
+  Icon,
+  type IconSource,
+  Text,
+  type TextVariant,
+} from '../../../shared/ui';
+import { PhotoThumbnail } from '../../attachments';
+import { formatWorkItemPath } from '../../work-items';
+import type { RecordListEntry } from '../domain/listEntries';
+import { formatTimeSpan, isOverdue } from '../domain/recordTimes';
+import { OverdueChip, RecordStatusChip } from './RecordStatusChip';
+
+interface CardLineProps {
+  icon: IconSource;
+  text: string;
+  color?: ColorName;
+  variant?: TextVariant;
+}
+
+function CardLine({
+  icon,
+  text,
+  color = 'muted-foreground',
+  variant = 'secondary',
+}: CardLineProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon icon={icon} size={14} color={color} />
+      <Text variant={variant} color={color} className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+interface ScheduleLineProps {
+  entry: RecordListEntry;
+  nowMs: number;
+}
+
+/** The time that matters for the type: a requested inspection, a due reply or a standby's span. */
+function ScheduleLine({ entry, nowMs }: ScheduleLineProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { status, requestedFor, dueAt, occurredAt, endAt } = entry;
+  if (requestedFor) {
+    const text = t('inspections.requestedAt', {
+      time: formatRelativeDateTime(requestedFor, nowMs),
+    });
+    return (
+      <CardLine
+        icon={CalendarClock}
+        text={text}
+        color={status === 'submitted' ? 'teal' : undefined}
+      />
+    );
+  }
+  if (dueAt && (status === 'issued' || status === 'draft')) {
+    const text = t('supervision.due', { day: formatRelativeDay(dueAt, nowMs) });
+    return (
+      <CardLine
+        icon={CalendarClock}
+        text={text}
+        color={isOverdue(entry, nowMs) ? 'red' : undefined}
+      />
+    );
+  }
+  if (endAt && endAt > occurredAt) {
+    const text = `${formatTime(occurredAt)} – ${formatTime(endAt)} · ${formatTimeSpan(occurredAt, endAt)}`;
+    return <CardLine icon={Clock} text={text} />;
+  }
+  return null;
+}
+
+export function RecordCard({
+  entry,
+  nowMs,
+  onPress,
+}: ScheduleLineProps & { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const stakeText = formatStakeRange(entry);
+  return (
+    <Card onPress={onPress} className="gap-1.5">
+      <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text variant="secondary">
+          {entry.serialNo ? (
+            <>
+              <Text variant="mono">{entry.serialNo}</Text>
+              {' · '}
+            </>
+          ) : null}
+          {formatRelativeDay(entry.occurredAt, nowMs)}
+        </Text>
+        <View className="flex-row gap-1.5">
+          {isOverdue(entry, nowMs) && <OverdueChip />}
+          <RecordStatusChip
+            type={entry.type}
+            status={entry.status}
+            outboxState={entry.outboxState}
+          />
+        </View>
+      </View>
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text variant="cardTitle" numberOfLines={2}>
+            {entry.title.trim() || t('records.untitled')}
+          </Text>
+          {entry.workItemPath.length > 0 && (
+            <Text variant="secondary" numberOfLines={2}>
+              {formatWorkItemPath(entry.workItemPath)}
+            </Text>
+          )}
+          {stakeText !== '' && <CardLine icon={Milestone} variant="mono" text={stakeText} />}
+          <ScheduleLine entry={entry} nowMs={nowMs} />
+          {entry.hasDraft && entry.status !== 'draft' && (
+            <CardLine icon={Pencil} color="amber" text={t('records.list.unsentChanges')} />
+          )}
+        </View>
+        {entry.coverPhotoId !== null && <PhotoThumbnail photoId={entry.coverPhotoId} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ApiSchemas } from '../../../shared/domain/models';
+
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+type BriefingExtra = ApiSchemas['BriefingExtra'];
+type BriefingText = Pick<
+  BriefingExtra,
+  'topic' | 'method' | 'qualityRequirements' | 'safetyMeasures'
+>;
+export type Signature = ApiSchemas['Signature'];
+
+export interface Attendee {
+  name: string;
+  signature: Signature | null;
+  /** Whether the attendee signed before the briefing's text last changed. */
+  isSignatureOutdated: boolean;
+}
+
+/** Returns the 32-bit FNV-1a hash, over UTF-16 code units, of the text that an attendee signs. */
+export function hashBriefingText({
+  topic,
+  method,
+  qualityRequirements,
+  safetyMeasures,
+}: BriefingText): string {
+  const text = [topic, method, qualityRequirements, safetyMeasures]
+    .map(part => part.trim())
+    .join('\n');
+  let hash = FNV_OFFSET_BASIS;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  }
+  return (hash >>> 0).toString(16).padStart(8, '0');
+}
+
+/** Pairs each attendee with their signature. Someone who signed is listed even if not named. */
+export function listAttendees(
+  briefing: BriefingText & Pick<BriefingExtra, 'attendees' | 'signatures'>,
+): Attendee[] {
+  const textHash = hashBriefingText(briefing);
+  const signaturesByName = new Map(
+    briefing.signatures.map(signature => [signature.attendee, signature]),
+  );
+  return [...new Set([...briefing.attendees, ...signaturesByName.keys()])].map(name => {
+    const signature = signaturesByName.get(name) ?? null;
+    return {
+      name,
+      signature,
+      isSignatureOutdated: signature !== null && signature.textHash !== textHash,
+    };
+  });
+}

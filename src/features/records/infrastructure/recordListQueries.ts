@@ -1,0 +1,198 @@
+import { and, count, desc, eq, gte, inArray, lte, notInArray, type SQL, sql } from 'drizzle-orm';
+
+import type { RecordType } from '../../../shared/domain/models';
+import { listDrafts } from '../../../shared/infrastructure/database/draftStore';
+import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
+import {
+  type RecordSummary,
+  recordSummaryTable,
+  workItemTable,
+} from '../../../shared/infrastructure/database/schema';
+import {
+  listOutboxHeaders,
+  listOutboxItems,
+  UNSETTLED_STATES,
+} from '../../../shared/infrastructure/outbox/outboxStore';
+import { getWorkItemPaths } from '../../work-items';
+import {
+  createLocalEntry,
+  createServerEntry,
+  getSearchWords,
+  getTimeBounds,
+  type RecordFilter,
+  type RecordListEntry,
+} from '../domain/listEntries';
+import type { RecordFormValues } from '../domain/recordForm';
+import { findRecordSummary } from './recordQueries';
+
+export interface ModuleQuery extends RecordFilter {
+  projectId: string;
+  type: RecordType;
+}
+
+export interface ModulePage {
+  entries: RecordListEntry[];
+  /** The number of matches, including those beyond this page. */
+  totalCount: number;
+}
+
+/** A subquery of the ids of a work item and its descendants. */
+function selectSubtreeIds(projectId: string, workItemId: string): SQL {
+  return sql`(with recursive subtree(id) as (
+    select ${workItemId}
+    union all
+    select ${workItemTable.id} from subtree cross join ${workItemTable}
+    where ${workItemTable.projectId} = ${projectId} and ${workItemTable.parentId} = subtree.id
+  ) select id from subtree)`;
+}
+
+function createCondition(query: ModuleQuery): SQL | undefined {
+  const summaries = recordSummaryTable;
+  const { projectId, status, workItemId, authorId } = query;
+  const { minTime, maxTime } = getTimeBounds(query);
+  return and(
+    eq(summaries.projectId, projectId),
+    eq(summaries.type, query.type),
+    status ? eq(summaries.status, status) : undefined,
+    authorId ? eq(summaries.createdBy, authorId) : undefined,
+    workItemId ? inArray(summaries.workItemId, selectSubtreeIds(projectId, workItemId)) : undefined,
+    minTime ? gte(summaries.endedAt, minTime) : undefined,
+    maxTime ? lte(summaries.occurredAt, maxTime) : undefined,
+    ...getSearchWords(query.searchText).map(word => sql`instr(${summaries.searchText}, ${word})`),
+  );
+}
+
+/** The counterpart of `createCondition` for local entries, whose author is always the user. */
+function filterLocalEntries(
+  database: LocalDatabase,
+  entries: RecordListEntry[],
+  query: ModuleQuery,
+): RecordListEntry[] {
+  const { projectId, status, workItemId } = query;
+  const { minTime, maxTime } = getTimeBounds(query);
+  const searchWords = getSearchWords(query.searchText);
+  const matches = entries.filter(
+    entry =>
+      entry.type === query.type &&
+      (!status || entry.status === status) &&
+      (!minTime || (entry.endAt ?? entry.occurredAt) >= minTime) &&
+      (!maxTime || entry.occurredAt <= maxTime) &&
+      searchWords.every(word =>
+        `${entry.title}\n${entry.serialNo ?? ''}`.toLowerCase().includes(word),
+      ),
+  );
+  if (!workItemId || matches.length === 0) return matches;
+
+  const subtreeIds = database
+    .values<[string]>(sql`select id from ${selectSubtreeIds(projectId, workItemId)}`)
+    .flat();
+  return matches.filter(
+    entry => entry.workItemId !== null && subtreeIds.includes(entry.workItemId),
+  );
+}
+
+/** Returns the project's drafts and then its queued submissions, each with the latest first. */
+function listLocalEntries(database: LocalDatabase, projectId: string): RecordListEntry[] {
+  const queuedEntries = listOutboxItems(database, {
+    projectId,
+    entity: 'record',
+    states: UNSETTLED_STATES,
+  })
+    .reverse()
+    .flatMap(({ entityId, payload, state }) => {
+      if (payload.kind !== 'submit') return [];
+      const summary = findRecordSummary(database, entityId);
+      return {
+        ...createLocalEntry(entityId, payload.content, payload.files, summary),
+        outboxState: state,
+      };
+    });
+  const draftEntries = listDrafts<RecordFormValues>(database, 'record', projectId)
+    .filter(draft => !queuedEntries.some(entry => entry.id === draft.id))
+    .map(({ id, values }) => ({
+      ...createLocalEntry(id, values, values.files, findRecordSummary(database, id)),
+      hasDraft: true,
+    }));
+  return [...draftEntries, ...queuedEntries];
+}
+
+function addWorkItemPaths(database: LocalDatabase, entries: RecordListEntry[]): RecordListEntry[] {
+  const paths = getWorkItemPaths(
+    database,
+    entries.flatMap(entry => entry.workItemId ?? []),
+  );
+  return entries.map(entry => ({
+    ...entry,
+    workItemPath: paths.get(entry.workItemId ?? '') ?? [],
+  }));
+}
+
+/** Returns the cards of server records, with the state of any decision or reply that is queued. */
+export function getRecordListEntries(
+  database: LocalDatabase,
+  summaries: RecordSummary[],
+): RecordListEntry[] {
+  const queuedItems = listOutboxHeaders(database, { entity: 'record', states: UNSETTLED_STATES });
+  const outboxStates = new Map(queuedItems.map(item => [item.entityId, item.state]));
+  return addWorkItemPaths(
+    database,
+    summaries.map(summary => ({
+      ...createServerEntry(summary),
+      outboxState: outboxStates.get(summary.id),
+    })),
+  );
+}
+
+function listSummaries(
+  database: LocalDatabase,
+  condition: SQL | undefined,
+  limit?: number,
+): RecordSummary[] {
+  const query = database
+    .select()
+    .from(recordSummaryTable)
+    .where(condition)
+    .orderBy(desc(recordSummaryTable.occurredAt), desc(recordSummaryTable.serialNo));
+  return limit === undefined ? query.all() : query.limit(limit).all();
+}
+
+/** Returns the matching drafts and queued submissions, then the latest `limit` server records. */
+export function getModulePage(
+  database: LocalDatabase,
+  query: ModuleQuery,
+  limit: number,
+): ModulePage {
+  const localEntries = filterLocalEntries(
+    database,
+    listLocalEntries(database, query.projectId),
+    query,
+  );
+  const localIds = localEntries.map(entry => entry.id);
+  const condition = createCondition(query);
+  const countSummaries = (where: SQL | undefined): number =>
+    database.select({ rowCount: count() }).from(recordSummaryTable).where(where).get()?.rowCount ??
+    0;
+
+  const summaries = listSummaries(
+    database,
+    and(condition, notInArray(recordSummaryTable.id, localIds)),
+    limit,
+  );
+  const serverCount =
+    summaries.length < limit
+      ? summaries.length
+      : countSummaries(condition) -
+        countSummaries(and(condition, inArray(recordSummaryTable.id, localIds)));
+  return {
+    entries: [
+      ...addWorkItemPaths(database, localEntries),
+      ...getRecordListEntries(database, summaries),
+    ],
+    totalCount: localEntries.length + serverCount,
+  };
+}
+
+/** Returns every matching server record. Only an export needs them all. */
+export function listModuleSummaries(database: LocalDatabase, query: ModuleQuery): RecordSummary[] {
+  return listSummaries(database, createCondition(query));
+}

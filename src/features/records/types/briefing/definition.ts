@@ -1,0 +1,63 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import { createFactRow, createTextRow, getObservationRows } from '../../domain/detailRows';
+import {
+  commonRecordSchema,
+  createListSchema,
+  longTextSchema,
+  nameSchema,
+} from '../../domain/recordSchemas';
+import { listAttendees, type Signature } from '../../domain/signatures';
+import type { RecordTypeDefinition } from '../RecordTypeDefinition';
+
+export const briefing: RecordTypeDefinition<'briefing'> = {
+  schema: commonRecordSchema.safeExtend({
+    type: z.literal('briefing'),
+    extra: z.object({
+      level: z.enum(['project', 'section', 'team']).nullable(),
+      workProcess: nameSchema,
+      teamName: nameSchema,
+      briefer: nameSchema,
+      topic: longTextSchema,
+      method: longTextSchema,
+      qualityRequirements: longTextSchema,
+      safetyMeasures: longTextSchema,
+      attendees: createListSchema(z.string()),
+      signatures: z.array(z.custom<Signature>()),
+    }),
+  }),
+  getInitialExtra: (_project, author) => ({ level: 'team', briefer: author.displayName }),
+  getTemplate: ({ process }) => ({
+    topic: process?.name ?? '',
+    method: process?.method ?? '',
+    qualityRequirements: process?.qualityRequirements ?? '',
+    safetyMeasures: process?.safetyMeasures ?? '',
+  }),
+  getDetailRows: content => {
+    const { extra } = content;
+    return [
+      createFactRow(
+        'level',
+        t('briefing.level'),
+        extra.level ? t(`briefing.levels.${extra.level}`) : '',
+      ),
+      createFactRow('briefer', t('briefing.briefer'), extra.briefer),
+      createTextRow('topic', t('briefing.topic'), extra.topic),
+      createTextRow('method', t('briefing.method'), extra.method),
+      createTextRow(
+        'qualityRequirements',
+        t('briefing.qualityRequirements'),
+        extra.qualityRequirements,
+      ),
+      createTextRow('safetyMeasures', t('briefing.safetyMeasures'), extra.safetyMeasures),
+      ...getObservationRows(content),
+      {
+        kind: 'attendees',
+        key: 'attendees',
+        label: t('records.sections.attendees'),
+        items: listAttendees(extra),
+      },
+    ];
+  },
+};

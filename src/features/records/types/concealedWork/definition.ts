@@ -1,0 +1,24 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import { createSampleRow, createTextRow, getObservationRows } from '../../domain/detailRows';
+import {
+  commonRecordSchema,
+  inspectionExtraSchema,
+  longTextSchema,
+} from '../../domain/recordSchemas';
+import { getProcessTemplate } from '../../domain/templates';
+import type { RecordTypeDefinition } from '../RecordTypeDefinition';
+
+export const concealedWork: RecordTypeDefinition<'concealedWork'> = {
+  schema: commonRecordSchema.safeExtend({
+    type: z.literal('concealedWork'),
+    extra: inspectionExtraSchema.extend({ coveringWork: longTextSchema }),
+  }),
+  getTemplate: getProcessTemplate,
+  getDetailRows: content => [
+    createTextRow('coveringWork', t('inspections.coveringWork'), content.extra.coveringWork),
+    createSampleRow(content.extra),
+    ...getObservationRows(content),
+  ],
+};
