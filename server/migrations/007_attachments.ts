@@ -39,14 +39,19 @@ export async function up(knex: Knex): Promise<void> {
       )
       on attachments to kilopost_app;
 
-    -- A file that is not submitted yet is as visible as its record, or private if it is for a reply.
+    -- Until it is submitted, a file is as visible as its record; one that was taken off, or is
+    -- for a reply, is private.
     create policy select_as_member on attachments for select using (
       project_id = any ((select app.get_project_ids())::uuid[])
       and (
         is_submitted
         or purpose = 'drawing'
         or created_by = app.get_user_id()
-        or (purpose = 'submission' and (select true from quality_records where id = record_id))
+        or (
+          purpose = 'submission'
+          and not is_removed
+          and (select true from quality_records where id = record_id)
+        )
       )
     );
     -- The trigger prepare_attachment applies the rules for each role.

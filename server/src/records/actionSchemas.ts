@@ -53,14 +53,14 @@ const recordSnapshotSchema = z
     lng: z.number().nullable(),
     dueAt: timestampSchema.nullable(),
     checkpoints: z.array(checkpointSchema),
-    // Strict, because with its defaults the first member would match the extra of every type.
+    // Defaults let a member match any subset of its fields, so each is strict and subsets go first.
     extra: z.union([
+      extras.qualityCheckExtraSchema.strict(),
       extras.briefingExtraSchema.strict(),
       extras.firstPieceExtraSchema.strict(),
       extras.teamFirstPieceExtraSchema.strict(),
       extras.inspectionRequestExtraSchema.strict(),
       extras.concealedWorkExtraSchema.strict(),
-      extras.qualityCheckExtraSchema.strict(),
       extras.completionTestExtraSchema.strict(),
       extras.standbyExtraSchema.strict(),
       extras.instructionExtraSchema.strict(),

@@ -1,0 +1,20 @@
+import { randomBytes } from 'node:crypto';
+import { createDatabase, dropDatabase, withOwnerDatabase } from '../../dev/databaseServer.js';
+import { migrateDatabase } from '../../src/database/migrations.js';
+
+/** Migrates the template that each test file copies, and afterwards drops it and every copy. */
+export default async function createTemplateDatabase(project) {
+  const templateName = `kilopost_test_${randomBytes(4).toString('hex')}`;
+  await createDatabase(templateName);
+  await withOwnerDatabase(templateName, database => migrateDatabase(database, []));
+  project.provide('templateName', templateName);
+
+  return async () => {
+    const databaseNames = await withOwnerDatabase('postgres', database =>
+      database('pg_database').whereLike('datname', `${templateName}%`).pluck('datname'),
+    );
+    for (const databaseName of databaseNames) {
+      await dropDatabase(databaseName);
+    }
+  };
+}
