@@ -73,6 +73,7 @@ export default defineConfig(
     'android',
     'ios',
     'server',
+    'dev/public',
     '**/dist',
     '**/.expo',
     '**/generated',
