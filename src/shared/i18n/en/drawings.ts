@@ -1,1 +1,81 @@
-export const drawings = {};
+export const drawings = {
+  title: 'Drawings',
+  summary: '{{currentCount}} current · {{savedCount}} saved on this phone',
+  search: 'Search number or title',
+  matches_one: '{{count}} match in all folders',
+  matches_other: '{{count}} matches in all folders',
+  revision: 'Rev {{revision}}',
+  statuses: { current: 'Current', superseded: 'Superseded' },
+  folders: {
+    title: 'Folders',
+    unfiled: 'No folder',
+    more: '{{count}} more',
+    drawingCount_one: '{{count}} drawing',
+    drawingCount_other: '{{count}} drawings',
+  },
+  empty: {
+    title: 'No drawings yet',
+    adminHint:
+      'Upload the PDFs that the site builds from. Everyone then sees the current revision.',
+    memberHint: 'The drawings that your project’s admin uploads appear here.',
+  },
+  notPulled: {
+    title: 'Drawing list not downloaded',
+    hint: 'It arrives as soon as this phone reaches the server.',
+  },
+  offline: {
+    save: 'Save for offline',
+    stop: 'Stop',
+    saving: 'Saving {{number}} of {{drawingCount}}',
+    saved: 'Saved on this phone',
+  },
+  viewer: {
+    checkedAt: 'Status checked: {{time}}',
+    notChecked: 'Status not checked yet',
+    supersededTitle: 'Superseded. Don’t build from this.',
+    openCurrent: 'Open the current Rev {{revision}}',
+    supersededFileName: 'SUPERSEDED {{name}}',
+    queued: 'Others see this revision once it has uploaded.',
+    revisions_one: '{{count}} revision',
+    revisions_other: '{{count}} revisions',
+    history: 'Revision history',
+    missing: {
+      title: 'Drawing not found',
+      hint: 'Its upload was discarded, or it hasn’t reached this phone yet.',
+    },
+  },
+  upload: {
+    action: 'Upload',
+    newDrawing: 'Upload drawing',
+    newRevision: 'New revision',
+    adminOnly: 'Only a project admin can upload drawings.',
+    choosePdf: 'Choose a PDF',
+    choosePdfHint: 'One drawing number per file, up to 50 MB',
+    checkingPdf: 'Checking the file',
+    changePdf: 'Change',
+    uploading: 'Uploading',
+    uploaded: 'Drawing uploaded',
+    supersedes: 'Supersedes Rev {{revision}}',
+    supersedesDetail: 'of {{number}}, “{{title}}”.',
+    confirm: {
+      title: 'Supersede Rev {{revision}}?',
+      message:
+        'Rev {{revision}} becomes the current {{number}} for everyone. This revision stays viewable, marked as superseded:',
+      action: 'Upload and supersede',
+    },
+  },
+  fields: {
+    number: 'Drawing number',
+    revision: 'Revision',
+    title: 'Title',
+    titlePlaceholder: 'As in the title block',
+    folder: 'Folder',
+    folderPlaceholder: 'Optional, such as Bridges',
+  },
+  errors: {
+    fileRequired: 'Choose the drawing’s PDF.',
+    numberRequired: 'Enter the drawing number.',
+    revisionRequired: 'Enter the revision.',
+    titleRequired: 'Enter the drawing’s title.',
+  },
+};

@@ -1,3 +1,81 @@
 import type { Translations } from '../en';
 
-export const drawings: Translations['drawings'] = {};
+export const drawings: Translations['drawings'] = {
+  title: '图纸管理',
+  summary: '现行 {{currentCount}} 份 · 本机已存 {{savedCount}} 份',
+  search: '搜索图号或图名',
+  matches_one: '所有文件夹中有 {{count}} 个结果',
+  matches_other: '所有文件夹中有 {{count}} 个结果',
+  revision: '{{revision}} 版',
+  statuses: { current: '现行', superseded: '已作废' },
+  folders: {
+    title: '文件夹',
+    unfiled: '未分类',
+    more: '其余 {{count}} 个',
+    drawingCount_one: '{{count}} 份图纸',
+    drawingCount_other: '{{count}} 份图纸',
+  },
+  empty: {
+    title: '暂无图纸',
+    adminHint: '上传施工图 PDF，所有成员即可查看现行版本。',
+    memberHint: '项目管理员上传的图纸会显示在这里。',
+  },
+  notPulled: {
+    title: '图纸目录尚未下载',
+    hint: '连接服务器后会自动下载。',
+  },
+  offline: {
+    save: '离线保存',
+    stop: '停止',
+    saving: '正在保存 {{number}}/{{drawingCount}}',
+    saved: '已保存到本机',
+  },
+  viewer: {
+    checkedAt: '状态核对于 {{time}}',
+    notChecked: '状态尚未核对',
+    supersededTitle: '此版已作废，不得用于施工。',
+    openCurrent: '打开现行的 {{revision}} 版',
+    supersededFileName: '【已作废】{{name}}',
+    queued: '上传完成后，其他成员才能看到此版本。',
+    revisions_one: '{{count}} 个版本',
+    revisions_other: '{{count}} 个版本',
+    history: '版本记录',
+    missing: {
+      title: '未找到图纸',
+      hint: '该图纸的上传已被放弃，或尚未同步到本机。',
+    },
+  },
+  upload: {
+    action: '上传',
+    newDrawing: '上传图纸',
+    newRevision: '上传新版',
+    adminOnly: '只有项目管理员可以上传图纸。',
+    choosePdf: '选择 PDF',
+    choosePdfHint: '每个文件对应一个图号，最大 50 MB',
+    checkingPdf: '正在检查文件',
+    changePdf: '更换',
+    uploading: '正在上传',
+    uploaded: '图纸已上传',
+    supersedes: '将替代 {{revision}} 版',
+    supersedesDetail: '（{{number}}《{{title}}》）',
+    confirm: {
+      title: '替代 {{revision}} 版？',
+      message: '{{revision}} 版将成为 {{number}} 的现行版本。以下版本仍可查看，并标记为已作废：',
+      action: '上传并替代',
+    },
+  },
+  fields: {
+    number: '图号',
+    revision: '版次',
+    title: '图名',
+    titlePlaceholder: '与图签一致',
+    folder: '文件夹',
+    folderPlaceholder: '选填，如：桥梁',
+  },
+  errors: {
+    fileRequired: '请选择图纸的 PDF 文件。',
+    numberRequired: '请输入图号。',
+    revisionRequired: '请输入版次。',
+    titleRequired: '请输入图名。',
+  },
+};

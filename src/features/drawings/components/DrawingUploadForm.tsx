@@ -1,0 +1,109 @@
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ActionBar,
+  Banner,
+  bindTextField,
+  Button,
+  ConfirmSheet,
+  FormScrollView,
+  getFieldError,
+  ListCard,
+  TextField,
+  UnsavedChangesGuard,
+} from '../../../shared/ui';
+import { type DrawingUploadOptions, useDrawingUpload } from '../hooks/useDrawingUpload';
+import { DrawingFileField } from './DrawingFileField';
+import { DrawingUploadProgress } from './DrawingUploadProgress';
+import { FolderField } from './FolderField';
+import { RevisionRow } from './RevisionRow';
+
+const CODE_INPUT_PROPS = {
+  isMonospaced: true,
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  className: 'flex-1',
+} as const;
+
+export function DrawingUploadForm(options: DrawingUploadOptions): ReactElement {
+  const { t } = useTranslation();
+  const { drawingId, form, supersededRevision, confirmSheet } = useDrawingUpload(options);
+  const { file, revision } = form.values;
+  return (
+    <>
+      <FormScrollView form={form}>
+        <DrawingFileField
+          file={file}
+          error={getFieldError(form.errors, 'file')}
+          onChange={pickedFile => void form.setFieldValue('file', pickedFile)}
+        />
+        <View className="flex-row gap-3">
+          <TextField
+            label={t('drawings.fields.number')}
+            {...CODE_INPUT_PROPS}
+            {...bindTextField(form, 'number')}
+          />
+          <TextField
+            label={t('drawings.fields.revision')}
+            {...CODE_INPUT_PROPS}
+            {...bindTextField(form, 'revision')}
+          />
+        </View>
+        {supersededRevision && (
+          <Banner
+            icon={RotateCcwClock}
+            tone="amber"
+            title={t('drawings.upload.supersedes', { revision: supersededRevision.revision })}
+            message={t('drawings.upload.supersedesDetail', {
+              number: supersededRevision.number,
+              title: supersededRevision.title,
+            })}
+          />
+        )}
+        <TextField
+          label={t('drawings.fields.title')}
+          placeholder={t('drawings.fields.titlePlaceholder')}
+          {...bindTextField(form, 'title')}
+        />
+        <FolderField {...bindTextField(form, 'folder')} />
+      </FormScrollView>
+      {file && (
+        <DrawingUploadProgress
+          drawingId={drawingId}
+          sizeBytes={file.sizeBytes}
+          className="px-gutter py-3"
+        />
+      )}
+      <ActionBar>
+        <Button
+          icon={Upload}
+          label={t('drawings.upload.action')}
+          isLoading={form.isSubmitting}
+          onPress={form.handleSubmit}
+          className="flex-1"
+        />
+      </ActionBar>
+      <UnsavedChangesGuard form={form} />
+      {supersededRevision && (
+        <ConfirmSheet
+          {...confirmSheet}
+          icon={RotateCcwClock}
+          title={t('drawings.upload.confirm.title', { revision: supersededRevision.revision })}
+          message={t('drawings.upload.confirm.message', {
+            revision: revision.trim(),
+            number: supersededRevision.number,
+          })}
+          confirmLabel={t('drawings.upload.confirm.action')}
+        >
+          <ListCard>
+            <RevisionRow drawing={supersededRevision} />
+          </ListCard>
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSyncStatus } from '../../../shared/application/useSyncStatus';
+import { TransferProgress } from '../../attachments';
+import { useDrawingOutboxItem } from '../hooks/useDrawingOutboxItem';
+
+interface DrawingUploadProgressProps {
+  drawingId: string;
+  sizeBytes: number;
+  className?: string;
+}
+
+/** Renders only while the drawing's file is being sent. */
+export function DrawingUploadProgress({
+  drawingId,
+  sizeBytes,
+  className,
+}: DrawingUploadProgressProps): ReactElement | null {
+  const { t } = useTranslation();
+  const item = useDrawingOutboxItem(drawingId);
+  const upload = useSyncStatus('upload');
+  if (!item || upload?.itemId !== item.id) return null;
+  return (
+    <View className={className}>
+      <TransferProgress
+        label={t('drawings.upload.uploading')}
+        fraction={upload.fraction}
+        sizeBytes={sizeBytes}
+      />
+    </View>
+  );
+}

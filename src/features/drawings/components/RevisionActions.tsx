@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentProject } from '../../../shared/application/projectContext';
+import { ActionBar, Button, ListCard, Sheet, useSheet } from '../../../shared/ui';
+import { canUploadDrawings, type DrawingRevision } from '../domain/drawingRegister';
+import { RevisionRow } from './RevisionRow';
+
+interface RevisionActionsProps {
+  drawing: DrawingRevision;
+  /** Newest first. */
+  revisions: DrawingRevision[];
+  onOpenRevision: (drawingId: string) => void;
+}
+
+export function RevisionActions({
+  drawing,
+  revisions,
+  onOpenRevision,
+}: RevisionActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const project = useCurrentProject();
+  const sheet = useSheet();
+  const latestRevision = revisions.find(({ outboxState }) => outboxState !== 'failed') ?? drawing;
+  return (
+    <>
+      <ActionBar>
+        <Button
+          variant="secondary"
+          icon={RotateCcwClock}
+          label={t('drawings.viewer.revisions', { count: revisions.length })}
+          onPress={sheet.open}
+          className="shrink grow"
+        />
+        {canUploadDrawings(project) && (
+          <Button
+            label={t('drawings.upload.newRevision')}
+            onPress={() =>
+              navigation.navigate('DrawingUpload', {
+                projectId: project.id,
+                supersededDrawingId: latestRevision.id,
+              })
+            }
+            className="shrink grow"
+          />
+        )}
+      </ActionBar>
+      <Sheet
+        isVisible={sheet.isVisible}
+        onClose={sheet.close}
+        title={t('drawings.viewer.history')}
+        message={`${drawing.number} · ${drawing.title}`}
+      >
+        <ListCard>
+          {revisions.map(revision => (
+            <RevisionRow
+              key={revision.id}
+              drawing={revision}
+              onPress={() => {
+                onOpenRevision(revision.id);
+                sheet.close();
+              }}
+            />
+          ))}
+        </ListCard>
+      </Sheet>
+    </>
+  );
+}

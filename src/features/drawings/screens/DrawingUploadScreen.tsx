@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentProject } from '../../../shared/application/projectContext';
+import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import type { MainScreenProps } from '../../../shared/navigation/routes';
+import { NotAllowedView, QueryView, Screen, ScreenHeader, SyncBanner } from '../../../shared/ui';
+import { DrawingUploadForm } from '../components/DrawingUploadForm';
+import { getDrawingFormValues } from '../domain/drawingForm';
+import { canUploadDrawings } from '../domain/drawingRegister';
+import { listRevisions } from '../infrastructure/drawingQueries';
+
+export function DrawingUploadScreen({
+  navigation,
+  route,
+}: MainScreenProps<'DrawingUpload'>): ReactElement {
+  const { t } = useTranslation();
+  const { projectId, supersededDrawingId, folder = '' } = route.params;
+  const project = useCurrentProject();
+  const query = useLocalQuery(['drawingRegister', projectId], database =>
+    listRevisions(database, projectId),
+  );
+
+  const openUploadedDrawing = (drawingId: string): void => {
+    // The user may have left while the upload ran.
+    if (navigation.isFocused()) navigation.popTo('DrawingViewer', { projectId, drawingId });
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader
+        variant="editor"
+        title={t(
+          supersededDrawingId ? 'drawings.upload.newRevision' : 'drawings.upload.newDrawing',
+        )}
+        subtitle={project.name}
+      />
+      <SyncBanner />
+      {canUploadDrawings(project) ? (
+        <QueryView query={query}>
+          {register => (
+            <DrawingUploadForm
+              register={register}
+              initialValues={getDrawingFormValues(
+                register.find(({ id }) => id === supersededDrawingId),
+                folder,
+              )}
+              onUploaded={openUploadedDrawing}
+            />
+          )}
+        </QueryView>
+      ) : (
+        <NotAllowedView
+          hint={t(project.archived ? 'errors.project_archived' : 'drawings.upload.adminOnly')}
+        />
+      )}
+    </Screen>
+  );
+}
