@@ -2,3 +2,5 @@ export { WorkItemField } from './components/WorkItemField';
 export { WorkItemPickerSheet } from './components/WorkItemPickerSheet';
 export { formatWorkItemPath, formatWorkItemStakes } from './domain/workItemText';
 export { findWorkItem, getWorkItemPaths } from './infrastructure/workItemQueries';
+export { WorkItemEditorScreen } from './screens/WorkItemEditorScreen';
+export { WorkItemsScreen } from './screens/WorkItemsScreen';
