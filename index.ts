@@ -1,0 +1,7 @@
+import './src/global.css';
+
+import { registerRootComponent } from 'expo';
+
+import { NativeApp } from './src/app/NativeApp';
+
+registerRootComponent(NativeApp);
