@@ -1,0 +1,11 @@
+<resources>
+  <style name="BaseAppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="colorAccent">@color/accent</item>
+    <item name="colorPrimary">@color/primary</item>
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+  </style>
+  <style name="AppTheme" parent="BaseAppTheme" />
+</resources>
