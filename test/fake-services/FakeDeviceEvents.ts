@@ -1,0 +1,24 @@
+import type { DeviceEvents, Unsubscribe } from '../../src/shared/application/ports/DeviceEvents';
+
+export class FakeDeviceEvents implements DeviceEvents {
+  private readonly reconnectListeners = new Set<() => void>();
+  private readonly foregroundListeners = new Set<(isForeground: boolean) => void>();
+
+  onReconnect(listener: () => void): Unsubscribe {
+    this.reconnectListeners.add(listener);
+    return () => void this.reconnectListeners.delete(listener);
+  }
+
+  onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
+    this.foregroundListeners.add(listener);
+    return () => void this.foregroundListeners.delete(listener);
+  }
+
+  emitReconnect(): void {
+    [...this.reconnectListeners].forEach(listener => listener());
+  }
+
+  emitForegroundChange(isForeground: boolean): void {
+    [...this.foregroundListeners].forEach(listener => listener(isForeground));
+  }
+}
