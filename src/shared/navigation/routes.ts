@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { RecordType, WorkItem } from '../domain/models';
+import type { DraftKind } from '../infrastructure/database/draftStore';
 
 /** A screen whose parameters include `projectId` can call `useCurrentProject`. */
 interface ProjectParams {
@@ -46,7 +47,9 @@ export type MainStackParams = {
   Passkeys: undefined;
   Reauthentication: undefined;
   OutboxItem: { itemId: string };
+  BlockedDraft: { kind: DraftKind; draftId: string };
   RetainedCopies: undefined;
+  RetainedCopy: { copyId: string };
 
   Members: ProjectParams;
   MemberInvitation: ProjectParams;
