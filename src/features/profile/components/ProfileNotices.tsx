@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { formatElapsedTime } from '../../../shared/i18n/dateFormats';
+import { Banner } from '../../../shared/ui';
+import { countRetainedCopies } from '../infrastructure/retainedCopies';
+
+const MS_PER_MINUTE = 60_000;
+const MAX_CLOCK_OFFSET_MS = 5 * MS_PER_MINUTE;
+
+export function ClockNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { serverClock, statusStore } = useWorkspace();
+  // Each response of the server updates the offset and then the status.
+  const offsetMs = useSyncExternalStore(statusStore.addListener, () => serverClock.getOffsetMs());
+  if (Math.abs(offsetMs) <= MAX_CLOCK_OFFSET_MS) return null;
+
+  const duration = formatElapsedTime(
+    0,
+    Math.round(Math.abs(offsetMs) / MS_PER_MINUTE) * MS_PER_MINUTE,
+  );
+  return (
+    <Banner
+      icon={ClockAlert}
+      tone="amber"
+      title={t(offsetMs > 0 ? 'profile.clock.behind' : 'profile.clock.ahead', { duration })}
+      message={t('profile.clock.advice')}
+    />
+  );
+}
+
+export function RestoreNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: count = 0 } = useLocalQuery(['retainedCopyCount'], countRetainedCopies);
+  if (count === 0) return null;
+  return (
+    <Banner
+      icon={DatabaseBackup}
+      tone="amber"
+      title={t('profile.retained.cause')}
+      message={t('profile.retained.notice', { count })}
+      onPress={() => navigation.navigate('RetainedCopies')}
+    />
+  );
+}
