@@ -1,1 +1,1 @@
-export {};
+export { type AwaitingRecord, listAwaitingRecords } from './infrastructure/awaitingRecords';

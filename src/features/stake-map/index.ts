@@ -1,1 +1,1 @@
-export {};
+export { ProjectStrip } from './components/ProjectStrip';

@@ -1,1 +1,1 @@
-export {};
+export { isLogDue } from './infrastructure/isLogDue';

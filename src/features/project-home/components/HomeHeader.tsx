@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCurrentProject } from '../../../shared/application/projectContext';
+import { Icon, IconButton, Text, Touchable } from '../../../shared/ui';
+import { SyncStatusButton } from './SyncStatusButton';
+
+export function HomeHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: projectId, name, code, role } = useCurrentProject();
+  return (
+    <View className="min-h-16 flex-row items-center pb-2 pl-gutter pr-2 pt-3">
+      <Touchable
+        aria-label={t('home.switchProject', { name })}
+        onPress={() => navigation.dispatch(StackActions.popToTop())}
+        className="flex-1"
+      >
+        <View className="flex-row items-center gap-1">
+          <Text variant="title" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          <Icon icon={ChevronDown} color="muted-foreground" />
+        </View>
+        <Text variant="secondary" numberOfLines={1}>
+          <Text variant="mono">{code}</Text> · {t(`common.roles.${role}`)}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={Search}
+        label={t('common.search')}
+        onPress={() => navigation.navigate('Search', { projectId })}
+      />
+      <SyncStatusButton />
+    </View>
+  );
+}

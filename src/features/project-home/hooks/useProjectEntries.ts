@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { useNow } from '../../../shared/application/useNow';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
+import type { RoadProject } from '../../../shared/domain/models';
+import type { WithOutboxState } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
+import { listProjects } from '../../projects';
+import { getDownloadFraction } from '../infrastructure/downloadProgress';
+import { listTodoItems } from '../infrastructure/todoQueries';
+
+export interface ProjectEntry {
+  project: WithOutboxState<RoadProject>;
+  todoCount: number;
+  isDownloading: boolean;
+}
+
+export function useProjectEntries(): UseQueryResult<ProjectEntry[]> {
+  const { userId } = useWorkspace();
+  const nowMs = useNow();
+  return useLocalQuery(
+    ['projectEntries', nowMs],
+    database =>
+      listProjects(database).map(project => ({
+        project,
+        todoCount: listTodoItems(database, project, userId, nowMs).length,
+        isDownloading: getDownloadFraction(database, project) !== null,
+      })),
+    { shouldKeepPreviousData: true },
+  );
+}

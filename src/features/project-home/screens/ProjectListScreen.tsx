@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRefresh } from '../../../shared/application/useRefresh';
+import type { MainScreenProps } from '../../../shared/navigation/routes';
+import {
+  Avatar,
+  FloatingButton,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Section,
+  SyncBanner,
+  Touchable,
+} from '../../../shared/ui';
+import { useAccount } from '../../auth';
+import { NoProjectsView } from '../components/NoProjectsView';
+import { ProjectEntryCard } from '../components/ProjectEntryCard';
+import { type ProjectEntry, useProjectEntries } from '../hooks/useProjectEntries';
+
+function renderEntry(entry: ProjectEntry): ReactElement {
+  return <ProjectEntryCard key={entry.project.id} entry={entry} />;
+}
+
+export function ProjectListScreen({ navigation }: MainScreenProps<'ProjectList'>): ReactElement {
+  const { t } = useTranslation();
+  const { canCreateProjects, displayName } = useAccount();
+  const refresh = useRefresh();
+  const query = useProjectEntries();
+  const activeEntries = query.data?.filter(entry => !entry.project.archived) ?? [];
+  const archivedEntries = query.data?.filter(entry => entry.project.archived) ?? [];
+  const openCreation = (): void => navigation.navigate('ProjectCreation');
+
+  return (
+    <Screen>
+      <ScreenHeader
+        variant="page"
+        title={t('home.projectList.title')}
+        subtitle={
+          activeEntries.length > 0 &&
+          t('home.projectList.activeCount', { count: activeEntries.length })
+        }
+      >
+        <Touchable
+          aria-label={t('common.tabs.profile')}
+          onPress={() => navigation.navigate('Profile')}
+          className="mr-1.5 h-touch w-touch items-center justify-center"
+        >
+          <Avatar name={displayName} />
+        </Touchable>
+      </ScreenHeader>
+      <SyncBanner />
+      <QueryView query={query}>
+        {entries =>
+          entries.length === 0 ? (
+            <NoProjectsView onCreate={openCreation} />
+          ) : (
+            <>
+              <ScreenScrollView onRefresh={refresh} hasFloatingButton={canCreateProjects}>
+                {activeEntries.map(renderEntry)}
+                {archivedEntries.length > 0 && (
+                  <Section title={t('home.projectList.archived')}>
+                    {archivedEntries.map(renderEntry)}
+                  </Section>
+                )}
+              </ScreenScrollView>
+              {canCreateProjects && (
+                <FloatingButton label={t('projects.create')} onPress={openCreation} />
+              )}
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
