@@ -65,7 +65,7 @@ async function runSeed(
   console.log(`Seeding database ${databaseName}…`);
   await setSeedState(ownerDatabase, databaseName, 'started');
   const server = await startServer(app, '127.0.0.1', 0);
-  await seedDevDatabase({ apiUrl: getServerUrl(server), ownerDatabase });
+  await seedDevDatabase(getServerUrl(server), ownerDatabase);
   server.close();
   await setSeedState(ownerDatabase, databaseName, 'complete');
 }

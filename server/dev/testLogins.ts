@@ -20,12 +20,24 @@ export const TEST_LOGINS = {
     displayName: 'Maya Okafor',
     organisation: 'Meridian Supervision',
   },
+  secondContractor: {
+    email: 'contractor2@example.com',
+    displayName: 'Priya Nair',
+    organisation: 'Northline Road and Bridge',
+  },
+  secondSupervisor: {
+    email: 'supervisor2@example.com',
+    displayName: 'Tomas Berg',
+    organisation: 'Meridian Supervision',
+  },
   adminWithoutProjects: {
     email: 'admin2@example.com',
     displayName: 'Daniel Reyes',
     organisation: 'Lakeside Highways',
   },
 } satisfies Record<string, TestLogin>;
+
+export type LoginName = keyof typeof TEST_LOGINS;
 
 export const PROJECT_CREATOR_EMAILS = [
   TEST_LOGINS.admin.email,
