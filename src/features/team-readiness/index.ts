@@ -1,1 +1,2 @@
-export {};
+export { TeamReadinessScreen } from './screens/TeamReadinessScreen';
+export { WorkTeamScreen } from './screens/WorkTeamScreen';

@@ -2,6 +2,8 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { parseDecimal } from './decimals';
+import { MAX_NAME_LENGTH } from './limits';
+import { isSameName } from './names';
 import { formatStake, parseStake, suggestStake } from './stakes';
 
 // Each schema takes a field's text and outputs the stored value. Messages are functions, so they
@@ -18,6 +20,17 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export function createRequiredTextSchema(maxLength: number, getMessage: () => string): z.ZodString {
   return createTextSchema(maxLength).min(1, { error: getMessage });
+}
+
+/** Refuses a duplicate on the phone, so that an offline user learns of it before the upload. */
+export function createUniqueNameSchema(
+  takenNames: string[],
+  getMessage: () => string,
+): z.ZodString {
+  return createRequiredTextSchema(MAX_NAME_LENGTH, getMessage).refine(
+    name => !takenNames.some(takenName => isSameName(takenName, name)),
+    { error: () => t('errors.duplicate_name') },
+  );
 }
 
 export const emailSchema = z

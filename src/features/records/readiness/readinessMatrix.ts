@@ -3,7 +3,12 @@ import type { LocalDatabase } from '../../../shared/infrastructure/database/Loca
 import { listWorkProcesses } from '../../work-processes';
 import { listWorkTeams } from '../../work-teams';
 import { createUnbriefedWorkerLookup } from './briefedWorkers';
-import { evaluateReadiness, type Readiness } from './readinessRules';
+import {
+  evaluateReadiness,
+  findOpenBriefing,
+  type Readiness,
+  type ReadinessStep,
+} from './readinessRules';
 import { listStepCandidates } from './stepCandidates';
 
 export interface TeamReadinessRow extends Readiness {
@@ -12,6 +17,7 @@ export interface TeamReadinessRow extends Readiness {
   /** Null for a name that records use but the list of teams lacks. */
   teamId: string | null;
   unbriefedCount: number;
+  openBriefing: ReadinessStep | null;
 }
 
 export interface ProcessReadiness {
@@ -67,6 +73,7 @@ export function listReadiness(database: LocalDatabase, projectId: string): Proce
           teamName: team?.name ?? teamName,
           teamId: team?.id ?? null,
           unbriefedCount: team ? listUnbriefed(processName, team).length : 0,
+          openBriefing: findOpenBriefing(processCandidates, teamKey),
           ...evaluateReadiness(processCandidates, teamKey),
         };
       })

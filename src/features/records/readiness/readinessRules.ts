@@ -20,6 +20,8 @@ const STATE_ORDER = [
 
 export type ReadinessState = (typeof STATE_ORDER)[number];
 
+const OPEN_STATES: ReadinessState[] = ['submitted', 'queued', 'refused', 'returned', 'draft'];
+
 export interface ReadinessStep {
   type: ReadinessStepType;
   state: ReadinessState;
@@ -72,4 +74,16 @@ export function evaluateReadiness(candidates: StepCandidate[], teamKey: string):
     isSampleItsPiece ? { ...ownFirstPiece, type: 'teamFirstPiece' } : teamFirstPiece,
   ];
   return { steps, isCleared: steps.every(step => step.state === 'approved') };
+}
+
+/** Returns the team's briefing that is still under way, even when an earlier one is approved. */
+export function findOpenBriefing(
+  candidates: StepCandidate[],
+  teamKey: string,
+): ReadinessStep | null {
+  const openCandidates = candidates.filter(
+    candidate => candidate.teamKey === teamKey && OPEN_STATES.includes(candidate.state),
+  );
+  const step = selectStep('briefing', openCandidates);
+  return step.state === 'missing' ? null : step;
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { getNameKey } from '../../../shared/domain/names';
@@ -118,7 +118,7 @@ function listQueuedCandidates(database: LocalDatabase, projectId: string): Local
 }
 
 function listDraftCandidates(database: LocalDatabase, projectId: string): LocalCandidate[] {
-  const { id, kind, values, baseVersion, updatedAt } = draftTable;
+  const { id, kind, values, updatedAt } = draftTable;
   const fields = selectContentFields(values, '$');
   return database
     .select({ ...fields, recordId: id, changedAt: updatedAt })
@@ -127,7 +127,6 @@ function listDraftCandidates(database: LocalDatabase, projectId: string): LocalC
       and(
         eq(kind, 'record'),
         eq(draftTable.projectId, projectId),
-        isNull(baseVersion),
         inArray(fields.type, TEAM_RECORD_TYPES),
       ),
     )

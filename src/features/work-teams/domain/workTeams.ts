@@ -9,7 +9,10 @@ export function canEditWorkTeams({ role, archived }: RoadProject): boolean {
   return !archived && (role === 'admin' || role === 'contractor');
 }
 
-export function isPerformingProcess(team: WorkTeam, processName: string): boolean {
+export function isPerformingProcess(
+  team: Pick<WorkTeam, 'workProcesses'>,
+  processName: string,
+): boolean {
   return team.workProcesses.some(name => isSameName(name, processName));
 }
 

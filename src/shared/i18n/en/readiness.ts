@@ -7,6 +7,7 @@ export const readiness = {
   unbriefedCount_other: '{{count}} not briefed',
   cellLabel: '{{team}}, {{process}}, {{step}}: {{state}}',
   steps: { briefing: 'Briefing', firstPiece: 'First piece', teamFirstPiece: 'Team piece' },
+  columns: { briefing: 'Briefing', firstPiece: 'First\npiece', teamFirstPiece: 'Team\npiece' },
   states: {
     approved: 'Approved',
     submitted: 'In review',
@@ -43,13 +44,10 @@ export const readiness = {
     start: 'Start a new one',
   },
   team: {
-    processes: 'Processes',
     noProcesses: 'This team has no processes yet.',
-    roster: 'Roster',
     noRoster: 'Nobody is on the roster yet. It fills the attendees of a briefing.',
     chooseProcesses: 'Choose processes',
-    addWorkers: 'Add workers',
-    leader: 'Leader',
+    nameSeparator: ', ',
     allBriefed: 'Everyone on the roster is briefed',
     startBriefing: 'Start briefing',
   },

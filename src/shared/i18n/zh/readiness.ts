@@ -9,6 +9,7 @@ export const readiness: Translations['readiness'] = {
   unbriefedCount_other: '{{count}} 人未交底',
   cellLabel: '{{team}}，{{process}}，{{step}}：{{state}}',
   steps: { briefing: '技术交底', firstPiece: '首件认可', teamFirstPiece: '班组首件' },
+  columns: { briefing: '技术\n交底', firstPiece: '首件\n认可', teamFirstPiece: '班组\n首件' },
   states: {
     approved: '已批准',
     submitted: '审批中',
@@ -45,13 +46,10 @@ export const readiness: Translations['readiness'] = {
     start: '重新发起',
   },
   team: {
-    processes: '承担工序',
     noProcesses: '该班组尚未承担任何工序。',
-    roster: '花名册',
     noRoster: '花名册尚无人员。技术交底时可据此填入参加人员。',
     chooseProcesses: '选择工序',
-    addWorkers: '添加人员',
-    leader: '班组长',
+    nameSeparator: '、',
     allBriefed: '花名册人员均已交底',
     startBriefing: '发起交底',
   },

@@ -13,6 +13,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className'
   icon?: IconSource;
   trailing?: ReactNode;
   isMonospaced?: boolean;
+  /** One line of text that wraps: the box grows with it, and the return key adds no line break. */
+  isWrapping?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -23,6 +25,7 @@ export function TextBox({
   icon,
   trailing,
   isMonospaced = false,
+  isWrapping = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -35,6 +38,8 @@ export function TextBox({
       {icon && <Icon icon={icon} size={18} color="muted-foreground" />}
       <TextInput
         aria-label={label}
+        multiline={isWrapping}
+        submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette['muted-foreground']}
