@@ -13,13 +13,12 @@ export const browserHttpAdapter: AxiosAdapter = async config => {
 };
 
 export const browserDeviceEvents: DeviceEvents = {
-  onReconnect: listener => {
+  onNetworkChange: listener => {
     const subscription = new AbortController();
-    const notifyIfOnline = (): void => {
-      if (!readPreviewSettings().isOffline) listener();
-    };
-    window.addEventListener('online', notifyIfOnline, subscription);
-    window.addEventListener('storage', notifyIfOnline, subscription);
+    // The panel's switch arrives as a storage event.
+    for (const eventName of ['online', 'offline', 'storage']) {
+      window.addEventListener(eventName, listener, subscription);
+    }
     return () => subscription.abort();
   },
   onForegroundChange: listener => {

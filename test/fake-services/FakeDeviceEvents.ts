@@ -4,7 +4,7 @@ export class FakeDeviceEvents implements DeviceEvents {
   private readonly reconnectListeners = new Set<() => void>();
   private readonly foregroundListeners = new Set<(isForeground: boolean) => void>();
 
-  onReconnect(listener: () => void): Unsubscribe {
+  onNetworkChange(listener: () => void): Unsubscribe {
     this.reconnectListeners.add(listener);
     return () => void this.reconnectListeners.delete(listener);
   }

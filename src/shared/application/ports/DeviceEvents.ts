@@ -1,7 +1,7 @@
 export type Unsubscribe = () => void;
 
 export interface DeviceEvents {
-  /** Fires when a network appears. It prompts a retry, and does not prove that the API answers. */
-  onReconnect(listener: () => void): Unsubscribe;
+  /** Fires when a network appears or disappears. Only a request shows whether the API answers. */
+  onNetworkChange(listener: () => void): Unsubscribe;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
 }

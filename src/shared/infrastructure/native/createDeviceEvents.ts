@@ -9,14 +9,14 @@ export function createDeviceEvents(): DeviceEvents {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    onReconnect(listener) {
+    onNetworkChange(listener) {
       let previousType: string | undefined;
       return NetInfo.addEventListener(state => {
         // NetInfo reports the current state at once, and then every change of signal strength.
         const type = state.isConnected ? state.type : 'none';
         const hasChanged = previousType !== undefined && type !== previousType;
         previousType = type;
-        if (hasChanged && state.isConnected) listener();
+        if (hasChanged) listener();
       });
     },
 

@@ -32,7 +32,7 @@ export class SyncEngine {
     this.isStopped = false;
     this.context.api.open();
     this.subscriptions = [
-      deviceEvents.onReconnect(() => void this.syncNow()),
+      deviceEvents.onNetworkChange(() => void this.syncNow()),
       deviceEvents.onForegroundChange(isForeground => this.setForeground(isForeground)),
     ];
     this.setForeground(true);
