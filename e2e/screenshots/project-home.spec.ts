@@ -1,0 +1,64 @@
+import { createApiUser } from '../support/ApiUser';
+import { expect, test } from '../support/fixtures';
+import { openProject } from '../support/homeNavigation';
+import { createEmptyProjectFixture } from '../support/projectFixture';
+
+test('a supervisor', async ({ openPhone, t, captureScreen }) => {
+  const phone = await openPhone('supervisor@example.com');
+  await phone.expectText(t('home.projectList.nothingWaiting'));
+  await openProject(phone);
+  await captureScreen(phone, 'project-home--supervisor');
+  await phone.getText(t('home.links.workProcesses')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'project-home--scrolled');
+
+  await phone.tapText(t('home.summary.passedFirstTime'));
+  await phone.tapText(t('home.summary.selections.notPassedFirstTime'));
+  await captureScreen(phone, 'summary-records--returned');
+  await phone.tapButton(t('common.back'));
+
+  await phone.tapTab(t('common.tabs.todo'));
+  await captureScreen(phone, 'todo--supervisor');
+  await phone.tapTab(t('common.tabs.home'));
+  await phone.tapText('QS-TJ2');
+  await expect(phone.getText(t('home.projectList.downloading'))).toBeHidden();
+  await captureScreen(phone, 'project-list--default');
+});
+
+test('a contractor without a signal', async ({ openPhone, t, captureScreen }) => {
+  const phone = await openPhone('contractor@example.com');
+  await openProject(phone);
+  await phone.tapTab(t('common.tabs.todo'));
+  await captureScreen(phone, 'todo--contractor');
+
+  await phone.tapTab(t('common.tabs.home'));
+  await phone.setOffline(true);
+  await phone.expectText(t('sync.offline.title'));
+  await captureScreen(phone, 'project-home--offline');
+});
+
+test('a new project', async ({ openPhone, t, captureScreen }) => {
+  const { admin, supervisor, project } = await createEmptyProjectFixture();
+  const adminPhone = await openPhone(admin.email);
+  await adminPhone.expectText(t('home.projectList.nothingWaiting'));
+  await captureScreen(adminPhone, 'project-list--admin');
+  await openProject(adminPhone, project.name);
+  await captureScreen(adminPhone, 'project-home--new');
+  await adminPhone.tapText(t('home.summary.overdue'));
+  await captureScreen(adminPhone, 'summary-records--empty');
+
+  const supervisorPhone = await openPhone(supervisor.email);
+  await openProject(supervisorPhone, project.name);
+  await supervisorPhone.tapTab(t('common.tabs.todo'));
+  await captureScreen(supervisorPhone, 'todo--empty');
+});
+
+test('a user without projects', async ({ openPhone, t, captureScreen }) => {
+  const phone = await openPhone((await createApiUser('Noor Haddad')).email);
+  await phone.expectText(t('home.projectList.emptyTitle'));
+  await captureScreen(phone, 'project-list--empty');
+
+  await phone.setOffline(true);
+  await phone.page.reload();
+  await phone.expectText(t('common.loadFailed'));
+  await captureScreen(phone, 'project-list--error');
+});
