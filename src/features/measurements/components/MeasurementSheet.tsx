@@ -27,7 +27,7 @@ interface MeasurementSheetProps {
   values: MeasurementValues;
   hasFormError: boolean;
   onChange: (values: MeasurementValues) => void;
-  /** Exactly one of `onRemove` and `onFinish` is called, after the sheet has closed. */
+  /** Exactly one of `onRemove` and `onFinish` is called. The parent then unmounts the sheet. */
   onRemove: () => void;
   onFinish: () => void;
 }
@@ -52,7 +52,6 @@ export function MeasurementSheet({
 
   const changeValues = (changes: Partial<MeasurementValues>): void =>
     onChange({ ...values, ...changes });
-  const removeItem = (): void => closeThenRun(onRemove);
   const closeIfValid = (): void => {
     if (Object.keys(definitionErrors).length === 0) closeThenRun(onFinish);
     else setShouldShowErrors(true);
@@ -71,7 +70,7 @@ export function MeasurementSheet({
             icon={Trash2}
             color="red"
             label={t('measurements.removal.action')}
-            onPress={readingCount > 0 ? removalSheet.open : removeItem}
+            onPress={readingCount > 0 ? removalSheet.open : () => closeThenRun(onRemove)}
           />
           <Button icon={Check} label={t('common.done')} onPress={closeIfValid} className="flex-1" />
         </View>
@@ -115,7 +114,7 @@ export function MeasurementSheet({
         title={t('measurements.removal.title')}
         message={t('measurements.removal.message', { count: readingCount })}
         confirmLabel={t('common.remove')}
-        onConfirm={removeItem}
+        onConfirm={onRemove}
       />
     </Sheet>
   );

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +42,6 @@ export const TextListSection = memo(function TextListSection({
                 isWrapping={path === 'checkpoints'}
                 label={t(`workProcesses.${path}.row`, { number })}
                 placeholder={t(`workProcesses.${path}.add`)}
-                icon={isLast ? Plus : undefined}
                 value={text}
                 error={Array.isArray(errors) ? errors[index] : undefined}
                 onChangeText={newText => replaceRow(index, newText.split(/[\r\n]+/))}

@@ -34,11 +34,10 @@ export const workProcesses = {
   library: {
     title: 'Starter processes',
     subtitle: 'Choose one to review and add',
-    notice:
-      'The limits are typical figures from site forms, not a standard. Your contract decides.',
+    notice: 'Limits come from site forms, not from a standard. Your contract decides.',
     added: 'Added to this project',
     reviewTitle: 'Check each limit against your contract.',
-    reviewMessage: 'Tap an item to change it or to fill in a missing limit.',
+    reviewMessage: 'Tap an item to set its limits.',
   },
   fields: {
     name: 'Process name',

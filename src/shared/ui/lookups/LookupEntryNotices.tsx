@@ -1,9 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '../feedback/Banner';
-import { OUTBOX_STATE_STYLES } from '../sync/OutboxStateChip';
+import { OutboxStateChip } from '../sync/OutboxStateChip';
 import type { LookupEntry } from './LookupList';
 
 export function LookupEntryNotices({ entry }: { entry: LookupEntry }): ReactElement {
@@ -12,7 +13,9 @@ export function LookupEntryNotices({ entry }: { entry: LookupEntry }): ReactElem
   return (
     <>
       {outboxState && (
-        <Banner {...OUTBOX_STATE_STYLES[outboxState]} title={t(`sync.states.${outboxState}`)} />
+        <View className="self-start">
+          <OutboxStateChip state={outboxState} />
+        </View>
       )}
       {archived && (
         <Banner icon={Archive} tone="gray" message={t('common.lookup.archivedNotice')} />
