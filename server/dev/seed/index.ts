@@ -20,7 +20,6 @@ export async function seedDevDatabase(apiUrl: string, ownerDatabase: Knex): Prom
   );
   const clients = Object.fromEntries(clientEntries) as SeedContext['clients'];
 
-  for (const plan of [planQingshan(), planEastRiver(), planAirportRoad()]) {
-    await writeProject({ clients, ownerDatabase }, plan);
-  }
+  const plans = [planQingshan(), planEastRiver(), planAirportRoad()];
+  await Promise.all(plans.map(plan => writeProject({ clients, ownerDatabase }, plan)));
 }

@@ -5,7 +5,7 @@ import { formatStake } from './stakes.js';
 
 const LOGGED_DAY_COUNT = 34;
 const DAYS_OFF_AGO = [9, 16, 23, 30];
-const MAX_ACTIVITY_COUNT = 3;
+const MAX_LINE_COUNT = 3;
 const MEAN_TEMPERATURES_C = [11, 12, 16, 20, 24, 27, 29, 29, 25, 20, 16, 12];
 
 function describeActivity({ title, description, range, workItem }: RecordPlan): string {
@@ -21,26 +21,23 @@ function listProblems(record: RecordPlan): { problem: string; action: string }[]
   if (!decision || decision.action === 'approve') {
     return [];
   }
-  const verb = decision.action === 'reject' ? 'Rejected' : 'Returned';
+  const outcome = decision.action === 'reject' ? 'rejected' : 'returned for correction';
   return [
-    {
-      problem: `${record.title} was not acceptable as submitted.`,
-      action: `${verb} it: “${decision.comment}”`,
-    },
+    { problem: `${record.title}: ${decision.comment}`, action: `${record.title} ${outcome}.` },
   ];
 }
 
 function planLogEntry(day: Date, records: RecordPlan[]): LogEntryPlan {
   const date = formatLocalDate(day);
   const dayRecords = records.filter(record => formatLocalDate(record.occurredAt) === date);
-  const problems = dayRecords.flatMap(listProblems);
+  const problems = dayRecords.flatMap(listProblems).slice(0, MAX_LINE_COUNT);
   const isWorkingDay = dayRecords.length > 0;
   const summary = isWorkingDay
     ? expandTemplate('{86-140} workers and {22-38} machines on site.')
     : 'Rain stopped earthworks and paving. Checked temporary drainage and reviewed test reports.';
   const activities = dayRecords
     .filter(record => record.content.type !== 'instruction')
-    .slice(0, MAX_ACTIVITY_COUNT)
+    .slice(0, MAX_LINE_COUNT)
     .map(describeActivity);
 
   return {

@@ -6,6 +6,7 @@ import type { measurementDefinitionSchema } from '../../../src/records/contentSc
 import type { recordInputSchema } from '../../../src/records/schemas.js';
 import type { WorkItem } from '../../../src/work-items/schemas.js';
 import type { LoginName } from '../../testLogins.js';
+import type { Sheet } from '../files/drawings/Sheet.js';
 import type { PhotoSubject } from '../files/photos.js';
 import type { StakeRange } from './stakes.js';
 
@@ -116,6 +117,17 @@ export interface RecordPlan {
 
 export type LogEntryPlan = Omit<LogEntryInput, 'projectId' | 'version'>;
 
+export interface DrawingPlan {
+  folder: string;
+  number: string;
+  title: string;
+  revision: string;
+  issuedAt: Date;
+  note: string;
+  /** Each function draws the views of one page. */
+  pages: ((sheet: Sheet) => void)[];
+}
+
 export interface ProjectPlan {
   name: string;
   code: string;
@@ -126,4 +138,5 @@ export interface ProjectPlan {
   units: WorkItemPlan[];
   records: RecordPlan[];
   logEntries?: LogEntryPlan[];
+  drawings?: DrawingPlan[];
 }

@@ -8,7 +8,7 @@ interface Arch {
   loopWidth: number;
 }
 
-const POINTS_PER_ARCH = 12;
+const POINTS_PER_ARCH = 18;
 const ARCH_WIDTH = 17;
 // In the signature's viewBox, 0 0 300 150.
 const BASELINE_Y = 98;

@@ -18,50 +18,50 @@ export interface SeedClient {
   acceptInvitations(): Promise<unknown>;
 }
 
+async function sendRequest<Result>(
+  method: string,
+  url: string,
+  token: string,
+  body?: object,
+): Promise<Result> {
+  const isForm = body instanceof FormData;
+  const response = await fetch(url, {
+    method,
+    headers: {
+      Authorization: `Bearer ${token}`,
+      // Compression only costs time on loopback.
+      'Accept-Encoding': 'identity',
+      ...(!isForm && { 'Content-Type': 'application/json' }),
+    },
+    body: isForm ? body : JSON.stringify(body),
+  });
+  if (!response.ok) {
+    throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`);
+  }
+  return (await response.json()) as Result;
+}
+
 /** Signs in, which creates the account, and sets its profile. */
 export async function createSeedClient(
   apiUrl: string,
   { email, ...profile }: TestLogin,
 ): Promise<SeedClient> {
-  const headers = new Headers();
-
-  async function sendRequest<Result>(
-    method: string,
-    path: string,
-    body?: FormData | Blob,
-  ): Promise<Result> {
-    const response = await fetch(apiUrl + path, { method, headers, body });
-    if (!response.ok) {
-      throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
-    }
-    return (await response.json()) as Result;
-  }
-
-  function sendJson<Result>(method: string, path: string, body: object): Promise<Result> {
-    return sendRequest(
-      method,
-      path,
-      new Blob([JSON.stringify(body)], { type: 'application/json' }),
-    );
-  }
-
-  const { token } = await sendJson<Session>('POST', '/dev/sign-in', { email });
-  headers.set('Authorization', `Bearer ${token}`);
-  await sendJson('PATCH', '/me', profile);
+  const { token } = await sendRequest<Session>('POST', `${apiUrl}/dev/sign-in`, '', { email });
+  await sendRequest('PATCH', `${apiUrl}/me`, token, profile);
 
   return {
     saveResource: (collectionPath, input, id = randomUUID()) =>
-      sendJson('PUT', `${collectionPath}/${id}`, input),
+      sendRequest('PUT', `${apiUrl}${collectionPath}/${id}`, token, input),
     applyAction: ({ id, version }, action, input) =>
-      sendJson('POST', `/records/${id}/${action}`, { version, ...input }),
+      sendRequest('POST', `${apiUrl}/records/${id}/${action}`, token, { version, ...input }),
     uploadFile(fields, bytes) {
       const form = new FormData();
       for (const [name, value] of Object.entries({ id: randomUUID(), ...fields })) {
         form.append(name, value);
       }
       form.append('file', new Blob([bytes]));
-      return sendRequest('POST', '/attachments', form);
+      return sendRequest('POST', `${apiUrl}/attachments`, token, form);
     },
-    acceptInvitations: () => sendRequest('GET', '/projects'),
+    acceptInvitations: () => sendRequest('GET', `${apiUrl}/projects`, token),
   };
 }

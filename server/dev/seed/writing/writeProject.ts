@@ -6,6 +6,7 @@ import type { LogEntryPlan, ProjectPlan, WorkItemPlan } from '../planning/plans.
 import { formatStake } from '../planning/stakes.js';
 import { flattenWorkItems } from '../planning/workItems.js';
 import type { ProjectContext, SeedContext } from './context.js';
+import { writeDrawings } from './writeDrawings.js';
 import { writeRecords } from './writeRecords.js';
 
 async function createProject({ clients }: SeedContext, plan: ProjectPlan): Promise<string> {
@@ -105,6 +106,7 @@ export async function writeProject(seedContext: SeedContext, plan: ProjectPlan):
   const [workItemIds] = await Promise.all([
     writeWorkItems(context, plan.units),
     writeProcessesAndTeams(context, plan),
+    writeDrawings(context, plan),
     writeLogEntries(context, plan.logEntries ?? []),
   ]);
   await writeRecords(context, workItemIds, plan.records);

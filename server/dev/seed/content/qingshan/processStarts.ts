@@ -1,3 +1,4 @@
+import { renderCompactionReport } from '../../files/compactionReport.js';
 import { getPastTime } from '../../planning/calendar.js';
 import type { RecordPlan } from '../../planning/plans.js';
 import { buildFirstPiece, planPhoto } from '../../planning/recordContent.js';
@@ -33,6 +34,7 @@ function planEmbankmentSample(): RecordPlan {
       planPhoto('embankment', 'Trial section after six passes'),
       planPhoto('base', 'Surface at test point 4'),
       planPhoto('embankment'),
+      { kind: 'pdf', name: 'Compaction test, borrow pit 2.pdf', renderPdf: renderCompactionReport },
     ],
     laterActions: [
       {

@@ -5,6 +5,7 @@ import { planRoutineRecords } from '../../planning/routineRecords.js';
 import { SITE_MEMBERS } from '../members.js';
 import { BOX_CULVERT } from '../processes/culverts.js';
 import { TEAMS } from '../teams.js';
+import { DRAWINGS } from './drawings.js';
 import { planProcessStarts } from './processStarts.js';
 import { planRejectedRecords, planReturnedRecords } from './refusedRecords.js';
 import { planSubmittedRecords } from './submittedRecords.js';
@@ -42,5 +43,6 @@ export function planQingshan(): ProjectPlan {
     units: UNITS,
     records,
     logEntries: planLogEntries(records),
+    drawings: DRAWINGS,
   };
 }
