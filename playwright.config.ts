@@ -1,7 +1,38 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
-import { PREVIEW_URL } from './e2e/support/addresses';
+import { EXPO_ENVIRONMENT } from './dev/scripts/expoEnvironment';
+import {
+  API_PORT,
+  API_URL,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  shouldUseDevServers,
+} from './e2e/support/addresses';
 import { findChromium } from './e2e/support/findChromium';
+
+const TEST_SERVERS: PlaywrightTestConfig['webServer'] = [
+  {
+    name: 'API',
+    command: 'node --import tsx dev/main.ts --temporary',
+    cwd: 'server',
+    env: { HOST: '127.0.0.1', PORT: String(API_PORT) },
+    url: `${API_URL}/health`,
+    timeout: 300_000,
+    // The API drops its temporary database on this signal.
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  },
+  {
+    name: 'Preview',
+    command: [
+      'npx expo export --platform web --output-dir dist',
+      `node ../e2e/support/serveDirectory.mjs dist ${PREVIEW_PORT}`,
+    ].join(' && '),
+    cwd: 'dev',
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_PREVIEW_API_URL: API_URL },
+    url: PREVIEW_URL,
+    timeout: 600_000,
+  },
+];
 
 export default defineConfig({
   fullyParallel: true,
@@ -10,6 +41,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  webServer: shouldUseDevServers ? [] : TEST_SERVERS,
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
