@@ -21,6 +21,8 @@ function createDatabase(connection: Knex.PgConnectionConfig, poolSize: number): 
     pool: { min: 0, max: poolSize },
     // Keeps bound values, which include record text, out of error messages.
     compileSqlOnError: false,
+    // Knex prints each connection failure to the console, although the query also rejects with it.
+    log: { warn: () => undefined },
   });
 }
 
