@@ -34,7 +34,7 @@ function defineDevRoutes(mailer: ConsoleMailer, ownerDatabase: Knex): Route[] {
     }),
     definePublicRoute({
       operationId: 'signInWithoutCode',
-      summary: 'Sign in as any address',
+      summary: 'Sign in without a code',
       method: 'post',
       path: '/sign-in',
       body: z.object({ email: emailSchema, canCreateProjects: z.boolean().default(false) }),

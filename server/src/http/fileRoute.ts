@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import type { StoredFile } from '../storage/fileStorage.js';
+import type { ReadableFile } from '../storage/fileStorage.js';
 import { runAsCaller, type CallerContext } from './authentication.js';
 import { discardBody, readMultipartBody } from './multipart.js';
 import {
@@ -17,7 +17,7 @@ export interface UploadContext {
   runTransaction: <Result>(callback: (caller: CallerContext) => Promise<Result>) => Promise<Result>;
 }
 
-export interface Download extends StoredFile {
+export interface Download extends ReadableFile {
   mediaType: string;
 }
 

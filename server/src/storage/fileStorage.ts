@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, open, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
-export interface StoredFile {
+export interface ReadableFile {
   sizeBytes: number;
   createStream(): Readable;
 }
@@ -13,7 +13,7 @@ export interface FileStorage {
   withTemporaryDirectory<Result>(callback: (directory: string) => Promise<Result>): Promise<Result>;
   /** Moves a file out of a temporary directory. Once it resolves, the file survives a power loss. */
   storeFile(temporaryPath: string, key: string): Promise<void>;
-  getFile(key: string): Promise<StoredFile>;
+  getFile(key: string): Promise<ReadableFile>;
 }
 
 async function flushToDisk(fileOrDirectory: string): Promise<void> {
