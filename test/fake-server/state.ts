@@ -24,7 +24,7 @@ export interface RowByEntity {
   drawing: Drawing;
 }
 
-export interface StoredFile {
+export interface AttachmentRow {
   attachment: StoredAttachment;
   bytes: Uint8Array;
   purpose: 'submission' | 'reply' | 'drawing';
@@ -56,7 +56,7 @@ export function createServerState() {
     ...entityTables,
     user: new Map<string, Account>(),
     project: new Map<string, Omit<RoadProject, 'role'>>(),
-    file: new Map<string, StoredFile>(),
+    file: new Map<string, AttachmentRow>(),
     userIdByToken: new Map<string, string>(),
     signInCodeByEmail: new Map<string, SignInCode>(),
     /** In commit order. A cursor holds a nonce, which a restore from backup may have lost. */

@@ -1,12 +1,12 @@
 import type { DeviceEvents, Unsubscribe } from '../../src/shared/application/ports/DeviceEvents';
 
 export class FakeDeviceEvents implements DeviceEvents {
-  private readonly reconnectListeners = new Set<() => void>();
+  private readonly networkListeners = new Set<() => void>();
   private readonly foregroundListeners = new Set<(isForeground: boolean) => void>();
 
   onNetworkChange(listener: () => void): Unsubscribe {
-    this.reconnectListeners.add(listener);
-    return () => void this.reconnectListeners.delete(listener);
+    this.networkListeners.add(listener);
+    return () => void this.networkListeners.delete(listener);
   }
 
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
@@ -14,8 +14,8 @@ export class FakeDeviceEvents implements DeviceEvents {
     return () => void this.foregroundListeners.delete(listener);
   }
 
-  emitReconnect(): void {
-    [...this.reconnectListeners].forEach(listener => listener());
+  emitNetworkChange(): void {
+    [...this.networkListeners].forEach(listener => listener());
   }
 
   emitForegroundChange(isForeground: boolean): void {

@@ -103,7 +103,7 @@ export class FakeFileStore implements FileStore {
   }: DownloadRequest): Promise<DownloadResponse> {
     const { pathname, search } = new URL(url);
     const { body, ...response } = await this.network.sendRequest(
-      { method: 'GET', url: pathname + search, headers },
+      { method: 'GET', url: pathname + search, headers: Object.fromEntries(new Headers(headers)) },
       onProgress,
     );
     await this.writeBytes(path, typeof body === 'string' ? Buffer.from(body) : body);

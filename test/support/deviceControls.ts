@@ -30,13 +30,13 @@ export function createDeviceControls(phone: FakePhone) {
     /** Goes online, then pushes and pulls. */
     syncNow(): Promise<void> {
       phone.network.isOffline = false;
-      return flushUpdates(() => phone.deviceEvents.emitReconnect());
+      return flushUpdates(() => phone.deviceEvents.emitNetworkChange());
     },
 
     /** Goes offline, and lets the app notice it. */
     goOffline(): Promise<void> {
       phone.network.isOffline = true;
-      return flushUpdates(() => phone.deviceEvents.emitReconnect());
+      return flushUpdates(() => phone.deviceEvents.emitNetworkChange());
     },
 
     setForeground(isForeground: boolean): Promise<void> {

@@ -5,7 +5,7 @@ import { checkProjectWritable, requireRole } from '../access';
 import { createApiError, createFieldError } from '../errors';
 import type { Call, Handlers, RequestBody, WithDefaults } from '../operations';
 import { saveRow } from '../rows';
-import type { StoredFile } from '../state';
+import type { AttachmentRow } from '../state';
 import { checkAttachmentLimit, listRecordAttachments, markRemoved } from './recordFiles';
 import { checkEditable, requireRecord } from './records';
 
@@ -13,7 +13,7 @@ type UploadBody = WithDefaults<RequestBody<'uploadAttachment'>>;
 
 const MAX_BYTES_BY_KIND = { photo: 2 * BYTES_PER_MEGABYTE, pdf: 50 * BYTES_PER_MEGABYTE };
 
-function requireFile(call: Call): StoredFile {
+function requireFile(call: Call): AttachmentRow {
   const file = call.state.file.get(call.id);
   if (!file) throw createApiError('not_found');
   const { projectId, recordId, createdBy } = file.attachment;
@@ -24,7 +24,7 @@ function requireFile(call: Call): StoredFile {
   return file;
 }
 
-function authorizeUpload(call: Call<UploadBody>): StoredFile['purpose'] {
+function authorizeUpload(call: Call<UploadBody>): AttachmentRow['purpose'] {
   const { projectId, recordId } = call.body;
   const role = requireRole(call, projectId, recordId ? undefined : ['admin']);
   if (!recordId) return 'drawing';

@@ -1,11 +1,11 @@
 import type { ApiSchemas, StoredAttachment } from '../../../src/shared/domain/models';
 import { createApiError } from '../errors';
 import type { Call } from '../operations';
-import type { StoredFile } from '../state';
+import type { AttachmentRow } from '../state';
 
 const MAX_ATTACHMENT_COUNT = 30;
 
-function listFiles({ state }: Call, recordId: string): StoredFile[] {
+function listFiles({ state }: Call, recordId: string): AttachmentRow[] {
   return [...state.file.values()].filter(file => file.attachment.recordId === recordId);
 }
 
@@ -31,7 +31,7 @@ export function checkAttachmentLimit(call: Call, recordId: string, addedCount: n
   }
 }
 
-export function markRemoved({ state }: Call, file: StoredFile): void {
+export function markRemoved({ state }: Call, file: AttachmentRow): void {
   state.file.set(file.attachment.id, {
     ...file,
     attachment: { ...file.attachment, isRemoved: true },
