@@ -31,5 +31,7 @@ export {
   reopenSubmission,
 } from './infrastructure/refusedSubmissions';
 export * from './readiness';
+export { ModuleListScreen } from './screens/ModuleListScreen';
+export { RecordEditorScreen } from './screens/RecordEditorScreen';
 export { getDetailRows } from './types/definitions';
 export { RECORD_TYPE_STYLES, RECORD_TYPES } from './types/recordTypeStyles';

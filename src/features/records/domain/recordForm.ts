@@ -52,6 +52,13 @@ export interface RecordFormValues extends Omit<
   refusal: OutboxFailure | null;
 }
 
+/** What a record is about. The other values are suggested from it. */
+export interface RecordSubject {
+  workItemId: string;
+  workProcess: string;
+  teamName: string;
+}
+
 export const BLANK_EXTRA: ExtraValues = {
   workProcess: '',
   teamName: '',
@@ -175,4 +182,32 @@ export function getCopiedValues(content: RecordContent, occurredAt: string): Rec
       sourceRecordId: null,
     },
   };
+}
+
+/** Returns the draft's free text, one field per line, for copying. */
+export function getTypedText({
+  title,
+  description,
+  checkpoints,
+  extra,
+  comment,
+}: RecordFormValues): string {
+  return [
+    title,
+    description,
+    extra.topic,
+    extra.method,
+    extra.qualityRequirements,
+    extra.safetyMeasures,
+    extra.coveringWork,
+    extra.operation,
+    extra.findings,
+    extra.requirement,
+    ...checkpoints.map(checkpoint => checkpoint.note),
+    ...extra.problems.flatMap(({ problem, treatment }) => [problem, treatment]),
+    extra.conclusion,
+    comment,
+  ]
+    .filter(text => text.trim() !== '')
+    .join('\n');
 }

@@ -51,3 +51,12 @@ export function listAttendees(
     };
   });
 }
+
+/** Returns the first attendee from `startIndex` on who has not signed the current text. */
+export function findNextSignerIndex(attendees: Attendee[], startIndex: number): number | null {
+  const signerIndex = attendees.findIndex(
+    (attendee, index) =>
+      index >= startIndex && (!attendee.signature || attendee.isSignatureOutdated),
+  );
+  return signerIndex === -1 ? null : signerIndex;
+}

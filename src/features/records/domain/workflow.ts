@@ -150,3 +150,7 @@ export function canEditRecord(
   const position = getWorkflowPosition(record, project.role, userId);
   return !project.archived && getNextStatus({ ...position, action: 'submit' }) !== null;
 }
+
+export function listStatuses(type: RecordType): RecordStatus[] {
+  return Object.keys(MACHINES[type].states) as RecordStatus[];
+}

@@ -16,7 +16,7 @@ export const briefing = {
     name: 'Attendee’s name',
     namePlaceholder: 'Add someone by name',
     add: 'Add attendee',
-    addRoster: 'Add {{count}} from the {{team}} roster',
+    addRoster: 'Add {{workerCount}} from the {{team}} roster',
     duplicate: '{{name}} is already listed. For a namesake, add something that tells them apart.',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',

@@ -15,6 +15,7 @@ export const firstPiece = {
     namePlaceholder: 'Parameter',
     value: 'Value of parameter {{number}}',
     valuePlaceholder: 'Value',
+    approvedValue: 'Approved sample: {{value}}',
     remove: 'Remove parameter {{number}}',
   },
   problems: {

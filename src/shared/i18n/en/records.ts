@@ -129,6 +129,7 @@ export const records = {
     testItems: 'Test items',
     conclusion: 'Conclusion',
     files: 'Files',
+    photos: 'Photos',
   },
   errors: {
     titleRequired: 'Give the record a title.',
@@ -151,8 +152,6 @@ export const records = {
     filters: {
       status: 'Status',
       anyStatus: 'Any status',
-      clearWorkItem: 'All work items',
-      changeWorkItem: 'Choose another work item',
       date: 'Date',
       anyDate: 'Any date',
       lastDays: 'Last {{dayCount}} days',
@@ -179,6 +178,7 @@ export const records = {
     outsideProject: 'This is outside the project, {{range}}.',
     returnedBy: 'Returned by {{name}}.',
     refused: 'The upload was refused.',
+    conflictTitle: 'Changed by someone else.',
     conflictNotice: 'Reload to go on. Your version is kept.',
     location: {
       use: 'Use my location',
@@ -190,12 +190,14 @@ export const records = {
       action: 'Delete draft',
       title: 'Delete this draft?',
       message: 'Its text and photos are only on this phone and can’t be brought back.',
+      confirm: 'Delete',
       done: 'Draft deleted',
     },
     discardChanges: {
       action: 'Discard changes',
       title: 'Discard your changes?',
       message: 'The record goes back to how it was when it was returned.',
+      confirm: 'Discard',
       done: 'Changes discarded',
     },
     blocked: {

@@ -17,7 +17,7 @@ export const supervision = {
   requirementPlaceholder: 'What the contractor must do, and what proof to send',
   dueAt: 'Reply due',
   noDueDate: 'No due date',
-  dueInDays: 'In {{dayCount}} days',
+  clearDueDate: 'None',
   due: 'Reply due: {{day}}',
   pastDueDate: 'This date has passed, so it is overdue as soon as it is issued.',
   source: 'Raised from',

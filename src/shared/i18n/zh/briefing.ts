@@ -18,7 +18,7 @@ export const briefing: Translations['briefing'] = {
     name: '参加人姓名',
     namePlaceholder: '输入姓名添加',
     add: '添加参加人',
-    addRoster: '从{{team}}名册添加 {{count}} 人',
+    addRoster: '从{{team}}名册添加 {{workerCount}} 人',
     duplicate: '{{name}}已在名单中。如为同名，请加注区分。',
     remove: '移除{{name}}',
     removeTitle: '移除{{name}}？',

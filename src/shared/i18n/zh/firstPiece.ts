@@ -14,6 +14,7 @@ export const firstPiece: Translations['firstPiece'] = {
     namePlaceholder: '参数',
     value: '参数 {{number}} 的数值',
     valuePlaceholder: '数值',
+    approvedValue: '样板参数：{{value}}',
     remove: '移除参数 {{number}}',
   },
   problems: {

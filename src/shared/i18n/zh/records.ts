@@ -131,6 +131,7 @@ export const records: Translations['records'] = {
     testItems: '检测项目',
     conclusion: '结论',
     files: '附件',
+    photos: '照片',
   },
   errors: {
     titleRequired: '请填写标题。',
@@ -153,8 +154,6 @@ export const records: Translations['records'] = {
     filters: {
       status: '状态',
       anyStatus: '全部状态',
-      clearWorkItem: '全部工程部位',
-      changeWorkItem: '选择其他工程部位',
       date: '日期',
       anyDate: '不限日期',
       lastDays: '近 {{dayCount}} 天',
@@ -181,6 +180,7 @@ export const records: Translations['records'] = {
     outsideProject: '已超出项目范围（{{range}}）。',
     returnedBy: '{{name}}已退回。',
     refused: '上传被拒。',
+    conflictTitle: '已被他人修改。',
     conflictNotice: '请重新加载后继续，您的版本会保留。',
     location: {
       use: '使用当前位置',
@@ -192,12 +192,14 @@ export const records: Translations['records'] = {
       action: '删除草稿',
       title: '删除这份草稿？',
       message: '文字和照片仅保存在本机，删除后无法恢复。',
+      confirm: '删除',
       done: '草稿已删除',
     },
     discardChanges: {
       action: '放弃修改',
       title: '放弃修改？',
       message: '记录将恢复为退回时的内容。',
+      confirm: '放弃',
       done: '已放弃修改',
     },
     blocked: {

@@ -19,7 +19,7 @@ export const supervision: Translations['supervision'] = {
   requirementPlaceholder: '施工单位须完成的事项及须提供的证明',
   dueAt: '回复期限',
   noDueDate: '不设期限',
-  dueInDays: '{{dayCount}} 天后',
+  clearDueDate: '不限',
   due: '回复期限：{{day}}',
   pastDueDate: '该日期已过，签发后即为逾期。',
   source: '来源记录',

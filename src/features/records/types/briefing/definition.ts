@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { ChecklistSection } from '../../components/editor/ChecklistSection';
+import { FilesSection } from '../../components/editor/CommonSections';
 import { createFactRow, createTextRow, getObservationRows } from '../../domain/detailRows';
 import {
   commonRecordSchema,
@@ -10,6 +12,8 @@ import {
 } from '../../domain/recordSchemas';
 import { listAttendees, type Signature } from '../../domain/signatures';
 import type { RecordTypeDefinition } from '../RecordTypeDefinition';
+import { AttendeesSection } from './AttendeesSection';
+import { BriefingFields, BriefingTextSection } from './BriefingFields';
 
 export const briefing: RecordTypeDefinition<'briefing'> = {
   schema: commonRecordSchema.safeExtend({
@@ -34,6 +38,13 @@ export const briefing: RecordTypeDefinition<'briefing'> = {
     qualityRequirements: process?.qualityRequirements ?? '',
     safetyMeasures: process?.safetyMeasures ?? '',
   }),
+  sections: {
+    details: BriefingFields,
+    content: BriefingTextSection,
+    attendees: AttendeesSection,
+    files: FilesSection,
+    checklist: ChecklistSection,
+  },
   getDetailRows: content => {
     const { extra } = content;
     return [

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { createRequiredTextSchema, decimalSchema } from '../../../../shared/domain/fieldSchemas';
 import { MAX_NAME_LENGTH } from '../../../../shared/domain/limits';
+import { ChecklistSection } from '../../components/editor/ChecklistSection';
+import { FilesSection, ReadingsSection } from '../../components/editor/CommonSections';
 import { createSampleRow, getObservationRows } from '../../domain/detailRows';
 import {
   commonRecordSchema,
@@ -12,7 +14,9 @@ import {
 } from '../../domain/recordSchemas';
 import { getProcessTemplate } from '../../domain/templates';
 import { BLANK_TEST_ITEM, isTestItemPassed } from '../../domain/testItems';
+import { QualityCheckFields } from '../qualityCheck/QualityCheckFields';
 import type { RecordTypeDefinition } from '../RecordTypeDefinition';
+import { TestItemsSection } from './TestItemsSection';
 
 const testItemSchema = z
   .object({
@@ -39,6 +43,13 @@ export const completionTest: RecordTypeDefinition<'completionTest'> = {
   }),
   getInitialExtra: () => ({ testItems: [BLANK_TEST_ITEM] }),
   getTemplate: getProcessTemplate,
+  sections: {
+    details: QualityCheckFields,
+    testItems: TestItemsSection,
+    checklist: ChecklistSection,
+    readings: ReadingsSection,
+    files: FilesSection,
+  },
   getDetailRows: content => [
     {
       kind: 'testItems',

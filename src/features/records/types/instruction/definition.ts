@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { createRequiredTextSchema } from '../../../../shared/domain/fieldSchemas';
 import { MAX_LONG_TEXT_LENGTH } from '../../../../shared/domain/limits';
 import { formatFullDate } from '../../../../shared/i18n/dateFormats';
+import { ChecklistSection } from '../../components/editor/ChecklistSection';
+import { FilesSection } from '../../components/editor/CommonSections';
 import {
   createFactRow,
   createLinkRow,
@@ -12,6 +14,7 @@ import {
 } from '../../domain/detailRows';
 import { commonRecordSchema, nameSchema, pickedValueSchema } from '../../domain/recordSchemas';
 import type { RecordTypeDefinition } from '../RecordTypeDefinition';
+import { InstructionFields } from './InstructionFields';
 
 export const instruction: RecordTypeDefinition<'instruction'> = {
   schema: commonRecordSchema.safeExtend({
@@ -26,6 +29,7 @@ export const instruction: RecordTypeDefinition<'instruction'> = {
     }),
   }),
   getInitialExtra: project => ({ targetOrg: project.contractorOrg }),
+  sections: { details: InstructionFields, files: FilesSection, checklist: ChecklistSection },
   // The replies are timeline entries, each with its own text and photos.
   getDetailRows: content => [
     createFactRow('targetOrg', t('supervision.targetOrg'), content.extra.targetOrg),

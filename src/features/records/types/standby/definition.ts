@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { ChecklistSection } from '../../components/editor/ChecklistSection';
+import { FilesSection } from '../../components/editor/CommonSections';
 import {
   createFactRow,
   createTextRow,
@@ -10,6 +12,7 @@ import {
 import { commonRecordSchema, longTextSchema } from '../../domain/recordSchemas';
 import { formatTimeSpan } from '../../domain/recordTimes';
 import type { RecordTypeDefinition } from '../RecordTypeDefinition';
+import { StandbyFields } from './StandbyFields';
 
 const standbyExtraSchema = z
   .object({
@@ -26,6 +29,7 @@ export const standby: RecordTypeDefinition<'standby'> = {
   schema: commonRecordSchema
     .safeExtend({ type: z.literal('standby'), extra: standbyExtraSchema })
     .transform(content => ({ ...content, occurredAt: content.extra.startAt })),
+  sections: { details: StandbyFields, checklist: ChecklistSection, files: FilesSection },
   getDetailRows: content => {
     const { operation, startAt, endAt } = content.extra;
     return [

@@ -1,0 +1,118 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { getIn } from 'formik';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { MAX_LIST_LENGTH } from '../../../../shared/domain/limits';
+import { UserFacingError } from '../../../../shared/i18n/describeError';
+import {
+  Field,
+  IconButton,
+  ListCard,
+  Section,
+  type TextBinding,
+  useToast,
+} from '../../../../shared/ui';
+import { getListFullMessage } from '../../domain/recordSchemas';
+import type { SectionProps, SetFieldValue } from './EditorForm';
+
+type ItemErrors<Item> = Partial<Record<keyof Item, string>>;
+
+export interface ItemRowProps<Item> {
+  item: Item;
+  index: number;
+  listPath: string;
+  errors?: ItemErrors<Item>;
+  setFieldValue: SetFieldValue;
+}
+
+interface ItemListSectionProps<Item> extends SectionProps {
+  path: string;
+  title: string;
+  addLabel: string;
+  blankItem: Item;
+  /** A memoized component. */
+  Row: ComponentType<ItemRowProps<Item>>;
+}
+
+/** A list that is only a heading and an Add link until it has an item. */
+export function ItemListSection<Item>({
+  form,
+  path,
+  title,
+  addLabel,
+  blankItem,
+  Row,
+}: ItemListSectionProps<Item>): ReactElement {
+  const toast = useToast();
+  const { setFieldValue } = form;
+  const items = getIn(form.values, path) as Item[];
+  const errors = getIn(form.errors, path) as ItemErrors<Item>[] | string | undefined;
+
+  return useMemo(() => {
+    const listError = typeof errors === 'string' ? errors : undefined;
+    const itemErrors = Array.isArray(errors) ? errors : [];
+    const addItem = (): void => {
+      if (items.length < MAX_LIST_LENGTH) setFieldValue(path, [...items, blankItem]);
+      else toast.showError(new UserFacingError(getListFullMessage()));
+    };
+    return (
+      <Section title={title} action={{ label: addLabel, onPress: addItem }}>
+        <Field error={listError}>
+          {items.length > 0 && (
+            <ListCard>
+              {items.map((item, index) => (
+                <Row
+                  key={index}
+                  item={item}
+                  index={index}
+                  listPath={path}
+                  errors={itemErrors[index]}
+                  setFieldValue={setFieldValue}
+                />
+              ))}
+            </ListCard>
+          )}
+        </Field>
+      </Section>
+    );
+  }, [Row, addLabel, blankItem, errors, items, path, setFieldValue, title, toast]);
+}
+
+/** Returns the props that connect a text input to one field of a row's item. */
+export function bindItemField<Key extends string>(
+  { item, index, listPath, errors, setFieldValue }: ItemRowProps<Record<NoInfer<Key>, string>>,
+  key: Key,
+): TextBinding {
+  return {
+    value: item[key],
+    error: errors?.[key],
+    onChangeText: text => setFieldValue(`${listPath}.${index}.${key}`, text),
+  };
+}
+
+interface RemoveItemButtonProps {
+  label: string;
+  row: Pick<ItemRowProps<unknown>, 'index' | 'listPath' | 'setFieldValue'>;
+  onRemove?: () => void;
+}
+
+export function RemoveItemButton({ label, row, onRemove }: RemoveItemButtonProps): ReactElement {
+  const removeItem = (): void => {
+    onRemove?.();
+    row.setFieldValue(row.listPath, (items: unknown[]) =>
+      items.filter((_item, index) => index !== row.index),
+    );
+  };
+  return (
+    <View className="-ml-1.5 -mr-2.5 h-input justify-center">
+      <IconButton
+        icon={Trash2}
+        iconSize={18}
+        color="muted-foreground"
+        label={label}
+        onPress={removeItem}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { FormikProps } from 'formik';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormScrollView, Pill, PillRow } from '../../../../shared/ui';
+import { useSectionScroll } from '../../hooks/useSectionScroll';
+import type { EditorSections, SectionName, SectionProps } from './EditorForm';
+
+interface SectionPillsProps {
+  sections: EditorSections;
+  activeIndex: number;
+  onSelect: (index: number) => void;
+}
+
+const SectionPills = memo(function SectionPills({
+  sections,
+  activeIndex,
+  onSelect,
+}: SectionPillsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PillRow>
+      {(Object.keys(sections) as SectionName[]).map((name, index) => (
+        <Pill
+          key={name}
+          label={t(`records.sections.${name}`)}
+          isSelected={index === activeIndex}
+          onPress={() => onSelect(index)}
+        />
+      ))}
+    </PillRow>
+  );
+});
+
+interface SectionedFormProps extends SectionProps {
+  sections: EditorSections;
+  submitState: Pick<FormikProps<unknown>, 'isSubmitting' | 'submitCount'>;
+  /** Shown above the first section. */
+  notices: ReactNode;
+}
+
+export function SectionedForm({
+  form,
+  sections,
+  submitState,
+  notices,
+}: SectionedFormProps): ReactElement {
+  const scroll = useSectionScroll();
+  return (
+    <>
+      <SectionPills
+        sections={sections}
+        activeIndex={scroll.activeIndex}
+        onSelect={scroll.scrollToSection}
+      />
+      <FormScrollView ref={scroll.scrollViewRef} form={submitState} onScroll={scroll.trackScroll}>
+        <View>
+          {Object.entries(sections).map(([name, SectionFields], index) => (
+            <View
+              key={name}
+              className="gap-4 pb-4"
+              onLayout={event => scroll.setSectionHeight(index, event.nativeEvent.layout.height)}
+            >
+              {index === 0 && notices}
+              <SectionFields form={form} />
+            </View>
+          ))}
+        </View>
+      </FormScrollView>
+    </>
+  );
+}

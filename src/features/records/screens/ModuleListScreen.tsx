@@ -1,0 +1,93 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../../shared/application/useNow';
+import { useRefresh } from '../../../shared/application/useRefresh';
+import type { MainScreenProps } from '../../../shared/navigation/routes';
+import {
+  EmptyView,
+  FloatingButton,
+  IconButton,
+  NoMatchView,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScreenList,
+  ScreenScrollView,
+  SyncBanner,
+} from '../../../shared/ui';
+import { RecordFilterBar } from '../components/list/RecordFilterBar';
+import { RecordCard } from '../components/RecordCard';
+import { EMPTY_FILTER } from '../domain/listEntries';
+import { useModuleList } from '../hooks/useModuleList';
+import { RECORD_TYPE_STYLES } from '../types/recordTypeStyles';
+
+export function ModuleListScreen({ route }: MainScreenProps<'ModuleList'>): ReactElement {
+  const { t } = useTranslation();
+  const list = useModuleList(route.params);
+  const refresh = useRefresh();
+  const nowMs = useNow();
+  const { type } = route.params;
+  const { data: page } = list.query;
+  const countText =
+    page &&
+    t(page.totalCount === 0 ? 'records.list.none' : 'records.list.count', {
+      count: page.totalCount,
+    });
+  const newAction = list.canCreate
+    ? { icon: Plus, label: t('common.new'), onPress: list.createRecord }
+    : undefined;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t(`records.types.${type}.module`)} subtitle={countText}>
+        {page?.entries.some(entry => entry.serialNo !== null) && (
+          <IconButton
+            icon={Share}
+            label={t('records.list.csv.share')}
+            isDisabled={list.isSharing}
+            onPress={list.shareCsv}
+          />
+        )}
+      </ScreenHeader>
+      <SyncBanner />
+      <QueryView query={list.query}>
+        {({ entries, isFiltered }) =>
+          entries.length === 0 && !isFiltered ? (
+            <ScreenScrollView onRefresh={refresh}>
+              <EmptyView
+                {...RECORD_TYPE_STYLES[type]}
+                title={t(`records.types.${type}.emptyTitle`)}
+                hint={t(`records.types.${type}.emptyHint`)}
+                action={newAction}
+              />
+            </ScreenScrollView>
+          ) : (
+            <>
+              <RecordFilterBar type={type} filter={list.filter} onChange={list.changeFilter} />
+              <ScreenList
+                // Another filter starts at the top.
+                key={JSON.stringify(list.filter)}
+                data={entries}
+                extraData={nowMs}
+                keyExtractor={entry => entry.id}
+                renderItem={({ item }) => (
+                  <RecordCard entry={item} nowMs={nowMs} onPress={() => list.openEntry(item)} />
+                )}
+                ListEmptyComponent={
+                  <NoMatchView hasFilters onClear={() => list.changeFilter(EMPTY_FILTER)} />
+                }
+                hasFloatingButton={list.canCreate}
+                onEndReached={list.loadNextPage}
+                onRefresh={refresh}
+              />
+              {newAction && <FloatingButton {...newAction} />}
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

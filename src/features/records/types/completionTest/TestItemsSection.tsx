@@ -1,0 +1,120 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, Field, NumberField, Text, TextField } from '../../../../shared/ui';
+import type { SectionProps } from '../../components/editor/EditorForm';
+import {
+  bindItemField,
+  ItemListSection,
+  type ItemRowProps,
+  RemoveItemButton,
+} from '../../components/editor/ItemListSection';
+import {
+  BLANK_TEST_ITEM,
+  formatDeviation,
+  isTestItemPassed,
+  parseTestFigures,
+  type TestItemValues,
+} from '../../domain/testItems';
+
+function TestResult({ item }: { item: TestItemValues }): ReactElement | null {
+  const { t } = useTranslation();
+  const figures = parseTestFigures(item);
+  if (!figures) return null;
+
+  const isPassed = isTestItemPassed(figures);
+  const tone = isPassed ? 'green' : 'red';
+  return (
+    <View
+      aria-live="polite"
+      className="min-h-touch flex-row items-center gap-2 rounded-input bg-muted px-3.5"
+    >
+      <Text variant="secondary" color="gray">
+        {t('inspections.testItems.deviation')}
+      </Text>
+      <Text variant="monoLarge" color={tone} className="flex-1">
+        {`${formatDeviation(figures)} ${item.unit}`.trim()}
+      </Text>
+      <Chip
+        icon={isPassed ? Check : X}
+        tone={tone}
+        label={t(`inspections.testItems.${isPassed ? 'passed' : 'failed'}`)}
+      />
+    </View>
+  );
+}
+
+const TestItemRow = memo(function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
+  const { t } = useTranslation();
+  const number = row.index + 1;
+  const label = t('inspections.testItems.name', { number });
+  return (
+    <View className="gap-3 p-3.5">
+      <Field label={label}>
+        <View className="flex-row gap-2.5">
+          <TextField
+            isLabelHidden
+            autoFocus={row.index > 0 && row.item.name === ''}
+            className="flex-1"
+            label={label}
+            placeholder={t('inspections.testItems.namePlaceholder')}
+            {...bindItemField(row, 'name')}
+          />
+          <RemoveItemButton label={t('inspections.testItems.remove', { number })} row={row} />
+        </View>
+      </Field>
+      <View className="flex-row gap-2.5">
+        <NumberField
+          className="flex-[3]"
+          label={t('inspections.testItems.designValue')}
+          {...bindItemField(row, 'designValue')}
+        />
+        <NumberField
+          isSigned={false}
+          className="flex-[2]"
+          label={t('inspections.testItems.tolerance')}
+          {...bindItemField(row, 'tolerance')}
+        />
+      </View>
+      <View className="flex-row gap-2.5">
+        <NumberField
+          className="flex-[3]"
+          label={t('inspections.testItems.measured')}
+          {...bindItemField(row, 'measured')}
+        />
+        <TextField
+          autoCapitalize="none"
+          autoCorrect={false}
+          className="flex-[2]"
+          label={t('inspections.testItems.unit')}
+          {...bindItemField(row, 'unit')}
+        />
+      </View>
+      <TestResult item={row.item} />
+    </View>
+  );
+});
+
+export function TestItemsSection({ form }: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { testItems } = form.values.extra;
+  const measuredItems = testItems.flatMap(item => parseTestFigures(item) ?? []);
+  const passCount = measuredItems.filter(isTestItemPassed).length;
+  return (
+    <ItemListSection
+      form={form}
+      path="extra.testItems"
+      title={
+        measuredItems.length === 0
+          ? t('records.sections.testItems')
+          : t('inspections.testItems.progress', { passCount, totalCount: testItems.length })
+      }
+      addLabel={t('inspections.testItems.add')}
+      blankItem={BLANK_TEST_ITEM}
+      Row={TestItemRow}
+    />
+  );
+}
