@@ -16,14 +16,19 @@ import { createWorkItemDeletion } from '../infrastructure/workItemWrites';
 
 interface WorkItemMenuProps extends Omit<SheetControlProps, 'onHidden'> {
   entry: WorkItemEntry;
+  onAddChild: () => void;
 }
 
-export function WorkItemMenu({ entry, ...sheetProps }: WorkItemMenuProps): ReactElement {
+export function WorkItemMenu({
+  entry,
+  onAddChild,
+  ...sheetProps
+}: WorkItemMenuProps): ReactElement {
   const { t } = useTranslation();
   const { workItem, ancestorNames } = entry;
   const write = useWriteWithFeedback();
   const deletionSheet = useSheet();
-  const actions = useWorkItemActions(workItem, deletionSheet.open);
+  const actions = useWorkItemActions(workItem, { onAddChild, onDelete: deletionSheet.open });
   const details = [t(`workItems.levels.${workItem.level}`), formatWorkItemPath(ancestorNames)];
   return (
     <>

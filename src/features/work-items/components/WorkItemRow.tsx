@@ -35,7 +35,7 @@ export function WorkItemRow({
   const { id, name, code, level, archived } = workItem;
   return (
     <View className="flex-row" style={{ paddingLeft: depth * INDENT_WIDTH }}>
-      <View className={onExpandedChange ? 'w-touch' : 'w-3.5'}>
+      <View className={onExpandedChange ? 'w-touch justify-center' : 'w-3.5'}>
         {onExpandedChange && hasChildren && (
           <IconButton
             icon={isExpanded ? ChevronDown : ChevronRight}

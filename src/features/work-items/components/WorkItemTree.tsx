@@ -95,7 +95,12 @@ export function WorkItemTree({ browser }: { browser: WorkItemBrowser }): ReactEl
         )}
       </QueryView>
       {selectedEntry && (
-        <WorkItemMenu entry={selectedEntry} isVisible={menu.isVisible} onClose={menu.close} />
+        <WorkItemMenu
+          entry={selectedEntry}
+          onAddChild={() => browser.setExpanded(selectedEntry.workItem.id, true)}
+          isVisible={menu.isVisible}
+          onClose={menu.close}
+        />
       )}
     </>
   );

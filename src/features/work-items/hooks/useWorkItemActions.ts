@@ -15,8 +15,16 @@ import { CHILD_LEVELS } from '../domain/workItemTree';
 import { isWorkItemInUse } from '../infrastructure/workItemQueries';
 import { createWorkItemRequest } from '../infrastructure/workItemWrites';
 
+interface WorkItemActionOptions {
+  onAddChild: () => void;
+  onDelete: () => void;
+}
+
 /** Returns the admin's menu for a node. Only a node that nothing refers to can be deleted. */
-export function useWorkItemActions(workItem: WorkItem, onDelete: () => void): MenuAction[] {
+export function useWorkItemActions(
+  workItem: WorkItem,
+  { onAddChild, onDelete }: WorkItemActionOptions,
+): MenuAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const write = useWriteWithFeedback();
@@ -40,8 +48,10 @@ export function useWorkItemActions(workItem: WorkItem, onDelete: () => void): Me
     ...CHILD_LEVELS[workItem.level].map(level => ({
       icon: level === 'item' ? ListPlus : FolderPlus,
       label: t(`workItems.add.${level}`),
-      onPress: () =>
-        navigation.navigate('WorkItemEditor', { projectId, parentId: workItemId, level }),
+      onPress: () => {
+        onAddChild();
+        navigation.navigate('WorkItemEditor', { projectId, parentId: workItemId, level });
+      },
     })),
     {
       icon: Pencil,

@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, inArray, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { matchesSearch } from '../../../shared/domain/names';
 import { parseStake } from '../../../shared/domain/stakes';
@@ -45,12 +45,16 @@ function createWordCondition(
   );
 }
 
-/** Returns the first nodes along the road that match every word of `searchText`. */
+/** Returns the first nodes that match every word. At a stake, the shortest ranges come first. */
 export function searchWorkItems(
   database: LocalDatabase,
   { projectId, shouldIncludeArchived, searchText }: SearchFilter,
 ): WorkItemEntry[] {
   const words = searchText.trim().split(/\s+/, MAX_WORD_COUNT);
+  const { code, fromMeters, name, toMeters } = workItemTable;
+  const order = words.some(word => parseStake(word) !== null)
+    ? [sql`${toMeters} - ${fromMeters}`, code, name]
+    : [code, fromMeters, name];
   const serverMatches = database
     .select({ id: workItemTable.id })
     .from(workItemTable)
@@ -61,7 +65,7 @@ export function searchWorkItems(
         ...words.map(word => createWordCondition(database, projectId, word)),
       ),
     )
-    .orderBy(asc(workItemTable.fromMeters), asc(workItemTable.code), asc(workItemTable.name))
+    .orderBy(...order)
     .limit(MAX_MATCH_COUNT)
     .all();
   const queuedMatches = applyQueuedWrites(database, { entity: 'workItem', projectId }, []).filter(

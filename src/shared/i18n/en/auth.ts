@@ -1,6 +1,7 @@
 export const auth = {
   signOut: 'Sign out',
   slow: 'This is taking longer than usual. Keep waiting, or try again where the signal is better.',
+  rateLimited: 'Too many attempts. Try again in about {{duration}}.',
   signIn: {
     tagline: 'Every stake inspected, approved and on record.',
     title: 'Sign in',
@@ -40,7 +41,7 @@ export const auth = {
     title: 'Your sign-in has expired',
     message: 'We’ll e-mail a six-digit code to',
     safeTitle: 'Nothing is lost.',
-    safeMessage: 'Your work stays on this phone, and uploads carry on once you sign in.',
+    safeMessage: 'Your work stays on this phone and uploads once you sign in.',
     keepWorking: 'Keep working offline',
   },
 };

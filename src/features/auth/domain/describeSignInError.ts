@@ -1,0 +1,16 @@
+import { t } from 'i18next';
+
+import { formatElapsedTime } from '../../../shared/i18n/dateFormats';
+import { describeError } from '../../../shared/i18n/describeError';
+import { hasErrorCode } from '../../../shared/infrastructure/api/errors';
+
+const SECONDS_PER_MINUTE = 60;
+const MS_PER_MINUTE = 60_000;
+
+/** Adds the wait to a rate limit, which lasts up to a day after many wrong codes. */
+export function describeSignInError(error: Error): string {
+  const seconds = hasErrorCode(error, 'rate_limited') ? error.body.retryAfterSeconds : undefined;
+  if (!seconds) return describeError(error);
+  const waitMs = Math.ceil(seconds / SECONDS_PER_MINUTE) * MS_PER_MINUTE;
+  return t('auth.rateLimited', { duration: formatElapsedTime(0, waitMs) });
+}
