@@ -9,6 +9,7 @@ export { getSubmittedFiles } from './domain/recordFiles';
 export { getActionLabel, getStatusLabel, isSavedAsFinal } from './domain/recordLabels';
 export { isOverdue } from './domain/recordTimes';
 export { SIGNATURE_SIZE } from './domain/signaturePath';
+export { listSigningWarnings } from './domain/submissionWarnings';
 export { formatDeviation, isTestItemPassed } from './domain/testItems';
 export {
   canCreateRecord,
@@ -18,6 +19,7 @@ export {
   type RequestedAction,
 } from './domain/workflow';
 export { useRecordOpening } from './hooks/useRecordOpening';
+export { listMissingSteps } from './infrastructure/draftSubmission';
 export { getRecordListEntries } from './infrastructure/recordListQueries';
 export {
   findRecordDocument,

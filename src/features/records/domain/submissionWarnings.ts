@@ -22,7 +22,7 @@ function describeCount(warning: CountedWarning, items: unknown[]): string[] {
     : [t(`records.submission.warnings.${warning}`, { count: items.length })];
 }
 
-function listSigningWarnings(
+export function listSigningWarnings(
   { extra }: RecordContent<'briefing'>,
   files: AttachedFile[],
 ): string[] {

@@ -29,7 +29,7 @@ function parseContent(values: RecordFormValues): RecordContent {
   return RECORD_TYPE_DEFINITIONS[values.type].schema.parse(values);
 }
 
-function listMissingSteps(database: LocalDatabase, content: RecordContent): string[] {
+export function listMissingSteps(database: LocalDatabase, content: RecordContent): string[] {
   if (shouldFollowFirstPiece(content.type)) {
     const warning = getFirstPieceWarning(database, {
       ...content,
