@@ -12,4 +12,5 @@ if (NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL.startsWith('https://')) {
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './src/global.css',
   inlineRem: 16,
+  disableTypeScriptGeneration: true,
 });
