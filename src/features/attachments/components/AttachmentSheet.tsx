@@ -71,6 +71,16 @@ export function AttachmentSheet({
           message={t(`attachments.problems.${problem}.message`)}
         />
       )}
+      {/* Above the preview, where the keyboard cannot cover it. */}
+      <TextField
+        label={t('attachments.details.caption')}
+        placeholder={t('attachments.details.captionPlaceholder')}
+        maxLength={MAX_CAPTION_LENGTH}
+        returnKeyType="done"
+        value={file.caption}
+        onChangeText={onCaptionChange}
+        onSubmitEditing={sheetProps.onClose}
+      />
       <Touchable aria-label={t('attachments.details.open')} onPress={viewer.open} className="h-56">
         {isPdf ? (
           <PdfFirstPage file={file} className="flex-1 rounded-card" />
@@ -81,15 +91,6 @@ export function AttachmentSheet({
           <Icon icon={Maximize2} size={16} color="on-primary" />
         </View>
       </Touchable>
-      <TextField
-        label={t('attachments.details.caption')}
-        placeholder={t('attachments.details.captionPlaceholder')}
-        maxLength={MAX_CAPTION_LENGTH}
-        returnKeyType="done"
-        value={file.caption}
-        onChangeText={onCaptionChange}
-        onSubmitEditing={sheetProps.onClose}
-      />
       {viewer.isVisible && isPdf && <PdfViewerModal file={file} onClose={viewer.close} />}
       {viewer.isVisible && !isPdf && (
         <PhotoViewer photos={[file]} initialIndex={0} onClose={viewer.close} />

@@ -24,18 +24,19 @@ export function RevisionActions({
   const navigation = useNavigation();
   const project = useCurrentProject();
   const sheet = useSheet();
+  const canUpload = canUploadDrawings(project);
   const latestRevision = revisions.find(({ outboxState }) => outboxState !== 'failed') ?? drawing;
   return (
     <>
       <ActionBar>
         <Button
           variant="secondary"
-          icon={RotateCcwClock}
+          icon={canUpload ? undefined : RotateCcwClock}
           label={t('drawings.viewer.revisions', { count: revisions.length })}
           onPress={sheet.open}
           className="shrink grow"
         />
-        {canUploadDrawings(project) && (
+        {canUpload && (
           <Button
             label={t('drawings.upload.newRevision')}
             onPress={() =>

@@ -5,11 +5,11 @@ import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { findPullState } from '../../../shared/infrastructure/sync/pullChanges';
-import { type DrawingFolder, sortRevisions } from '../domain/drawingRegister';
+import type { DrawingFolder } from '../domain/drawingRegister';
 import {
   listDrawingFolders,
   type ListedRevision,
-  listRevisions,
+  listFolderRevisions,
   searchRevisions,
 } from '../infrastructure/drawingQueries';
 
@@ -41,11 +41,11 @@ function readListing(
   const openFolder = folders.find(({ name }) => name === selectedFolderName) ?? folders[0];
   const revisions = isSearching
     ? searchRevisions(database, projectId, searchText)
-    : listRevisions(database, projectId, openFolder?.name);
+    : listFolderRevisions(database, projectId, openFolder?.name ?? '');
   return {
     folders,
     openFolderName: isSearching ? undefined : openFolder?.name,
-    revisions: sortRevisions(revisions),
+    revisions,
     currentCount: folders.reduce((sum, folder) => sum + folder.currentCount, 0),
     savedCount: folders.reduce((sum, folder) => sum + folder.savedCount, 0),
     hasCompletedPull: Boolean(findPullState(database, projectId)?.completedAt),

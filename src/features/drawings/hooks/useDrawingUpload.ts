@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { FormikHelpers, FormikProps } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,6 @@ export interface DrawingUploadOptions {
   /** Every revision of the project, from a live query. */
   register: DrawingRevision[];
   initialValues: DrawingFormValues;
-  onUploaded: (drawingId: string) => void;
 }
 
 interface DrawingUpload {
@@ -44,6 +44,7 @@ interface DrawingUpload {
 
 export function useDrawingUpload(options: DrawingUploadOptions): DrawingUpload {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { id: projectId } = useCurrentProject();
   const { operatingSystem } = useServices();
   const workspace = useWorkspace();
@@ -94,15 +95,18 @@ export function useDrawingUpload(options: DrawingUploadOptions): DrawingUpload {
     confirmedId.current = null;
 
     const outcome = await sendWrite(workspace, createRequest(fields, supersededId));
+    // The user may have left the form while the upload ran.
+    const isFormOpen = navigation.isFocused();
     if (outcome.status === 'refused') {
-      const fieldName = FIELD_BY_FAILURE_CODE[outcome.code];
+      const fieldName = isFormOpen && FIELD_BY_FAILURE_CODE[outcome.code];
       if (!fieldName) throw new UserFacingError(describeFailure(outcome.code));
       setFieldError(fieldName, describeFailure(outcome.code));
       return;
     }
     // The viewer shows the state of an upload that is still queued or running.
     if (outcome.status === 'confirmed') toast.showSuccess(t('drawings.upload.uploaded'));
-    options.onUploaded(drawingId);
+    if (isFormOpen)
+      navigation.dispatch(StackActions.popTo('DrawingViewer', { projectId, drawingId }));
   };
 
   const form = useSchemaForm({

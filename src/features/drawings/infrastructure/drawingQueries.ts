@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Drawing } from '../../../shared/domain/models';
-import { matchesSearch } from '../../../shared/domain/names';
+import { isSameName, matchesSearch } from '../../../shared/domain/names';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { cachedFileTable, drawingTable } from '../../../shared/infrastructure/database/schema';
 import { getStoredFileName } from '../../../shared/infrastructure/files/AttachmentStore';
@@ -9,11 +9,17 @@ import { applyQueuedWrites } from '../../../shared/infrastructure/outbox/applyQu
 import {
   type DrawingFolder,
   type DrawingRevision,
-  selectRevisions,
   sortFolders,
+  sortRevisions,
 } from '../domain/drawingRegister';
 
 export type ListedRevision = DrawingRevision & { isSaved: boolean };
+
+/** One criterion in two forms: `condition` for server copies and `isMatch` for queued revisions. */
+interface RevisionFilter {
+  condition: SQL;
+  isMatch: (drawing: Drawing) => boolean;
+}
 
 const PDF_FILE_NAME_SUFFIX = getStoredFileName({ id: '', kind: 'pdf' });
 
@@ -25,6 +31,11 @@ const isCurrentCondition = sql`(${drawingTable.status} = 'current' and ${drawing
   select ${drawingTable.supersedesDrawingId} from ${drawingTable}
   where ${drawingTable.supersedesDrawingId} is not null))`;
 
+/** Like `getNameKey`, except that SQLite folds the case of ASCII letters only. */
+function createNameKey(text: SQLWrapper | string): SQL {
+  return sql`lower(replace(${text}, ' ', ''))`;
+}
+
 function listQueuedRevisions(database: LocalDatabase, projectId: string): ListedRevision[] {
   return applyQueuedWrites(database, { entity: 'drawing', projectId }, []).map(drawing => ({
     ...drawing,
@@ -32,11 +43,10 @@ function listQueuedRevisions(database: LocalDatabase, projectId: string): Listed
   }));
 }
 
-/** Returns every revision of the project, or those in `folder`, in no particular order. */
-export function listRevisions(
+function queryRevisions(
   database: LocalDatabase,
   projectId: string,
-  folder?: string,
+  filter?: RevisionFilter,
 ): ListedRevision[] {
   const serverCopies = database
     .select({
@@ -45,18 +55,28 @@ export function listRevisions(
       isSaved: sql`${isSavedCondition}`.mapWith(Boolean),
     })
     .from(drawingTable)
-    .where(
-      and(
-        eq(drawingTable.projectId, projectId),
-        folder === undefined ? undefined : eq(drawingTable.folder, folder),
-      ),
-    )
+    .where(and(eq(drawingTable.projectId, projectId), filter?.condition))
     .all();
   // After a lost response, a pull can bring a revision that is still in the outbox.
   const queuedRevisions = listQueuedRevisions(database, projectId)
-    .filter(drawing => folder === undefined || drawing.folder === folder)
+    .filter(drawing => filter?.isMatch(drawing) ?? true)
     .filter(drawing => !serverCopies.some(copy => copy.id === drawing.id));
-  return [...serverCopies, ...queuedRevisions];
+  return sortRevisions([...serverCopies, ...queuedRevisions]);
+}
+
+export function listRevisions(database: LocalDatabase, projectId: string): ListedRevision[] {
+  return queryRevisions(database, projectId);
+}
+
+export function listFolderRevisions(
+  database: LocalDatabase,
+  projectId: string,
+  folder: string,
+): ListedRevision[] {
+  return queryRevisions(database, projectId, {
+    condition: eq(drawingTable.folder, folder),
+    isMatch: drawing => drawing.folder === folder,
+  });
 }
 
 export function searchRevisions(
@@ -64,20 +84,29 @@ export function searchRevisions(
   projectId: string,
   searchText: string,
 ): ListedRevision[] {
-  return listRevisions(database, projectId).filter(({ number, title }) =>
-    matchesSearch(searchText, number, title),
-  );
+  const searchKey = createNameKey(searchText);
+  return queryRevisions(database, projectId, {
+    condition: sql`(instr(${createNameKey(drawingTable.number)}, ${searchKey})
+      or instr(${createNameKey(drawingTable.title)}, ${searchKey}))`,
+    isMatch: drawing => matchesSearch(searchText, drawing.number, drawing.title),
+  });
 }
 
-/** Returns all revisions of the drawing that `drawingId` is a revision of, newest first. */
+/** Returns all revisions that share the number of revision `drawingId`, newest first. */
 export function listRevisionHistory(
   database: LocalDatabase,
   projectId: string,
   drawingId: string,
 ): DrawingRevision[] {
-  const register = listRevisions(database, projectId);
-  const drawing = register.find(({ id }) => id === drawingId);
-  return drawing ? selectRevisions(register, drawing.number) : [];
+  const [revision] = queryRevisions(database, projectId, {
+    condition: eq(drawingTable.id, drawingId),
+    isMatch: drawing => drawing.id === drawingId,
+  });
+  if (!revision) return [];
+  return queryRevisions(database, projectId, {
+    condition: eq(createNameKey(drawingTable.number), createNameKey(revision.number)),
+    isMatch: drawing => isSameName(drawing.number, revision.number),
+  });
 }
 
 export function listDrawingFolders(database: LocalDatabase, projectId: string): DrawingFolder[] {

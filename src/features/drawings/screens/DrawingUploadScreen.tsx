@@ -10,21 +10,13 @@ import { getDrawingFormValues } from '../domain/drawingForm';
 import { canUploadDrawings } from '../domain/drawingRegister';
 import { listRevisions } from '../infrastructure/drawingQueries';
 
-export function DrawingUploadScreen({
-  navigation,
-  route,
-}: MainScreenProps<'DrawingUpload'>): ReactElement {
+export function DrawingUploadScreen({ route }: MainScreenProps<'DrawingUpload'>): ReactElement {
   const { t } = useTranslation();
   const { projectId, supersededDrawingId, folder = '' } = route.params;
   const project = useCurrentProject();
   const query = useLocalQuery(['drawingRegister', projectId], database =>
     listRevisions(database, projectId),
   );
-
-  const openUploadedDrawing = (drawingId: string): void => {
-    // The user may have left while the upload ran.
-    if (navigation.isFocused()) navigation.popTo('DrawingViewer', { projectId, drawingId });
-  };
 
   return (
     <Screen>
@@ -45,7 +37,6 @@ export function DrawingUploadScreen({
                 register.find(({ id }) => id === supersededDrawingId),
                 folder,
               )}
-              onUploaded={openUploadedDrawing}
             />
           )}
         </QueryView>

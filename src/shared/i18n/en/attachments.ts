@@ -77,7 +77,7 @@ export const attachments = {
     transferred: '{{transferredSize}} of {{size}}',
     notOnPhone: {
       title: 'Not on this phone yet',
-      hint: 'It downloads as soon as you have a signal ({{size}}), and then opens offline too.',
+      hint: 'This {{size}} file downloads as soon as you have a signal. After that it opens offline too.',
     },
     passwordProtected: {
       title: 'This PDF needs a password',

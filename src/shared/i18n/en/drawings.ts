@@ -30,7 +30,7 @@ export const drawings = {
     saved: 'Saved on this phone',
   },
   viewer: {
-    checkedAt: 'Status checked: {{time}}',
+    checkedAt: 'Checked: {{time}}',
     notChecked: 'Status not checked yet',
     supersededTitle: 'Superseded. Don’t build from this.',
     openCurrent: 'Open the current Rev {{revision}}',
@@ -60,7 +60,7 @@ export const drawings = {
     confirm: {
       title: 'Supersede Rev {{revision}}?',
       message:
-        'Rev {{revision}} becomes the current {{number}} for everyone. This revision stays viewable, marked as superseded:',
+        'Rev {{revision}} becomes the current {{number}} for everyone. The revision below stays viewable, marked as superseded.',
       action: 'Upload and supersede',
     },
   },
