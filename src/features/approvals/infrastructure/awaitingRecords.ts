@@ -5,7 +5,7 @@ import type { LocalDatabase } from '../../../shared/infrastructure/database/Loca
 import {
   type RecordSummary,
   recordSummaryTable,
-} from '../../../shared/infrastructure/database/schema';
+} from '../../../shared/infrastructure/database/schema/recordTables';
 import { listOutboxHeaders } from '../../../shared/infrastructure/outbox/outboxStore';
 
 export type AwaitingRecord = Pick<

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OutboxItem } from '../../../../shared/infrastructure/database/schema/localTables';
+import { getOperationText } from '../../../../shared/infrastructure/outbox/getOperationText';
+import { ActionBar, Button, ConflictSheet, OUTBOX_STATE_STYLES } from '../../../../shared/ui';
+import { useLocalWrite } from '../../hooks/useLocalWrite';
+import { reloadAfterConflict } from '../../infrastructure/actionWrites';
+
+/** Opens "Changed by someone else" when it is mounted, and offers it again until the user reloads. */
+export function ConflictBar({ item }: { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation();
+  const runWrite = useLocalWrite();
+  const isFocused = useIsFocused();
+  const [isDismissed, setIsDismissed] = useState(false);
+  const { payload } = item;
+  const isAction = payload.kind === 'action';
+
+  return (
+    <>
+      <ActionBar>
+        <Button
+          className="flex-1"
+          icon={OUTBOX_STATE_STYLES.conflict.icon}
+          label={t('approvals.conflict.open')}
+          onPress={() => setIsDismissed(false)}
+        />
+      </ActionBar>
+      <ConflictSheet
+        isVisible={isFocused && !isDismissed}
+        onClose={() => setIsDismissed(true)}
+        message={isAction ? t('approvals.conflict.message') : undefined}
+        localText={isAction ? payload.comment : getOperationText(payload)}
+        onReload={() => runWrite(workspace => reloadAfterConflict(workspace, item))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QualityRecord } from '../../../../shared/domain/models';
+import { describeError } from '../../../../shared/i18n/describeError';
+import {
+  Banner,
+  bindTextField,
+  Button,
+  CopyableText,
+  OUTBOX_STATE_STYLES,
+  Sheet,
+  TextField,
+} from '../../../../shared/ui';
+import { type Decision, getActionKind, isOverride } from '../../domain/actionRules';
+import { useActionForm } from '../../hooks/useActionForm';
+import { ACTION_STYLES } from '../actionStyles';
+import { ApprovalFindings } from './ApprovalFindings';
+
+interface DecisionSheetProps {
+  record: QualityRecord;
+  decision: Decision;
+  onSent: () => void;
+  onHidden: () => void;
+}
+
+/** Opens when it is mounted, which is when the version to decide on is fixed. */
+export function DecisionSheet({
+  record,
+  decision,
+  onSent,
+  onHidden,
+}: DecisionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(true);
+  const close = (): void => setIsVisible(false);
+  const { form, isOutdated, storageError } = useActionForm({
+    record,
+    action: decision,
+    onSent: () => {
+      close();
+      onSent();
+    },
+  });
+  const sheetProps = { isVisible, onClose: close, onHidden };
+
+  if (isOutdated) {
+    const { comment } = form.values;
+    return (
+      <Sheet
+        {...sheetProps}
+        {...OUTBOX_STATE_STYLES.conflict}
+        title={t('sync.states.conflict')}
+        message={t('approvals.outdated.message')}
+        footer={<Button label={t('approvals.outdated.review')} onPress={close} />}
+      >
+        {comment !== '' && <CopyableText label={t('sync.conflict.yourText')} text={comment} />}
+      </Sheet>
+    );
+  }
+
+  const kind = getActionKind(record.type, decision);
+  const textKey = isOverride(record, decision) ? 'override' : kind;
+  const isCommentOptional = textKey === 'approve' || textKey === 'close';
+  const findings = decision === 'approve' && <ApprovalFindings record={record} />;
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t(`approvals.actions.${textKey}.title`, { serialNo: record.serialNo })}
+      message={t(`approvals.actions.${textKey}.message`)}
+      footer={
+        <Button
+          icon={ACTION_STYLES[decision].icon}
+          variant={decision === 'reject' ? 'destructive' : 'primary'}
+          label={t(`approvals.actions.${textKey}.confirm`)}
+          onPress={form.handleSubmit}
+        />
+      }
+    >
+      {storageError && (
+        <Banner icon={CircleAlert} tone="red" message={describeError(storageError)} />
+      )}
+      {isCommentOptional && findings}
+      <TextField
+        multiline
+        label={t(`approvals.actions.${textKey}.comment`)}
+        {...bindTextField(form, 'comment')}
+      />
+      {/* A required comment comes first, so that many findings never push its error out of view. */}
+      {!isCommentOptional && findings}
+    </Sheet>
+  );
+}

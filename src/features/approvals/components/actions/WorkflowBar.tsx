@@ -1,0 +1,49 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { ActionBar, Button, IconButton, MenuSheet, useSheet } from '../../../../shared/ui';
+import type { RequestedAction } from '../../../records';
+import type { RecordDetail } from '../../domain/recordDetail';
+import { useWorkflowButtons } from '../../hooks/useWorkflowButtons';
+
+/** Below this width, three controls fit only without their icons. */
+const MIN_ICON_WIDTH = 370;
+
+interface WorkflowBarProps {
+  detail: RecordDetail;
+  onStart: (action: RequestedAction) => void;
+}
+
+/** The actions that the workflow allows this user now, with the main one last. */
+export function WorkflowBar({ detail, onStart }: WorkflowBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const menu = useSheet();
+  const { width, fontScale } = useWindowDimensions();
+  const { main, secondary, menuActions } = useWorkflowButtons(detail, onStart);
+  if (!main && !secondary) return null;
+  const iconOverride = main &&
+    secondary &&
+    width / fontScale < MIN_ICON_WIDTH && { icon: undefined };
+
+  return (
+    <>
+      <ActionBar>
+        {menuActions.length > 0 && (
+          <IconButton isOutlined icon={Ellipsis} label={t('common.more')} onPress={menu.open} />
+        )}
+        {secondary && (
+          <Button {...secondary} {...iconOverride} variant="secondary" className="grow" />
+        )}
+        {main && <Button {...main} {...iconOverride} className="shrink grow-[3]" />}
+      </ActionBar>
+      <MenuSheet
+        isVisible={menu.isVisible}
+        onClose={menu.close}
+        title={t('common.more')}
+        actions={menuActions}
+      />
+    </>
+  );
+}

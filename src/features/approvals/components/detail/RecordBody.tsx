@@ -1,0 +1,53 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { getProcessName, TEAM_RECORD_TYPES } from '../../../../shared/domain/recordFields';
+import { AttachmentGallery } from '../../../attachments';
+import { getDetailRows, isSavedAsFinal, RecordLinkCard } from '../../../records';
+import type { RecordDetail } from '../../domain/recordDetail';
+import { SampleComparison } from '../review/SampleComparison';
+import { FactGrid } from './FactGrid';
+import { RaisedInstructions } from './RaisedInstructions';
+import { ReadinessStepper } from './ReadinessStepper';
+import { RequirementCard } from './RequirementCard';
+import { RowSection } from './RowSection';
+
+/** Rows that the heading or the requirement card shows. */
+const LEADING_ROW_KEYS = ['title', 'stakes', 'requirement'];
+/** Rows that the comparison with the approved sample shows. */
+const COMPARED_ROW_KEYS = ['parameters', 'sample'];
+
+function LeadingContent({ detail }: { detail: RecordDetail }): ReactElement {
+  const { content, files, sample } = detail;
+  if (content.type === 'instruction') return <RequirementCard content={content} files={files} />;
+  if (content.type === 'teamFirstPiece' && sample) {
+    return <SampleComparison sample={sample} teamPiece={content} files={files} />;
+  }
+  return <AttachmentGallery files={files} />;
+}
+
+/** Everything that the author wrote and attached. */
+export function RecordBody({ detail }: { detail: RecordDetail }): ReactElement {
+  const { id, content, sample } = detail;
+  const allRows = useMemo(() => getDetailRows(content), [content]);
+  const shownKeys = sample ? [...LEADING_ROW_KEYS, ...COMPARED_ROW_KEYS] : LEADING_ROW_KEYS;
+  const rows = allRows.filter(row => !shownKeys.includes(row.key));
+  const hasSteps =
+    TEAM_RECORD_TYPES.some(type => type === content.type) && getProcessName(content) !== '';
+
+  return (
+    <>
+      <LeadingContent detail={detail} />
+      {hasSteps && <ReadinessStepper recordId={id} />}
+      <FactGrid rows={rows} />
+      {rows.map(row => (
+        <RowSection key={row.key} row={row} />
+      ))}
+      {rows
+        .filter(row => row.kind === 'link')
+        .map(row => (
+          <RecordLinkCard key={row.key} recordId={row.recordId} label={row.label} />
+        ))}
+      {isSavedAsFinal(content.type) && <RaisedInstructions recordId={id} />}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useMemo, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
+
+import { useRefresh } from '../../../../shared/application/useRefresh';
+import { ScreenScrollView } from '../../../../shared/ui';
+import { listChangesSinceReturn } from '../../domain/recordChanges';
+import type { RecordDetail } from '../../domain/recordDetail';
+import { RecordActions } from '../actions/RecordActions';
+import { UnsentDraftNotice } from '../actions/UnsentDraftNotice';
+import { ChangesBanner, ChangesSection } from '../review/ChangesSection';
+import { RecordBody } from './RecordBody';
+import { RecordHeading } from './RecordHeading';
+import { StatusNotices } from './StatusNotices';
+import { Timeline } from './Timeline';
+
+export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactElement {
+  const { record } = detail;
+  const refresh = useRefresh();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const changesAnchorRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
+  const changes = useMemo(() => record && listChangesSinceReturn(record), [record]);
+
+  const scrollToChanges = (): void => {
+    if (!contentRef.current) return;
+    changesAnchorRef.current?.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: top }),
+    );
+  };
+
+  return (
+    <>
+      <ScreenScrollView ref={scrollViewRef} onRefresh={refresh}>
+        <View ref={contentRef} collapsable={false} className="gap-3">
+          <RecordHeading detail={detail} />
+          <StatusNotices detail={detail} />
+          {changes && <ChangesBanner changeCount={changes.length} onPress={scrollToChanges} />}
+          {detail.allowedActions.length === 0 && !detail.outboxItem && (
+            <UnsentDraftNotice recordId={detail.id} />
+          )}
+          <RecordBody detail={detail} />
+          {changes && (
+            <View ref={changesAnchorRef} collapsable={false}>
+              <ChangesSection changes={changes} returnAction={record?.actions.at(-2)} />
+            </View>
+          )}
+          <Timeline detail={detail} />
+        </View>
+      </ScreenScrollView>
+      <RecordActions detail={detail} />
+    </>
+  );
+}

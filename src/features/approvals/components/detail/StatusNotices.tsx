@@ -1,0 +1,118 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Archive from 'lucide-react-native/icons/archive';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentProject } from '../../../../shared/application/projectContext';
+import { useNow } from '../../../../shared/application/useNow';
+import { useWorkspace } from '../../../../shared/application/workspaceContext';
+import type { QualityRecord } from '../../../../shared/domain/models';
+import { getProcessName, OPEN_STATUSES } from '../../../../shared/domain/recordFields';
+import {
+  formatElapsedTime,
+  formatFullDate,
+  formatRelativeDateTime,
+  formatRelativeDay,
+} from '../../../../shared/i18n/dateFormats';
+import { Banner } from '../../../../shared/ui';
+import { FirstPieceWarning, isOverdue } from '../../../records';
+import { getActionKind } from '../../domain/actionRules';
+import type { RecordDetail } from '../../domain/recordDetail';
+import { ACTION_STYLES } from '../actionStyles';
+
+/** An instruction's due date or an inspection's requested time, while it still matters. */
+export function ScheduleBanner({ record }: { record: QualityRecord }): ReactElement | null {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+
+  if (record.status === 'issued' && record.dueAt) {
+    const isLate = isOverdue(record, nowMs);
+    return isLate ? (
+      <Banner
+        icon={AlarmClock}
+        tone="red"
+        title={t('approvals.notices.overdue', { day: formatFullDate(record.dueAt) })}
+        message={t('approvals.notices.lateBy', {
+          duration: formatElapsedTime(record.dueAt, nowMs),
+        })}
+      />
+    ) : (
+      <Banner
+        icon={CalendarClock}
+        tone="violet"
+        title={t('supervision.due', { day: formatRelativeDay(record.dueAt, nowMs) })}
+      />
+    );
+  }
+  if (
+    record.type === 'inspectionRequest' &&
+    record.status === 'submitted' &&
+    record.extra.requestedFor
+  ) {
+    const time = formatRelativeDateTime(record.extra.requestedFor, nowMs);
+    return (
+      <Banner icon={CalendarClock} tone="teal" title={t('inspections.requestedAt', { time })} />
+    );
+  }
+  return null;
+}
+
+/** The supervisor's reason, when the latest action returned, sent back or rejected the record. */
+export function ReasonBanner({ record }: { record: QualityRecord }): ReactElement | null {
+  const { t } = useTranslation();
+  const lastAction = record.actions.at(-1);
+  if (lastAction?.action !== 'return' && lastAction?.action !== 'reject') return null;
+  const kind = getActionKind(record.type, lastAction.action);
+
+  return (
+    <Banner
+      {...ACTION_STYLES[lastAction.action]}
+      title={t(`approvals.actions.${kind}.notice`, { name: lastAction.actorName })}
+      message={lastAction.comment}
+    />
+  );
+}
+
+export function StatusNotices({ detail }: { detail: RecordDetail }): ReactElement {
+  const { t } = useTranslation();
+  const project = useCurrentProject();
+  const { userId } = useWorkspace();
+  const { record, content, isOrphaned, hasDraft, allowedActions } = detail;
+  const isAwaitingDecision = record?.status === 'submitted' || record?.status === 'replied';
+  const isOwnWork = project.role === 'supervisor' && record?.actions.at(-1)?.actorId === userId;
+
+  return (
+    <>
+      {project.archived && (
+        <Banner icon={Archive} tone="gray" message={t('errors.project_archived')} />
+      )}
+      {record && <ScheduleBanner record={record} />}
+      {record && !detail.outboxItem && <ReasonBanner record={record} />}
+      {isOrphaned && (
+        <Banner
+          icon={UserX}
+          tone="gray"
+          title={t('approvals.notices.orphaned', { name: record?.actions[0]?.actorName })}
+          message={t('approvals.notices.orphanedHint')}
+        />
+      )}
+      {isAwaitingDecision && isOwnWork && (
+        <Banner icon={Info} tone="gray" message={t('errors.self_decision')} />
+      )}
+      {hasDraft && allowedActions.includes('submit') && (
+        <Banner icon={Pencil} tone="gray" message={t('approvals.notices.unsentChanges')} />
+      )}
+      {(!record || OPEN_STATUSES.includes(record.status)) && (
+        <FirstPieceWarning
+          type={content.type}
+          workItemId={content.workItemId}
+          workProcess={getProcessName(content)}
+        />
+      )}
+    </>
+  );
+}

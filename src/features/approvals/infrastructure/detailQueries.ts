@@ -1,0 +1,134 @@
+import { asc, eq } from 'drizzle-orm';
+
+import type { QualityRecord, RecordContent, RoadProject } from '../../../shared/domain/models';
+import { getProcessName, getTeamName } from '../../../shared/domain/recordFields';
+import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
+import { recordSummaryTable } from '../../../shared/infrastructure/database/schema/recordTables';
+import { findMemberByUserId } from '../../members';
+import {
+  findRecordDocument,
+  findRecordSummary,
+  getRecordState,
+  getSubmittedFiles,
+  getTeamReadiness,
+  listMissingSteps,
+  listSigningWarnings,
+  type ReadinessState,
+  type ReadinessStep,
+} from '../../records';
+import { findWorkItem, getWorkItemPaths } from '../../work-items';
+import { findWorkProcessByName } from '../../work-processes';
+import { createWarning, type Finding, listContentFindings } from '../domain/approvalFindings';
+import { listAvailableActions, type RecordDetail } from '../domain/recordDetail';
+import { listSubmissions, type Submission } from '../domain/submissions';
+
+/** Returns `draft` or `missing` when the phone holds neither a server copy nor a submission. */
+export function findRecordDetail(
+  database: LocalDatabase,
+  project: RoadProject,
+  userId: string,
+  recordId: string,
+): RecordDetail | 'draft' | 'missing' {
+  const state = getRecordState(database, recordId);
+  const { record, outboxItem, draft, content, files } = state;
+  if (!content) return draft ? 'draft' : 'missing';
+
+  // A later rename of the work item must not change what was submitted.
+  const submission = record && content === record ? listSubmissions(record).at(-1) : undefined;
+  const { workItemPath, alignment } =
+    submission ?? getCurrentLocation(database, content.workItemId);
+  return {
+    id: recordId,
+    record,
+    outboxItem,
+    content,
+    files,
+    workItemPath,
+    alignment,
+    sample: findSample(database, content),
+    hasDraft: draft !== null,
+    allowedActions: listAvailableActions(state, project, userId),
+    isOrphaned: record?.status === 'returned' && !hasContractorAuthor(database, record),
+  };
+}
+
+function getCurrentLocation(
+  database: LocalDatabase,
+  workItemId: string,
+): Pick<Submission, 'workItemPath' | 'alignment'> {
+  return {
+    workItemPath: getWorkItemPaths(database, [workItemId]).get(workItemId) ?? [],
+    alignment: findWorkItem(database, workItemId)?.alignment ?? '',
+  };
+}
+
+function findSample(database: LocalDatabase, content: RecordContent): RecordDetail['sample'] {
+  if (content.type !== 'teamFirstPiece' || !content.extra.sampleRecordId) return null;
+  const sample = findRecordDocument(database, content.extra.sampleRecordId);
+  return sample?.type === 'firstPiece' ? sample : null;
+}
+
+function hasContractorAuthor(database: LocalDatabase, record: QualityRecord): boolean {
+  const member = findMemberByUserId(database, record.projectId, record.createdBy);
+  // On a first sync, open records arrive before the members do.
+  return !member || (member.status === 'active' && member.role === 'contractor');
+}
+
+/** Returns the ids of the instructions raised from a patrol or a standby, oldest first. */
+export function listRaisedInstructionIds(database: LocalDatabase, recordId: string): string[] {
+  const { id, sourceRecordId, serialNo } = recordSummaryTable;
+  return database
+    .select({ id })
+    .from(recordSummaryTable)
+    .where(eq(sourceRecordId, recordId))
+    .orderBy(asc(serialNo))
+    .all()
+    .map(row => row.id);
+}
+
+function getLinkedRecordId(
+  { extra }: RecordContent,
+  stepType: ReadinessStep['type'],
+): string | null {
+  if (stepType === 'briefing' && 'briefingRecordId' in extra) return extra.briefingRecordId;
+  return stepType === 'firstPiece' && 'sampleRecordId' in extra ? extra.sampleRecordId : null;
+}
+
+/** The record stands for its own step, and the records that it links to for theirs. */
+export function listRecordSteps(database: LocalDatabase, recordId: string): ReadinessStep[] {
+  const { record, content, outboxItem } = getRecordState(database, recordId);
+  if (!content) return [];
+  const uploadState = outboxItem?.state === 'pending' ? 'queued' : 'refused';
+  const { steps } = getTeamReadiness(
+    database,
+    content.projectId,
+    getProcessName(content),
+    getTeamName(content),
+  );
+
+  return steps.map(step => {
+    const isOwnStep = step.type === content.type;
+    const stepRecordId = isOwnStep ? recordId : getLinkedRecordId(content, step.type);
+    if (stepRecordId === null || stepRecordId === step.recordId) return step;
+    if (isOwnStep && content !== record) return { type: step.type, state: uploadState, recordId };
+    const summary = findRecordSummary(database, stepRecordId);
+    // The three types of a step never have an instruction's status.
+    return summary
+      ? { type: step.type, state: summary.status as ReadinessState, recordId: summary.id }
+      : step;
+  });
+}
+
+export function listApprovalFindings(database: LocalDatabase, record: QualityRecord): Finding[] {
+  const process = findWorkProcessByName(database, record.projectId, getProcessName(record));
+  const stepWarnings =
+    record.type === 'briefing'
+      ? listSigningWarnings(record, getSubmittedFiles(record))
+      : listMissingSteps(database, record);
+  const findings = listContentFindings(record, process);
+  return [
+    ...findings.filter(({ severity }) => severity === 'failure'),
+    ...stepWarnings.map(warning => createWarning(warning)),
+    ...findings.filter(({ severity }) => severity === 'warning'),
+  ];
+}
