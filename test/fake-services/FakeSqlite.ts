@@ -2,13 +2,30 @@ import type { Database, SqlJsStatic } from 'sql.js';
 import initSqlJs from 'sql.js';
 
 import { createSqlJsClient } from '../../dev/services/createSqlJsClient';
-import type { SqliteClient } from '../../src/shared/application/ports/SqliteClient';
+import type {
+  SqliteClient,
+  SqliteStatement,
+} from '../../src/shared/application/ports/SqliteClient';
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
 
 export function loadSqlJs(): Promise<SqlJsStatic> {
   sqlJsPromise ??= initSqlJs();
   return sqlJsPromise;
+}
+
+/** Like the native client, tolerates a rollback that SQLite has already made on a full disk. */
+function guardRollback(statement: SqliteStatement): SqliteStatement {
+  return {
+    ...statement,
+    executeSync: parameters => {
+      try {
+        return statement.executeSync(parameters);
+      } catch {
+        return { changes: 0, getAllSync: () => [], getFirstSync: () => null };
+      }
+    },
+  };
 }
 
 /** One phone's database files: real SQLite, in memory. */
@@ -27,7 +44,8 @@ export class FakeSqlite {
     return {
       prepareSync: sql => {
         if (this.failingStatementPattern?.test(sql)) throw new Error('database or disk is full');
-        return client.prepareSync(sql);
+        const statement = client.prepareSync(sql);
+        return sql.startsWith('rollback') ? guardRollback(statement) : statement;
       },
     };
   }

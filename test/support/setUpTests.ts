@@ -14,6 +14,11 @@ jest.mock(
 jest.setTimeout(180_000);
 configure({ asyncUtilTimeout: 2_000 });
 
+// React's development build captures a stack for each element and reads the time for each
+// component. Jest makes stacks 100 frames deep, and the preset's mock records every call.
+Error.stackTraceLimit = 15;
+performance.now = Date.now;
+
 let loggedErrors: string[] = [];
 
 beforeEach(() => {

@@ -3,6 +3,7 @@ import type { FailureCode } from '../infrastructure/outbox/operations';
 import {
   deleteOutboxItem,
   findOutboxItem,
+  listOutboxHeaders,
   type OutboxRequest,
 } from '../infrastructure/outbox/outboxStore';
 
@@ -22,12 +23,17 @@ async function waitAtMost(promise: Promise<void>, timeoutMs: number): Promise<vo
 
 /**
  * Queues a write and waits for its first attempt. A refused write leaves the outbox, because the
- * caller still has what the user typed and shows the reason there.
+ * caller still has what the user typed and shows the reason there. A refused correction stays,
+ * since it has replaced the write that it corrects.
  */
 export async function sendWrite(
   workspace: Workspace,
   request: OutboxRequest,
 ): Promise<WriteOutcome> {
+  const failedItems = listOutboxHeaders(workspace.database, {
+    entityId: request.entityId,
+    states: ['failed'],
+  });
   const itemId = workspace.enqueueWrite(request);
   await waitAtMost(workspace.syncEngine.push(), FIRST_ATTEMPT_TIMEOUT_MS);
 
@@ -38,7 +44,9 @@ export async function sendWrite(
     await waitAtMost(workspace.syncEngine.pull(), FIRST_ATTEMPT_TIMEOUT_MS);
     return { status: 'conflict' };
   }
-  deleteOutboxItem(workspace.database, itemId);
-  workspace.notifyDataChanged();
+  if (failedItems.length === 0) {
+    deleteOutboxItem(workspace.database, itemId);
+    workspace.notifyDataChanged();
+  }
   return { status: 'refused', code: item.lastError?.code ?? 'unexpected' };
 }

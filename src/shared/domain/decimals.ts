@@ -1,6 +1,8 @@
 import Big from 'big.js';
 
 const DECIMAL_PATTERN = /^[+-]?(\d{1,9}(\.\d{0,6})?|\.\d{1,6})$/;
+/** Superscript, subscript and enclosed numbers, which normalization would turn into digits. */
+const STYLED_NUMBER_PATTERN = /[²³¹\u2070-\u208e\u2460-\u24ff]/;
 const MINUS_SIGN_PATTERN = /^\s*[-−–－]/;
 
 /**
@@ -8,6 +10,7 @@ const MINUS_SIGN_PATTERN = /^\s*[-−–－]/;
  * decimal separator. Nine integer and six fraction digits are the most that a double keeps exactly.
  */
 export function parseDecimal(text: string): number | null {
+  if (STYLED_NUMBER_PATTERN.test(text)) return null;
   const normalizedText = text
     .normalize('NFKC')
     .trim()

@@ -41,8 +41,8 @@ export async function openWorkspace(
     token,
     observer: {
       onTransportError: () => statusStore.updateStatus({ isOffline: true }),
-      onServerResponse: (status, serverTimeMs) => {
-        serverClock.setServerTime(serverTimeMs);
+      onServerTime: serverTimeMs => serverClock.setServerTime(serverTimeMs),
+      onServerResponse: status => {
         statusStore.updateStatus({
           isOffline: false,
           ...(status === 401 && { isSessionExpired: true }),
@@ -51,7 +51,12 @@ export async function openWorkspace(
     },
   });
   const attachmentStore = new AttachmentStore({ userId, api, clock, database, fileStore });
-  await attachmentStore.deleteOrphanedFiles();
+  try {
+    await attachmentStore.deleteOrphanedFiles();
+    await attachmentStore.evictLeastRecentlyUsed();
+  } catch {
+    // A file that cannot be deleted must not keep the user from their records.
+  }
 
   const context: SyncContext = {
     api,

@@ -9,7 +9,8 @@ const INACTIVITY_TIMEOUT_MS = 30_000;
 const SERVER_TIME_HEADER = 'x-server-time';
 
 export interface ApiObserver {
-  onServerResponse(status: number, serverTimeMs: number): void;
+  onServerResponse(status: number): void;
+  onServerTime(serverTimeMs: number): void;
   onTransportError(): void;
 }
 
@@ -26,6 +27,11 @@ export interface RequestOptions {
 }
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+function readServerTimeMs(headers: Record<string, unknown>): number | null {
+  const timeMs = Date.parse(String(headers[SERVER_TIME_HEADER]));
+  return Number.isNaN(timeMs) ? null : timeMs;
+}
 
 /** Calls the API. Every failure is an ApiError or a TransportError. */
 export class ApiClient {
@@ -66,7 +72,9 @@ export class ApiClient {
       { method, url: path, data: body, params, headers },
       onUploadProgress,
     );
-    this.checkOrigin(path, response.status, response.headers[SERVER_TIME_HEADER]);
+    const serverTimeMs = readServerTimeMs(response.headers);
+    if (serverTimeMs !== null) this.observer?.onServerTime(serverTimeMs);
+    this.checkOrigin(path, response.status, response.headers);
 
     if (response.status === 204) return undefined as Result;
     if (typeof response.data !== 'object' || response.data === null) {
@@ -94,7 +102,8 @@ export class ApiClient {
       .catch((cause: unknown) => {
         throw this.reportTransportError(`download of ${path} failed`, cause);
       });
-    this.checkOrigin(path, status, headers[SERVER_TIME_HEADER]);
+    // The server's time is not reported: the header is as old as the download was long.
+    this.checkOrigin(path, status, headers);
 
     if (status !== 200) {
       const code = status === 404 ? 'not_found' : 'internal_error';
@@ -152,10 +161,9 @@ export class ApiClient {
     }
   }
 
-  private checkOrigin(path: string, status: number, serverTime: unknown): void {
-    const serverTimeMs = Date.parse(String(serverTime));
-    if (!Number.isNaN(serverTimeMs)) {
-      this.observer?.onServerResponse(status, serverTimeMs);
+  private checkOrigin(path: string, status: number, headers: Record<string, unknown>): void {
+    if (readServerTimeMs(headers) !== null) {
+      this.observer?.onServerResponse(status);
     } else if (status === 413) {
       // A proxy's size limit is as final as the server's own.
       throw new ApiError(status, {

@@ -145,7 +145,8 @@ export class AttachmentStore {
     await this.evictLeastRecentlyUsed();
   }
 
-  private async evictLeastRecentlyUsed(): Promise<void> {
+  /** Shrinks the cache, which downloads and confirmed uploads both fill, to its limit. */
+  async evictLeastRecentlyUsed(): Promise<void> {
     const { database, fileStore } = this.options;
     const total = database
       .select({ sizeBytes: sum(cachedFileTable.sizeBytes) })

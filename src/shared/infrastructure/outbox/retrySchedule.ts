@@ -18,20 +18,3 @@ export function getRemainingDelayMs(item: ScheduledItem, nowMs: number): number 
   const remainingMs = item.nextAttemptAtMs - nowMs;
   return remainingMs < 0 || remainingMs > getRetryDelayMs(item.attempts) ? 0 : remainingMs;
 }
-
-/** A member, work item or drawing revision may depend on an earlier one of its kind. */
-function getQueueKey({ entity, entityId, projectId }: ScheduledItem): string {
-  const isOrderedPerProject = entity === 'member' || entity === 'workItem' || entity === 'drawing';
-  return `${entity}:${isOrderedPerProject ? projectId : entityId}`;
-}
-
-/** Returns the items that wait neither for an earlier item of their queue nor for their project. */
-export function selectUnblockedItems(pendingItems: ScheduledItem[]): ScheduledItem[] {
-  const occupiedKeys = new Set<string>();
-  return pendingItems.filter(item => {
-    const queueKey = getQueueKey(item);
-    const isBlocked = occupiedKeys.has(queueKey) || occupiedKeys.has(`project:${item.projectId}`);
-    occupiedKeys.add(queueKey);
-    return !isBlocked;
-  });
-}

@@ -1,10 +1,7 @@
 import type { DeviceEvents, Unsubscribe } from '../../application/ports/DeviceEvents';
-import { clearRetryDelays, findOutboxItem, listOutboxHeaders } from '../outbox/outboxStore';
-import {
-  getRemainingDelayMs,
-  type ScheduledItem,
-  selectUnblockedItems,
-} from '../outbox/retrySchedule';
+import { listUnblockedItems } from '../outbox/listUnblockedItems';
+import { clearRetryDelays, findOutboxItem } from '../outbox/outboxStore';
+import { getRemainingDelayMs, type ScheduledItem } from '../outbox/retrySchedule';
 import { createSerialRunner } from './createSerialRunner';
 import { pullProjects } from './pullProjects';
 import { pushOutboxItem } from './pushOutboxItem';
@@ -78,7 +75,7 @@ export class SyncEngine {
   private listSendableItems(): (ScheduledItem & { delayMs: number })[] {
     if (!this.canSync()) return [];
     const { clock, database } = this.context;
-    const items = selectUnblockedItems(listOutboxHeaders(database, { states: ['pending'] }));
+    const items = listUnblockedItems(database);
     return items.map(item => ({ ...item, delayMs: getRemainingDelayMs(item, clock.getTimeMs()) }));
   }
 

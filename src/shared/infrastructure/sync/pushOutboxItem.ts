@@ -1,11 +1,25 @@
+import type { LocalDatabase } from '../database/LocalDatabase';
 import type { OutboxItem } from '../database/schema';
 import { classifyError, getStateAfterError } from '../outbox/failures';
 import { getOperationFiles } from '../outbox/operations';
 import { deleteOutboxItem, markRefused, updateOutboxItem } from '../outbox/outboxStore';
 import { getRetryDelayMs } from '../outbox/retrySchedule';
 import { type ConfirmedChange, sendOutboxItem } from './sendOutboxItem';
-import { applyChanges, storeProject } from './serverCopies';
+import { applyChanges, hasResourceCopy, storeProject } from './serverCopies';
 import type { SyncContext } from './SyncContext';
+
+/**
+ * A retry may receive the stored response to its first attempt, which a pull has since overtaken.
+ * Members and drawings have no version to tell by, so the pull's copy stands.
+ */
+function canOverwriteCopy(
+  database: LocalDatabase,
+  item: OutboxItem,
+  change: ConfirmedChange,
+): boolean {
+  if (change.entity !== 'member' && change.entity !== 'drawing') return true;
+  return item.attempts === 0 || !hasResourceCopy(database, change);
+}
 
 function confirmItem(
   { attachmentStore, database }: SyncContext,
@@ -14,7 +28,7 @@ function confirmItem(
 ): void {
   database.transaction(transaction => {
     if (change.entity === 'project') storeProject(transaction, change.data);
-    else applyChanges(transaction, [change]);
+    else if (canOverwriteCopy(transaction, item, change)) applyChanges(transaction, [change]);
     getOperationFiles(item.payload).forEach(file => attachmentStore.markCached(file));
     deleteOutboxItem(transaction, item.id);
   });

@@ -39,7 +39,12 @@ async function sendWithFiles(
 ): Promise<object> {
   const sendRequest = (): Promise<object> =>
     context.api.sendRequest(method, path, { body, idempotencyKey: item.id });
-  await uploadUnsentFiles(context, item);
+  try {
+    await uploadUnsentFiles(context, item);
+  } catch (error) {
+    // Somebody else has changed the record's status, which the request reports as a conflict.
+    if (!hasErrorCode(error, 'invalid_transition')) throw error;
+  }
   try {
     return await sendRequest();
   } catch (error) {
@@ -101,6 +106,16 @@ async function sendSubmission(
   return sendWithFiles(context, item, 'POST', `${getEntityPath(item)}/submit`, body);
 }
 
+async function sendDeletion({ api }: SyncContext, item: OutboxItem): Promise<null> {
+  try {
+    await api.sendRequest('DELETE', getEntityPath(item), { idempotencyKey: item.id });
+  } catch (error) {
+    // Somebody else deleted it first.
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
+  return null;
+}
+
 async function sendOperation(context: SyncContext, item: OutboxItem): Promise<object | null> {
   const { payload } = item;
   switch (payload.kind) {
@@ -111,8 +126,7 @@ async function sendOperation(context: SyncContext, item: OutboxItem): Promise<ob
     case 'action':
       return sendAction(context, item, payload);
     case 'delete':
-      await context.api.sendRequest('DELETE', getEntityPath(item), { idempotencyKey: item.id });
-      return null;
+      return sendDeletion(context, item);
   }
 }
 

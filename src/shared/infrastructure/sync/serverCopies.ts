@@ -64,6 +64,11 @@ export function applyChanges(database: LocalDatabase, changes: Change[]): void {
   }
 }
 
+export function hasResourceCopy(database: LocalDatabase, { entity, id }: ResourceChange): boolean {
+  const table = RESOURCE_TABLES[entity];
+  return database.select({ id: table.id }).from(table).where(eq(table.id, id)).get() !== undefined;
+}
+
 export function storeProject(database: LocalDatabase, project: RoadProject): void {
   const row = { ...project, isListed: true };
   database

@@ -1,10 +1,19 @@
-import type { AttachedFile } from '../../domain/models';
+import type { AttachedFile, ErrorCode } from '../../domain/models';
 import type { OutboxItem } from '../database/schema';
 import { MIME_TYPES } from '../files/AttachmentStore';
 import { FileUploadError, isRefusal } from '../outbox/failures';
 import { getOperationFiles } from '../outbox/operations';
 import { updateOutboxItem } from '../outbox/outboxStore';
 import type { SyncContext } from './SyncContext';
+
+/** Any other refusal concerns the record or the project, and replacing the file would not help. */
+const FILE_ERROR_CODES: ErrorCode[] = [
+  'attachment_limit',
+  'file_invalid',
+  'file_too_large',
+  'request_too_large',
+  'validation_failed',
+];
 
 async function uploadFile(
   context: SyncContext,
@@ -34,7 +43,8 @@ async function uploadFile(
   try {
     await api.sendRequest('POST', '/attachments', { body, onUploadProgress: reportProgress });
   } catch (error) {
-    throw isRefusal(error) ? new FileUploadError(file.id, error) : error;
+    const isFileRefused = isRefusal(error) && FILE_ERROR_CODES.includes(error.code);
+    throw isFileRefused ? new FileUploadError(file.id, error) : error;
   }
 }
 

@@ -1,0 +1,185 @@
+import { createProjectFixture, storeLocalPhoto } from '../../../../test';
+import { listDrafts } from '../database/draftStore';
+import { logEntryTable, lostCopyTable, projectTable, workItemTable } from '../database/schema';
+import { listOutboxItems } from '../outbox/outboxStore';
+import { findPullState } from '../sync/pullChanges';
+import {
+  createPutRequest,
+  createSyncFixture,
+  flushPromises,
+  listStoredRecords,
+} from './createSyncFixture';
+
+it('stores the open records of a new project before its history', async () => {
+  const { server, network, database, syncEngine } = await createSyncFixture();
+  const { projectId, addRecord } = createProjectFixture({ server, code: 'NEW' });
+  addRecord('qualityCheck', { status: 'approved' });
+  addRecord('qualityCheck', { status: 'returned' });
+  network.dropRequest(new RegExp(`${projectId}/changes`));
+
+  await syncEngine.pull();
+
+  expect(listStoredRecords(database)).toMatchObject([{ status: 'returned' }]);
+});
+
+it('removes what was deleted on the server', async () => {
+  const { server, admin, database, syncEngine, unit, workItem } = await createSyncFixture();
+  server.callOperation(admin, 'deleteWorkItem', { id: workItem.id });
+
+  await syncEngine.pull();
+
+  expect(database.select().from(workItemTable).all()).toMatchObject([{ id: unit.id }]);
+});
+
+it('hides a project that the user was removed from', async () => {
+  const { database, syncEngine, contractor, removeMember } = await createSyncFixture();
+  removeMember(contractor);
+
+  await syncEngine.pull();
+
+  expect(database.select().from(projectTable).all()).toMatchObject([{ isListed: false }]);
+});
+
+it('keeps the projects when a captive portal answers for the list', async () => {
+  const { network, database, syncEngine } = await createSyncFixture();
+  network.respondWithHtml(/projects/, 200);
+
+  await syncEngine.pull();
+
+  expect(database.select().from(projectTable).all()).toMatchObject([{ isListed: true }]);
+});
+
+it('updates the other projects when one fails', async () => {
+  const { server, network, database, syncEngine, projectId } = await createSyncFixture();
+  createProjectFixture({ server, code: 'OTHER' }).addRecord('patrol');
+  network.respondWithError(new RegExp(projectId), 'internal_error');
+
+  await syncEngine.pull();
+
+  expect(listStoredRecords(database)).toHaveLength(1);
+});
+
+it('does not let a slow project list undo an edit that was confirmed meanwhile', async () => {
+  const { network, database, syncEngine, project, attemptWrite } = await createSyncFixture('admin');
+  const releaseResponse = network.holdResponse(/GET \/projects$/);
+  const pull = syncEngine.pull();
+  await flushPromises();
+  await attemptWrite(createPutRequest('project', { ...project, name: 'West Ring Road' }));
+
+  network.isOffline = true;
+  releaseResponse();
+  await pull;
+
+  expect(database.select().from(projectTable).all()).toMatchObject([{ name: 'West Ring Road' }]);
+});
+
+describe('a pull that is interrupted after its first page', () => {
+  async function interruptPull() {
+    const fixture = await createSyncFixture();
+    const firstItem = fixture.addWorkItem();
+    for (let count = 1; count < 300; count += 1) fixture.addWorkItem();
+    fixture.network.interceptRequests(/changes/, ({ forwardRequest }) => forwardRequest());
+    fixture.network.dropRequest(/changes/);
+    await fixture.syncEngine.pull();
+    return { ...fixture, firstItem };
+  }
+
+  it('records its progress', async () => {
+    const { database, projectId } = await interruptPull();
+
+    expect(findPullState(database, projectId)).toMatchObject({
+      receivedCount: 250,
+      remainingCount: 50,
+    });
+  });
+
+  it('skips neither the remaining rows nor a later change to a received one', async () => {
+    const { server, admin, firstItem, restartWorkspace } = await interruptPull();
+    server.callOperation(admin, 'saveWorkItem', {
+      id: firstItem.id,
+      body: { ...firstItem, name: 'Abutments' },
+    });
+
+    const { database } = await restartWorkspace();
+
+    expect(database.select().from(workItemTable).all()).toMatchObject([
+      ...server.state.workItem.values(),
+    ]);
+  });
+});
+
+describe('after a role change', () => {
+  it('drops what the new role may not read', async () => {
+    const { database, syncEngine, supervisor, addLogEntry, changeRole } =
+      await createSyncFixture('supervisor');
+    addLogEntry();
+    await syncEngine.pull();
+
+    changeRole(supervisor, 'contractor');
+    await syncEngine.pull();
+
+    expect(database.select().from(logEntryTable).all()).toEqual([]);
+  });
+
+  it('keeps drafts, refused submissions and their photos', async () => {
+    const {
+      phone,
+      network,
+      workspace,
+      contractor,
+      projectId,
+      changeRole,
+      saveDraft,
+      submitRecord,
+      restartWorkspace,
+    } = await createSyncFixture();
+    saveDraft('first', [await storeLocalPhoto(workspace)]);
+    saveDraft('second', [await storeLocalPhoto(workspace)]);
+    network.respondWithError(/PUT/, 'validation_failed');
+    await submitRecord({ photoCount: 1 });
+
+    changeRole(contractor, 'supervisor');
+    const { database } = await restartWorkspace();
+
+    expect(listDrafts(database, 'record', projectId)).toHaveLength(2);
+    expect(listOutboxItems(database)).toHaveLength(1);
+    expect(phone.fileStore.bytesByPath.size).toBe(3);
+  });
+});
+
+describe('after the server is restored from a backup', () => {
+  it('retains exactly the copies that the server lost', async () => {
+    const { server, database, syncEngine, addRecord, addLogEntry } =
+      await createSyncFixture('supervisor');
+    addRecord('patrol');
+    const backup = server.createBackup();
+    const lostRecord = addRecord('patrol');
+    const lostEntry = addLogEntry();
+    await syncEngine.pull();
+
+    server.restoreBackup(backup);
+    await syncEngine.pull();
+
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([
+      { data: lostRecord },
+      { data: lostEntry },
+    ]);
+  });
+
+  it('shows the server’s status and retains the approval that it lost', async () => {
+    const { server, database, syncEngine, addRecord, applyAction } = await createSyncFixture();
+    const record = addRecord('firstPiece');
+    const backup = server.createBackup();
+    applyAction(record, 'approve');
+    await syncEngine.pull();
+
+    server.restoreBackup(backup);
+    applyAction(record, 'return');
+    await syncEngine.pull();
+
+    expect(listStoredRecords(database)).toMatchObject([{ status: 'returned' }]);
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([
+      { data: { status: 'approved' } },
+    ]);
+  });
+});
