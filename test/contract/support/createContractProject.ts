@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  canCreateRecord,
+  type RequestedAction,
+} from '../../../src/features/records/domain/workflow';
+import type {
+  ApiSchemas,
+  QualityRecord,
+  RecordInput,
+  RecordStatus,
+  RecordType,
+  Role,
+} from '../../../src/shared/domain/models';
+import { createOperationRequest, readOperationResponse } from '../../fake-server/operationMessages';
+import type {
+  OperationId,
+  OperationInput,
+  RequestBody,
+  ResponseBody,
+} from '../../fake-server/operations';
+import {
+  createRecordContent,
+  getActionsByStatus,
+  type RecordFields,
+} from '../../support/recordSamples';
+import { createJpegBytes } from '../../support/sampleFiles';
+import type { ContractServer } from './servers';
+
+export type ContractProject = Awaited<ReturnType<typeof createContractProject>>;
+
+async function createUser(server: ContractServer, canCreateProjects = false) {
+  const user = await server.signIn(`${randomUUID()}@example.com`, { canCreateProjects });
+
+  async function call<Id extends OperationId>(
+    operationId: Id,
+    input?: OperationInput<Id>,
+    idempotencyKey?: string,
+  ): Promise<ResponseBody<Id>> {
+    const request = createOperationRequest(user.token, operationId, input);
+    if (idempotencyKey) request.headers['idempotency-key'] = idempotencyKey;
+    return readOperationResponse(await server.handleRequest(request));
+  }
+
+  function applyAction(
+    { id, version }: QualityRecord,
+    action: RequestedAction,
+    fields: Partial<ApiSchemas['ActionInput']> = {},
+  ) {
+    return call(`${action}Record`, {
+      id,
+      body: { version, comment: ' Checked on site ', ...fields },
+    });
+  }
+
+  function uploadPhoto(
+    { id: recordId, projectId }: QualityRecord,
+    fields: Partial<RequestBody<'uploadAttachment'>> = {},
+  ) {
+    return call('uploadAttachment', {
+      body: {
+        id: randomUUID(),
+        projectId,
+        recordId,
+        kind: 'photo',
+        file: createJpegBytes(),
+        ...fields,
+      },
+    });
+  }
+
+  return { ...user, call, applyAction, uploadPhoto };
+}
+
+/** Builds a project through the API alone, so that it works on either server. */
+export async function createContractProject(server: ContractServer) {
+  const projectId: string = randomUUID();
+  const admin = await createUser(server, true);
+  const project = await admin.call('saveProject', {
+    id: projectId,
+    body: { name: ' East Ring Road ', code: projectId, startStake: 'K0+000', endStake: 'K20+000' },
+  });
+
+  async function addMember(role: Role) {
+    const user = await createUser(server);
+    const member = await admin.call('saveMember', {
+      id: randomUUID(),
+      body: { projectId, role, inviteEmail: user.email },
+    });
+    await user.call('listProjects');
+    const changeRole = (nextRole: Role) =>
+      admin.call('saveMember', { id: member.id, body: { ...member, role: nextRole } });
+    return { ...user, member, changeRole };
+  }
+  const contractor = await addMember('contractor');
+  const supervisor = await addMember('supervisor');
+
+  const unit = await admin.call('saveWorkItem', {
+    id: randomUUID(),
+    body: {
+      projectId,
+      level: 'unit',
+      name: 'River Bridge',
+      stakeFrom: 'K1+000',
+      stakeTo: 'K5+000',
+    },
+  });
+  const workItem = await admin.call('saveWorkItem', {
+    id: randomUUID(),
+    body: { ...unit, parentId: unit.id, level: 'item', name: 'Pier caps', alignment: 'Left' },
+  });
+
+  const getAuthor = (type: RecordType) =>
+    canCreateRecord('contractor', type) ? contractor : supervisor;
+
+  async function addRecord<Type extends RecordType>(
+    type: Type,
+    status: RecordStatus,
+    { photoCount = 0, ...fields }: RecordFields<Type> & { photoCount?: number } = {},
+  ) {
+    const author = getAuthor(type);
+    const body = createRecordContent(workItem, type, fields) as RecordInput;
+    let record = await author.call('saveRecord', { id: randomUUID(), body });
+    for (let index = 0; index < photoCount; index += 1) await author.uploadPhoto(record);
+    for (const action of getActionsByStatus(type)[status] ?? []) {
+      const responder = action === 'reply' ? contractor : supervisor;
+      record = await (action === 'submit' ? author : responder).applyAction(record, action);
+    }
+    return record;
+  }
+
+  return {
+    server,
+    project,
+    projectId,
+    admin,
+    contractor,
+    supervisor,
+    unit,
+    workItem,
+    addMember,
+    addRecord,
+    getAuthor,
+  };
+}
