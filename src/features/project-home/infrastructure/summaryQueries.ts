@@ -1,11 +1,11 @@
 import { and, count, desc, eq, gt, inArray, lt, type SQL } from 'drizzle-orm';
 
+import { CONTRACTOR_TYPES } from '../../../shared/domain/recordFields';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
   type RecordSummary,
   recordSummaryTable,
 } from '../../../shared/infrastructure/database/schema';
-import { canCreateRecord, RECORD_TYPES } from '../../records';
 
 export type RecordSelection = 'approved' | 'overdue' | 'passedFirstTime' | 'notPassedFirstTime';
 
@@ -15,8 +15,6 @@ export interface SummaryFigures {
   /** Rounded down, so that 100 means every record. Null until a record has been reviewed. */
   passedFirstTimePercentage: number | null;
 }
-
-const CONTRACTOR_TYPES = RECORD_TYPES.filter(type => canCreateRecord('contractor', type));
 
 /** A selection is the union of disjoint conditions, each of which is one range of an index. */
 function createConditions(

@@ -1,13 +1,15 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 
 import type { QualityRecord } from '../../domain/models';
 import { getNameKey } from '../../domain/names';
-import { listBriefedNames } from '../../domain/recordFields';
+import { CONTRACTOR_TYPES, listBriefedNames } from '../../domain/recordFields';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import {
+  approvedRangeTable,
   briefedWorkerTable,
   recordActionTable,
   recordDocumentTable,
+  type RecordSummary,
   recordSummaryTable,
 } from '../database/schema';
 import { summarizeRecord } from './summarizeRecord';
@@ -35,6 +37,25 @@ function storeBriefedWorkers(database: LocalDatabase, record: QualityRecord): vo
   if (rows.length > 0) database.insert(briefedWorkerTable).values(rows).onConflictDoNothing().run();
 }
 
+/** Approval is final, so a range only grows. A briefing is not work on the road. */
+function extendApprovedRanges(database: LocalDatabase, summaries: RecordSummary[]): void {
+  const rows = summaries.filter(
+    ({ status, type }) =>
+      status === 'approved' && type !== 'briefing' && CONTRACTOR_TYPES.includes(type),
+  );
+  if (rows.length === 0) return;
+  const { workItemId, fromMeters, toMeters } = approvedRangeTable;
+  const set = {
+    fromMeters: sql`min(${fromMeters}, excluded.from_meters)`,
+    toMeters: sql`max(${toMeters}, excluded.to_meters)`,
+  };
+  database
+    .insert(approvedRangeTable)
+    .values(rows)
+    .onConflictDoUpdate({ target: workItemId, set })
+    .run();
+}
+
 /**
  * Stores each record unless the phone has a later version. A draft on the server is a submission
  * that is still uploading: its author's outbox stands for it, so it is not stored.
@@ -59,8 +80,10 @@ export function storeRecords(database: LocalDatabase, records: QualityRecord[]):
   const actionRows = newRecords.flatMap(({ projectId, actions }) =>
     actions.map(action => ({ ...action, projectId })),
   );
-  database.insert(recordSummaryTable).values(newRecords.map(summarizeRecord)).run();
+  const summaries = newRecords.map(summarizeRecord);
+  database.insert(recordSummaryTable).values(summaries).run();
   database.insert(recordDocumentTable).values(documentRows).run();
   database.insert(recordActionTable).values(actionRows).onConflictDoNothing().run();
+  extendApprovedRanges(database, summaries);
   for (const record of newRecords) storeBriefedWorkers(database, record);
 }

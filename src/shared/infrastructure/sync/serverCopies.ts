@@ -4,6 +4,7 @@ import type { Change, RoadProject } from '../../domain/models';
 import { getStakeMeters } from '../../domain/stakes';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import {
+  approvedRangeTable,
   briefedWorkerTable,
   drawingTable,
   logEntryTable,
@@ -93,6 +94,7 @@ export function deleteServerCopies(database: LocalDatabase, projectId: string): 
     recordDocumentTable,
     recordActionTable,
     briefedWorkerTable,
+    approvedRangeTable,
   ];
   for (const table of tables) database.delete(table).where(eq(table.projectId, projectId)).run();
 }

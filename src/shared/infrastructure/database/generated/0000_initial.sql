@@ -48,6 +48,13 @@ CREATE TABLE `pull_states` (
 	`completed_at` text
 );
 --> statement-breakpoint
+CREATE TABLE `approved_ranges` (
+	`work_item_id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`from_meters` integer NOT NULL,
+	`to_meters` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `briefed_workers` (
 	`project_id` text NOT NULL,
 	`process_key` text NOT NULL,
@@ -106,6 +113,9 @@ CREATE INDEX `record_summaries_by_type` ON `record_summaries` (`project_id`,`typ
 CREATE INDEX `record_summaries_by_status` ON `record_summaries` (`project_id`,`status`,`type`,`return_count`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_work_item` ON `record_summaries` (`work_item_id`,`status`,`type`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_process` ON `record_summaries` (`project_id`,`type`,`process_key`,`team_key`,`status`,`status_changed_at`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_status_time` ON `record_summaries` (`project_id`,`status`,`status_changed_at`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_stake` ON `record_summaries` (`project_id`,`from_meters`,`to_meters`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_time` ON `record_summaries` (`project_id`,`occurred_at`,`search_text`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_source` ON `record_summaries` (`source_record_id`);--> statement-breakpoint
 CREATE TABLE `drawings` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -185,6 +195,7 @@ CREATE TABLE `work_items` (
 	`to_meters` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `work_items_by_stake` ON `work_items` (`project_id`,`alignment`,`from_meters`,`to_meters`);--> statement-breakpoint
 CREATE INDEX `work_items_by_parent` ON `work_items` (`project_id`,`parent_id`);--> statement-breakpoint
 CREATE TABLE `work_processes` (
 	`id` text PRIMARY KEY NOT NULL,

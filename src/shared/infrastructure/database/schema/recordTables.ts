@@ -61,6 +61,13 @@ export const recordSummaryTable = sqliteTable(
       table.status,
       table.statusChangedAt,
     ),
+    index('record_summaries_by_status_time').on(
+      table.projectId,
+      table.status,
+      table.statusChangedAt,
+    ),
+    index('record_summaries_by_stake').on(table.projectId, table.fromMeters, table.toMeters),
+    index('record_summaries_by_time').on(table.projectId, table.occurredAt, table.searchText),
     index('record_summaries_by_source').on(table.sourceRecordId),
   ],
 );
@@ -92,5 +99,13 @@ export const briefedWorkerTable = sqliteTable(
     primaryKey({ columns: [table.projectId, table.processKey, table.teamKey, table.workerKey] }),
   ],
 );
+
+/** From the first to the last stake of each work item's approved work, for the route's strips. */
+export const approvedRangeTable = sqliteTable('approved_ranges', {
+  workItemId: text().primaryKey(),
+  projectId: text().notNull(),
+  fromMeters: integer().notNull(),
+  toMeters: integer().notNull(),
+});
 
 export type RecordSummary = typeof recordSummaryTable.$inferSelect;

@@ -60,7 +60,15 @@ export const workItemTable = sqliteTable(
     fromMeters: integer().notNull(),
     toMeters: integer().notNull(),
   },
-  table => [index('work_items_by_parent').on(table.projectId, table.parentId)],
+  table => [
+    index('work_items_by_stake').on(
+      table.projectId,
+      table.alignment,
+      table.fromMeters,
+      table.toMeters,
+    ),
+    index('work_items_by_parent').on(table.projectId, table.parentId),
+  ],
 );
 
 export const workTeamTable = sqliteTable('work_teams', {
