@@ -3,8 +3,10 @@ export { RecordCard } from './components/RecordCard';
 export { RecordLinkCard } from './components/RecordLinkCard';
 export { RecordRow } from './components/RecordRow';
 export { OverdueChip, RECORD_STATUS_STYLES, RecordStatusChip } from './components/RecordStatusChip';
+export { RecordSummaryRow } from './components/RecordSummaryRow';
 export { SignatureImage } from './components/SignatureImage';
 export type { DetailRow } from './domain/detailRows';
+export type { RecordListEntry } from './domain/listEntries';
 export { getSubmittedFiles } from './domain/recordFiles';
 export { getActionLabel, getStatusLabel, isSavedAsFinal } from './domain/recordLabels';
 export { isOverdue } from './domain/recordTimes';
@@ -20,7 +22,8 @@ export {
 } from './domain/workflow';
 export { useRecordOpening } from './hooks/useRecordOpening';
 export { listMissingSteps } from './infrastructure/draftSubmission';
-export { getRecordListEntries } from './infrastructure/recordListQueries';
+export { createAwaitingCondition } from './infrastructure/awaitingCondition';
+export { getRecordListEntries, listLocalEntries } from './infrastructure/recordListQueries';
 export {
   findRecordDocument,
   findRecordSummary,

@@ -1,1 +1,1 @@
-export {};
+export { SearchScreen } from './screens/SearchScreen';

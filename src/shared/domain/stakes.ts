@@ -2,6 +2,9 @@ const METERS_PER_KILOMETER = 1_000;
 const STAKE_PATTERN = /^K(\d{1,4})\+(\d{3})$/;
 const INCOMPLETE_STAKE_PATTERN = /^K(\d{1,4})(?:\+(\d{0,2}))?$/;
 
+/** No prefix, and the left (`Z`) and right (`Y`) carriageways. Any other alignment is a ramp. */
+export const MAIN_ALIGNMENTS = ['', 'Z', 'Y'];
+
 export interface StakeRange {
   stakeFrom: string;
   stakeTo: string;

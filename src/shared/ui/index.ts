@@ -36,6 +36,7 @@ export * from './forms/useSchemaForm';
 export * from './layout/ActionBar';
 export * from './layout/Card';
 export * from './layout/ListRow';
+export * from './layout/PagedListCard';
 export * from './layout/Screen';
 export * from './layout/ScreenHeader';
 export * from './layout/ScreenList';

@@ -1,4 +1,4 @@
-import { and, asc, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 
 import type { RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
@@ -7,26 +7,12 @@ import {
   recordSummaryTable,
 } from '../../../shared/infrastructure/database/schema/recordTables';
 import { listOutboxHeaders } from '../../../shared/infrastructure/outbox/outboxStore';
+import { createAwaitingCondition } from '../../records';
 
 export type AwaitingRecord = Pick<
   RecordSummary,
   'id' | 'type' | 'status' | 'dueAt' | 'requestedFor'
 >;
-
-function createAwaitingCondition(
-  role: 'contractor' | 'supervisor',
-  userId: string,
-): SQL | undefined {
-  const { createdBy, lastActorId, status } = recordSummaryTable;
-  if (role === 'contractor') {
-    return and(
-      inArray(status, ['issued', 'returned']),
-      or(ne(status, 'returned'), eq(createdBy, userId)),
-    );
-  }
-  // Nobody decides on a submission or a reply that they wrote as a contractor.
-  return and(inArray(status, ['submitted', 'replied']), ne(lastActorId, userId));
-}
 
 /** Returns the records on which the user must act, oldest first, less those with a queued action. */
 export function listAwaitingRecords(

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
-import { getRecordListEntries } from '../../records';
+import { getRecordListEntries, type RecordListEntry } from '../../records';
 import {
   countSelectedRecords,
   listSelectedRecords,
@@ -13,7 +13,7 @@ import {
 const PAGE_SIZE = 30;
 
 interface SelectedRecords {
-  query: UseQueryResult<{ entries: ReturnType<typeof getRecordListEntries>; totalCount: number }>;
+  query: UseQueryResult<{ entries: RecordListEntry[]; totalCount: number }>;
   loadNextPage: () => void;
 }
 

@@ -6,14 +6,13 @@ import type { LocalDatabase } from '../../../shared/infrastructure/database/Loca
 import {
   type RecordSummary,
   recordSummaryTable,
-  workItemTable,
 } from '../../../shared/infrastructure/database/schema';
 import {
   listOutboxHeaders,
   listOutboxItems,
   UNSETTLED_STATES,
 } from '../../../shared/infrastructure/outbox/outboxStore';
-import { getWorkItemPaths } from '../../work-items';
+import { getWorkItemPaths, selectSubtreeIds } from '../../work-items';
 import {
   createLocalEntry,
   createServerEntry,
@@ -34,16 +33,6 @@ export interface ModulePage {
   entries: RecordListEntry[];
   /** The number of matches, including those beyond this page. */
   totalCount: number;
-}
-
-/** A subquery of the ids of a work item and its descendants. */
-function selectSubtreeIds(projectId: string, workItemId: string): SQL {
-  return sql`(with recursive subtree(id) as (
-    select ${workItemId}
-    union all
-    select ${workItemTable.id} from subtree cross join ${workItemTable}
-    where ${workItemTable.projectId} = ${projectId} and ${workItemTable.parentId} = subtree.id
-  ) select id from subtree)`;
 }
 
 function createCondition(query: ModuleQuery): SQL | undefined {
@@ -92,7 +81,7 @@ function filterLocalEntries(
 }
 
 /** Returns the project's drafts and then its queued submissions, each with the latest first. */
-function listLocalEntries(database: LocalDatabase, projectId: string): RecordListEntry[] {
+export function listLocalEntries(database: LocalDatabase, projectId: string): RecordListEntry[] {
   const queuedEntries = listOutboxItems(database, {
     projectId,
     entity: 'record',

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import type { RoadProject } from '../../../shared/domain/models';
 import { Text } from '../../../shared/ui';
+import { getMainLine } from '../infrastructure/routeQueries';
+import { getLineSegments } from '../infrastructure/stripQueries';
+import { Strip } from './Strip';
 
 interface ProjectStripProps {
   project: RoadProject;
@@ -10,11 +14,20 @@ interface ProjectStripProps {
   isOnSummary?: boolean;
 }
 
+/** The whole main line as one small strip. */
 export function ProjectStrip({ project, isOnSummary = false }: ProjectStripProps): ReactElement {
+  const line = getMainLine(project);
+  const { data: segments = [] } = useLocalQuery(['lineSegments', line], database =>
+    getLineSegments(database, line),
+  );
   const color = isOnSummary ? 'on-summary-muted' : 'muted-foreground';
   return (
     <View className="gap-1">
-      <View className={`h-2.5 rounded ${isOnSummary ? 'bg-summary-track' : 'bg-border'}`} />
+      <Strip
+        segments={segments}
+        notStartedColor={isOnSummary ? 'summary-track' : undefined}
+        className="h-3"
+      />
       <View className="flex-row justify-between">
         <Text variant="mono" color={color}>
           {project.startStake}

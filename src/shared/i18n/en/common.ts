@@ -26,6 +26,7 @@ export const common = {
   search: 'Search',
   share: 'Share',
   showAll: 'Show all',
+  showMoreOf: 'Show more ({{count}} left)',
   toggleSign: 'Switch between plus and minus',
   tryAgain: 'Try again',
   roles: { admin: 'Admin', contractor: 'Contractor', supervisor: 'Supervisor' },

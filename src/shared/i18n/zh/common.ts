@@ -28,6 +28,7 @@ export const common: Translations['common'] = {
   search: '搜索',
   share: '分享',
   showAll: '显示全部',
+  showMoreOf: '显示更多（还有 {{count}} 项）',
   toggleSign: '切换正负号',
   tryAgain: '重试',
   roles: { admin: '管理员', contractor: '施工单位', supervisor: '监理' },

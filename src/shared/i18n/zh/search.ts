@@ -1,3 +1,11 @@
 import type { Translations } from '../en';
 
-export const search: Translations['search'] = {};
+export const search: Translations['search'] = {
+  title: '搜索',
+  placeholder: '标题、编号或桩号',
+  introTitle: '搜索整个项目',
+  introHint: '输入标题中的文字、编号（如 FP-0013）或桩号（如 K7+380）。',
+  records: '记录（最新在前）',
+  recordsAtStake: '覆盖 {{stake}} 的记录',
+  searchStake: '搜索 {{stake}}',
+};

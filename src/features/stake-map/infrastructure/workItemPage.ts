@@ -1,0 +1,98 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { RecordType, RoadProject, WorkItem } from '../../../shared/domain/models';
+import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
+import {
+  type RecordSummary,
+  recordSummaryTable,
+  workItemTable,
+} from '../../../shared/infrastructure/database/schema';
+import { createAwaitingCondition } from '../../records';
+import { findWorkItem, getWorkItemPaths, sortWorkItems } from '../../work-items';
+import type { RecordCount } from '../domain/workItemProgress';
+import { createSubtreeCondition, listRecordCounts } from './stakeQueries';
+import { listWorkItemSteps, type WorkItemStep } from './workItemSteps';
+
+export type NextStep =
+  | { kind: 'act'; record: RecordSummary }
+  | { kind: 'draft'; recordId: string }
+  | { kind: 'create'; type: RecordType }
+  | { kind: 'document' | 'edit' };
+
+export interface WorkItemPage {
+  workItem: WorkItem;
+  ancestorNames: string[];
+  children: WorkItem[];
+  counts: RecordCount[];
+  approvedCount: number;
+  steps: WorkItemStep[];
+  nextStep: NextStep | null;
+}
+
+/** Returns the step after the furthest one that is approved or on its way, or null at the end. */
+function getContractorStep(steps: WorkItemStep[]): NextStep | null {
+  const draft = steps.find(step => step.localEntry?.hasDraft)?.localEntry;
+  if (draft) return { kind: 'draft', recordId: draft.id };
+  const lastIndex = steps.findLastIndex(
+    step => (step.status && step.status !== 'rejected') || step.processRecord || step.localEntry,
+  );
+  const nextStep = steps[lastIndex + 1];
+  return nextStep ? { kind: 'create', type: nextStep.type } : null;
+}
+
+function findNextStep(
+  database: LocalDatabase,
+  project: RoadProject,
+  userId: string,
+  workItem: WorkItem,
+  steps: WorkItemStep[],
+): NextStep | null {
+  if (project.archived || project.role === 'admin') return null;
+  const record = database
+    .select()
+    .from(recordSummaryTable)
+    .where(and(createSubtreeCondition(workItem), createAwaitingCondition(project.role, userId)))
+    .orderBy(recordSummaryTable.statusChangedAt)
+    .limit(1)
+    .get();
+  if (record) return { kind: 'act', record };
+  if (workItem.archived) return null;
+  if (project.role === 'contractor') return getContractorStep(steps);
+  return steps.at(-1)?.status === 'approved' ? null : { kind: 'create', type: 'patrol' };
+}
+
+function getFallbackStep(project: RoadProject, approvedCount: number): NextStep | null {
+  if (approvedCount > 0) return { kind: 'document' };
+  return project.role === 'admin' && !project.archived ? { kind: 'edit' } : null;
+}
+
+export function getWorkItemPage(
+  database: LocalDatabase,
+  project: RoadProject,
+  userId: string,
+  workItemId: string,
+): WorkItemPage | null {
+  const workItem = findWorkItem(database, workItemId);
+  if (!workItem) return null;
+
+  const counts = listRecordCounts(database, workItem);
+  const steps = listWorkItemSteps(database, workItem, counts);
+  const approvedCount = counts
+    .filter(({ status }) => status === 'approved')
+    .reduce((total, { recordCount }) => total + recordCount, 0);
+  const isChild = and(
+    eq(workItemTable.projectId, project.id),
+    eq(workItemTable.parentId, workItemId),
+  );
+  return {
+    workItem,
+    counts,
+    approvedCount,
+    steps,
+    ancestorNames: getWorkItemPaths(database, [workItemId]).get(workItemId)?.slice(0, -1) ?? [],
+    children: sortWorkItems(database.select().from(workItemTable).where(isChild).all()),
+    nextStep:
+      findNextStep(database, project, userId, workItem, steps) ??
+      getFallbackStep(project, approvedCount),
+  };
+}

@@ -1,0 +1,54 @@
+import ListTree from 'lucide-react-native/icons/list-tree';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentProject } from '../../../shared/application/projectContext';
+import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
+import type { MainScreenProps } from '../../../shared/navigation/routes';
+import { EmptyView, QueryView, Screen, ScreenHeader, SyncBanner, Text } from '../../../shared/ui';
+import { formatWorkItemPath, formatWorkItemStakes } from '../../work-items';
+import { WorkItemOverview } from '../components/WorkItemOverview';
+import { getWorkItemPage } from '../infrastructure/workItemPage';
+
+export function WorkItemScreen({ route }: MainScreenProps<'WorkItem'>): ReactElement {
+  const { t } = useTranslation();
+  const { workItemId } = route.params;
+  const project = useCurrentProject();
+  const { userId } = useWorkspace();
+  const query = useLocalQuery(['workItemPage', project, workItemId], database =>
+    getWorkItemPage(database, project, userId, workItemId),
+  );
+  const { workItem, ancestorNames = [] } = query.data ?? {};
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={workItem?.name ?? t('stakeMap.page.title')}
+        subtitle={
+          workItem && (
+            <>
+              <Text variant="mono">{formatWorkItemStakes(workItem)}</Text>
+              {ancestorNames.length > 0 && ` · ${formatWorkItemPath(ancestorNames)}`}
+            </>
+          )
+        }
+      />
+      <SyncBanner />
+      <QueryView query={query}>
+        {page =>
+          page ? (
+            <WorkItemOverview page={page} />
+          ) : (
+            <EmptyView
+              icon={ListTree}
+              tone="gray"
+              title={t('stakeMap.page.missingTitle')}
+              hint={t('stakeMap.page.missingHint')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

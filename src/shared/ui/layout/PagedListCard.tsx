@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '../buttons/TextButton';
+import { ListCard } from './Card';
+
+const PAGE_SIZE = 12;
+
+interface PagedListCardProps<Item> {
+  items: Item[];
+  /** Returns a row with a key. */
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A ListCard inside a scroll view that mounts a long list one page at a time. */
+export function PagedListCard<Item>({ items, renderItem }: PagedListCardProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  return (
+    <ListCard>
+      {items.slice(0, limit).map(renderItem)}
+      {items.length > limit && (
+        <TextButton
+          label={t('common.showMoreOf', { count: items.length - limit })}
+          onPress={() => setLimit(limit + PAGE_SIZE)}
+        />
+      )}
+    </ListCard>
+  );
+}
