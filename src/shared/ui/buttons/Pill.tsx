@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
@@ -42,10 +42,14 @@ export function Pill({
 }
 
 /** Scrolls pills from edge to edge, so its parent has no horizontal padding. */
-export function PillRow({ children }: PropsWithChildren): ReactElement {
+export function PillRow({
+  children,
+  ref,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
   return (
     <View>
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
