@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -16,8 +16,9 @@ interface MissingCopyLayoutProps {
 export function MissingCopyLayout({ query, title, hint }: MissingCopyLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   // After Discard the screen is still visible during its exit, and must not report an upload.
-  if (!navigation.isFocused()) return <Screen />;
+  if (!isFocused) return <Screen />;
   return (
     <Screen>
       <ScreenHeader title={t('profile.queue.title')} />

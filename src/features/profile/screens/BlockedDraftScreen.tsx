@@ -31,6 +31,7 @@ export function BlockedDraftScreen({ route }: MainScreenProps<'BlockedDraft'>): 
       />
     );
   }
+  const { files = [], ...typedValues } = draft.values;
   return (
     <LocalCopyLayout
       projectId={draft.projectId}
@@ -45,8 +46,8 @@ export function BlockedDraftScreen({ route }: MainScreenProps<'BlockedDraft'>): 
           message={t('profile.draft.advice')}
         />
       }
-      text={getTypedText(draft.values)}
-      files={draft.values.files ?? []}
+      text={getTypedText(typedValues)}
+      files={files}
       onDiscard={discardDraft}
     />
   );

@@ -90,7 +90,7 @@ describe('after the server is restored from a backup', () => {
     const { phone } = await restoreOlderBackup();
     await renderApp(phone, 'Profile');
 
-    await pressButton(/This phone kept 1 item/);
+    await pressButton(/It lost 1 item/);
     await pressButton(/Pier 2 cap/);
 
     expect(screen.getByText(/Approved · Chen Jing/)).toBeOnTheScreen();

@@ -95,8 +95,8 @@ export const profile = {
   retained: {
     title: 'Missing from the server',
     cause: 'The server was restored from a backup.',
-    notice_one: 'This phone kept {{count}} item that it lost.',
-    notice_other: 'This phone kept {{count}} items that it lost.',
+    notice_one: 'It lost {{count}} item that this phone still has.',
+    notice_other: 'It lost {{count}} items that this phone still has.',
     advice:
       'It lost these, or their latest changes. Tell the project’s admin so that they can be entered again.',
     copyAdvice:
