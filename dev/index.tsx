@@ -1,4 +1,5 @@
 import '../src/global.css';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
