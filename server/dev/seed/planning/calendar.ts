@@ -19,7 +19,7 @@ function getLocalTime(day: Date, dayOffset: number, hour: number, minute = 0): D
 }
 
 /** Returns the end of the demo's history: a time in working hours that is not after `now`. */
-export function getHistoryEnd(now: Date): Date {
+function getHistoryEnd(now: Date): Date {
   if (now.getHours() < WORK_START_HOUR + MIN_ELAPSED_HOURS) {
     return getLocalTime(now, -1, WORK_END_HOUR);
   }

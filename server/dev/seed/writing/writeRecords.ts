@@ -2,8 +2,9 @@ import type { Attachment } from '../../../src/attachments/schemas.js';
 import type { RequestedAction } from '../../../src/records/actionSchemas.js';
 import type { QualityRecord, RecordType } from '../../../src/records/schemas.js';
 import { renderPhoto } from '../files/photos.js';
-import { addMinutes, addWorkingMinutes } from '../planning/calendar.js';
-import type { ActionPlan, FilePlan, RecordPlan, WorkItemPlan } from '../planning/plans.js';
+import { addMinutes } from '../planning/calendar.js';
+import type { FilePlan, RecordPlan, WorkItemPlan } from '../planning/plans.js';
+import { getSubmissionTime, scheduleActions } from '../planning/schedule.js';
 import { formatStake, getCoordinates } from '../planning/stakes.js';
 import type { SeedClient } from './apiClient.js';
 import type { ProjectContext } from './context.js';
@@ -12,8 +13,6 @@ interface RecordContext extends ProjectContext {
   workItemIds: Map<WorkItemPlan, string>;
   writtenRecords: QualityRecord[];
 }
-
-type ScheduledAction = ActionPlan & { at: Date };
 
 /** A record refers only to records of earlier batches. */
 const TYPE_BATCHES: RecordType[][] = [
@@ -29,8 +28,6 @@ const TYPE_BATCHES: RecordType[][] = [
   ],
 ];
 const SUPERVISOR_TYPES: RecordType[] = ['standby', 'patrol', 'instruction'];
-const SUBMISSION_DELAY_MINUTES = 42;
-const RESPONSE_DELAY_MINUTES = 137;
 const PHOTO_AGE_MINUTES = 12;
 
 function getActor(
@@ -42,22 +39,6 @@ function getActor(
     action === 'reply' || (action === 'submit' && !SUPERVISOR_TYPES.includes(plan.content.type));
   const role = isContractorAction ? 'contractor' : 'supervisor';
   return clients[plan[role] ?? role];
-}
-
-function scheduleActions({
-  content,
-  occurredAt,
-  files,
-  laterActions = [],
-}: RecordPlan): ScheduledAction[] {
-  const finishedAt = content.type === 'standby' ? new Date(content.extra.endAt) : occurredAt;
-  let at = addMinutes(finishedAt, SUBMISSION_DELAY_MINUTES);
-  const actions: ScheduledAction[] = [{ action: 'submit', at, files }];
-  for (const action of laterActions) {
-    at = action.at ?? addWorkingMinutes(at, RESPONSE_DELAY_MINUTES);
-    actions.push({ ...action, at });
-  }
-  return actions;
 }
 
 /** Finds the records that `plan` follows. The API ignores references that its type doesn't have. */
@@ -125,7 +106,7 @@ async function writeRecord(context: RecordContext, plan: RecordPlan): Promise<Qu
     '/records',
     buildRecordInput(context, plan),
   );
-  const actions = plan.isDraft ? [] : scheduleActions(plan);
+  const actions = scheduleActions(plan);
 
   for (const { action, at, comment, content, files = [] } of actions) {
     const actor = getActor(context, plan, action);
@@ -152,14 +133,16 @@ async function writeRecord(context: RecordContext, plan: RecordPlan): Promise<Qu
   return record;
 }
 
-/** Writes each type in date order, so that serial numbers follow the dates. */
+/** Writes each type in order of submission, so that serial numbers follow the dates. */
 export async function writeRecords(
   projectContext: ProjectContext,
   workItemIds: Map<WorkItemPlan, string>,
   plans: RecordPlan[],
 ): Promise<void> {
   const context: RecordContext = { ...projectContext, workItemIds, writtenRecords: [] };
-  const sortedPlans = plans.toSorted((a, b) => a.occurredAt.getTime() - b.occurredAt.getTime());
+  const sortedPlans = plans.toSorted(
+    (a, b) => getSubmissionTime(a).getTime() - getSubmissionTime(b).getTime(),
+  );
 
   async function writeRecordsOfType(type: RecordType): Promise<void> {
     for (const plan of sortedPlans.filter(({ content }) => content.type === type)) {

@@ -60,7 +60,7 @@ export const BORED_PILE: ProcessPlan = {
     },
     {
       type: 'concealedWork',
-      dayOffset: 0,
+      dayOffset: 1,
       title: '{lot} reinforcement cage',
       description:
         'Cage of 28 bars of 25 mm in {two|three} coupled sections, with three sonic tubes filled and capped.',
@@ -75,7 +75,7 @@ export const BORED_PILE: ProcessPlan = {
     },
     {
       type: 'standby',
-      dayOffset: 1,
+      dayOffset: 2,
       title: '{lot} tremie pour',
       description:
         '{63-68} m³ placed against 61 m³ in theory. Slump {190-215} mm. The tremie stayed at least 2 m in the concrete.',

@@ -76,7 +76,7 @@ export const STONE_VALLEY_PILES: WorkItemPlan = {
     { name: 'Pile 0-1', range: [14200, 14200], startDaysAgo: 13 },
     { name: 'Pile 0-2', range: [14200, 14200], startDaysAgo: 8 },
     { name: 'Pile 0-3', range: [14200, 14200], startDaysAgo: 5 },
-    { name: 'Pile 1-4', range: [14240, 14240], startDaysAgo: 2 },
+    { name: 'Pile 1-4', range: [14240, 14240], startDaysAgo: 3 },
   ],
 };
 
