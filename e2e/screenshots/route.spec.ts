@@ -1,0 +1,65 @@
+import { test } from '../support/fixtures';
+import { openProject } from '../support/homeNavigation';
+import { createEmptyProjectFixture } from '../support/projectFixture';
+
+test('the route and a work item', async ({ openPhone, t, captureScreen }) => {
+  const phone = await openPhone('contractor@example.com');
+  await openProject(phone);
+  await phone.tapTab(t('common.tabs.route'));
+  await phone.tapButton(t('stakeMap.goToStake.action'));
+  await phone.fillInput(t('stakeMap.goToStake.label'), 'K7+380');
+  await captureScreen(phone, 'route--go-to-stake');
+  await phone.tapButton(t('stakeMap.goToStake.confirm'));
+  await phone.waitForSheetToClose();
+  await captureScreen(phone, 'route--default');
+  await phone.getText(t('stakeMap.stake.settled')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'route--scrolled');
+
+  await phone.tapText('Pier footings');
+  await captureScreen(phone, 'work-item--default');
+  await phone.tapButton(t('common.back'));
+  await phone.tapText('Precast beams');
+  await captureScreen(phone, 'work-item--not-started');
+  await phone.tapButton(t('common.back'));
+  await phone.tapText('Subgrade');
+  await phone.getText(t('stakeMap.page.document')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'work-item--unit');
+  await phone.tapButton(t('common.back'));
+
+  const ruler = phone.page.getByRole('slider');
+  await ruler.dragTo(ruler, {
+    sourcePosition: { x: 120, y: 20 },
+    targetPosition: { x: 183, y: 20 },
+    steps: 5,
+  });
+  await phone.expectText('Re-compact lift 4');
+  await captureScreen(phone, 'route--dragged');
+  await phone.tapButton(t('stakeMap.ramp', { alignment: 'A', unitName: 'Qingshan Interchange' }));
+  await captureScreen(phone, 'route--ramp');
+  await phone.tapButton(t('stakeMap.stake.newRecord'));
+  await captureScreen(phone, 'route--new-record');
+});
+
+test('search', async ({ openPhone, t, captureScreen }) => {
+  const phone = await openPhone('supervisor@example.com');
+  await openProject(phone);
+  await phone.tapButton(t('common.search'));
+  await captureScreen(phone, 'search--empty');
+  for (const [state, searchText] of Object.entries({
+    title: 'pier',
+    stake: 'K7+380',
+    'no-match': 'tunnel',
+    'incomplete-stake': 'K7+38',
+  })) {
+    await phone.fillInput(t('search.placeholder'), searchText);
+    await captureScreen(phone, `search--${state}`);
+  }
+});
+
+test('a project without work items', async ({ openPhone, t, captureScreen }) => {
+  const { admin, project } = await createEmptyProjectFixture();
+  const phone = await openPhone(admin.email);
+  await openProject(phone, project.name);
+  await phone.tapTab(t('common.tabs.route'));
+  await captureScreen(phone, 'route--empty');
+});

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createPhone,
+  createProjectFixture,
+  pressButton,
+  renderApp,
+  typeInto,
+} from '../../../../test';
+
+async function goToStake(stake: string) {
+  const fixture = createProjectFixture();
+  fixture.addRecord('firstPiece', { title: 'Pier 3 cap', stakeFrom: 'K2+300', stakeTo: 'K2+400' });
+  fixture.addRecord('firstPiece', { title: 'Pier 9 cap', stakeFrom: 'K3+900', stakeTo: 'K3+900' });
+  await renderApp(createPhone(fixture.server, fixture.contractor), 'ProjectTabs', {
+    projectId: fixture.projectId,
+    screen: 'Route',
+  });
+
+  await pressButton('Go to stake');
+  await typeInto('Stake', stake);
+  await pressButton('Show this stake');
+}
+
+it('lists the open records and work items at a typed stake', async () => {
+  await goToStake('K2+380');
+
+  expect(screen.getByText('Pier 3 cap')).toBeOnTheScreen();
+  expect(screen.getByText('First piece in review')).toBeOnTheScreen();
+  expect(screen.queryByText('Pier 9 cap')).toBeNull();
+});
+
+it('suggests the missing zero of an incomplete stake', async () => {
+  await goToStake('K2+38');
+
+  expect(screen.getByText(/Did you mean K2\+038/)).toBeOnTheScreen();
+});
+
+it('starts a record at the stake', async () => {
+  await goToStake('K2+380');
+
+  await pressButton('New here');
+  await pressButton('Quality check');
+
+  expect(screen.getByLabelText('From stake')).toHaveDisplayValue('K2+380');
+});
