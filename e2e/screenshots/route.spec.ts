@@ -34,7 +34,7 @@ test('the route and a work item', async ({ openPhone, t, captureScreen }) => {
   });
   await phone.expectText('Re-compact lift 4');
   await captureScreen(phone, 'route--dragged');
-  await phone.tapButton(t('stakeMap.ramp', { alignment: 'A', unitName: 'Qingshan Interchange' }));
+  await phone.tapButton(t('stakeMap.ramp', { alignment: 'A' }));
   await captureScreen(phone, 'route--ramp');
   await phone.tapButton(t('stakeMap.stake.newRecord'));
   await captureScreen(phone, 'route--new-record');
@@ -45,13 +45,23 @@ test('search', async ({ openPhone, t, captureScreen }) => {
   await openProject(phone);
   await phone.tapButton(t('common.search'));
   await captureScreen(phone, 'search--empty');
-  for (const [state, searchText] of Object.entries({
-    title: 'pier',
-    stake: 'K7+380',
-    'no-match': 'tunnel',
-    'incomplete-stake': 'K7+38',
-  })) {
+  const searches = [
+    { state: 'title', searchText: 'pier', expectedText: t('search.records') },
+    { state: 'no-match', searchText: 'tunnel', expectedText: t('common.noMatch.searchHint') },
+    {
+      state: 'stake',
+      searchText: 'K7+380',
+      expectedText: t('search.recordsAtStake', { stake: 'K7+380' }),
+    },
+    {
+      state: 'incomplete-stake',
+      searchText: 'K7+38',
+      expectedText: t('search.searchStake', { stake: 'K7+038' }),
+    },
+  ];
+  for (const { state, searchText, expectedText } of searches) {
     await phone.fillInput(t('search.placeholder'), searchText);
+    await phone.expectText(expectedText);
     await captureScreen(phone, `search--${state}`);
   }
 });

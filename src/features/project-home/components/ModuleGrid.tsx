@@ -59,7 +59,7 @@ export function ModuleGrid({ todoItems }: { todoItems: TodoItem[] }): ReactEleme
             isCore
             module={module}
             todoItems={todoItems}
-            className="flex-1 items-start rounded-card border border-border bg-card pb-3 pl-3 pr-1 pt-3.5"
+            className="flex-1 items-start rounded-card border border-border bg-card pb-3 pl-3 pr-2 pt-3.5"
           />
         ))}
       </View>

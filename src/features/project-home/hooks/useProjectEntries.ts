@@ -15,17 +15,20 @@ export interface ProjectEntry {
   isDownloading: boolean;
 }
 
+/** The project with the most waiting for the user comes first. */
 export function useProjectEntries(): UseQueryResult<ProjectEntry[]> {
   const { userId } = useWorkspace();
   const nowMs = useNow();
   return useLocalQuery(
     ['projectEntries', nowMs],
     database =>
-      listProjects(database).map(project => ({
-        project,
-        todoCount: listTodoItems(database, project, userId, nowMs).length,
-        isDownloading: getDownloadFraction(database, project) !== null,
-      })),
+      listProjects(database)
+        .map(project => ({
+          project,
+          todoCount: listTodoItems(database, project, userId, nowMs).length,
+          isDownloading: getDownloadFraction(database, project) !== null,
+        }))
+        .sort((first, second) => second.todoCount - first.todoCount),
     { shouldKeepPreviousData: true },
   );
 }

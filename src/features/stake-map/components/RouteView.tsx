@@ -36,6 +36,8 @@ export function RouteView({ layout }: { layout: RouteLayout }): ReactElement {
   const units = line.ramp
     ? [{ id: line.ramp.unitId, name: line.ramp.unitName }]
     : layout.mainLineUnits;
+  const interchangeCount = new Set(layout.ramps.map(({ ramp }) => ramp?.unitId)).size;
+  const rampLabelKey = interchangeCount > 1 ? 'stakeMap.rampOfUnit' : 'stakeMap.ramp';
   const kilometers = getLengthKilometers({ stakeFrom: startStake, stakeTo: endStake });
   const stake = formatStake(cursor.meters);
 
@@ -56,7 +58,7 @@ export function RouteView({ layout }: { layout: RouteLayout }): ReactElement {
           {lines.map(({ ramp, fromMeters }, index) => (
             <Pill
               key={index}
-              label={ramp ? t('stakeMap.ramp', ramp) : t('stakeMap.mainLine')}
+              label={ramp ? t(rampLabelKey, ramp) : t('stakeMap.mainLine')}
               isSelected={lines[index] === line}
               onPress={() => {
                 setLineIndex(index);

@@ -27,6 +27,10 @@ export function Strip({
   const colors = { ...STATE_COLORS, notStarted: notStartedColor };
   return (
     <View className={`flex-row ${className}`}>
+      <View
+        className="absolute inset-x-0 top-1/2 h-px"
+        style={{ backgroundColor: palette[notStartedColor] }}
+      />
       {segments.map(({ firstCellIndex, cellCount, state }) => (
         <View
           key={firstCellIndex}

@@ -1,7 +1,7 @@
 import type { RecordStatus } from '../../../shared/domain/models';
 
 /** A strip has this many cells, so a point structure is one cell wide and stays visible. */
-export const CELL_COUNT = 64;
+export const CELL_COUNT = 48;
 
 /** Least urgent first. */
 export const STRIP_STATES = [

@@ -103,10 +103,10 @@ export const home = {
     progress: '{{doneCount}} of {{stepCount}} done',
     done: 'Done',
     steps: {
-      workItems: { title: 'Add work items', hint: 'Import a spreadsheet or add them one by one' },
+      workItems: { title: 'Add work items', hint: 'Import a spreadsheet or type them' },
       workProcesses: { title: 'Add work processes', hint: 'Start from the library of twelve' },
       members: { title: 'Invite your team', hint: 'At least one contractor and one supervisor' },
-      drawings: { title: 'Upload drawings', hint: 'So everyone builds from the current revision' },
+      drawings: { title: 'Upload drawings', hint: 'The current revision on every phone' },
     },
   },
 };

@@ -7,6 +7,7 @@ import { type ColorName, MAX_FONT_SCALE } from '../theme/tokens';
 const VARIANT_CLASSES = {
   display: 'font-sans text-[34px] font-bold leading-[42px] tracking-[-0.7px]',
   title: 'font-sans text-[24px] font-bold leading-[30px] tracking-[-0.5px]',
+  titleCompact: 'font-sans text-[22px] font-bold leading-[30px] tracking-[-0.5px]',
   heading: 'font-sans text-[18px] font-bold leading-[24px] tracking-[-0.2px]',
   cardTitle: 'font-sans text-[16px] font-semibold leading-[22px]',
   rowTitle: 'font-sans text-[15px] font-semibold leading-[20px]',
