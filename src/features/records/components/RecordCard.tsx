@@ -93,6 +93,10 @@ export function RecordCard({
   onPress,
 }: ScheduleLineProps & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  // The unit and the record's own work item fit on one line; a sub-unit between them does not.
+  const pathEnds = entry.workItemPath.filter(
+    (_name, index, path) => index === 0 || index === path.length - 1,
+  );
   const stakeText = formatStakeRange(entry);
   return (
     <Card onPress={onPress} className="gap-1.5">
@@ -120,9 +124,9 @@ export function RecordCard({
           <Text variant="cardTitle" numberOfLines={2}>
             {entry.title.trim() || t('records.untitled')}
           </Text>
-          {entry.workItemPath.length > 0 && (
+          {pathEnds.length > 0 && (
             <Text variant="secondary" numberOfLines={2}>
-              {formatWorkItemPath(entry.workItemPath)}
+              {formatWorkItemPath(pathEnds)}
             </Text>
           )}
           {stakeText !== '' && <CardLine icon={Milestone} variant="mono" text={stakeText} />}

@@ -183,31 +183,3 @@ export function getCopiedValues(content: RecordContent, occurredAt: string): Rec
     },
   };
 }
-
-/** Returns the draft's free text, one field per line, for copying. */
-export function getTypedText({
-  title,
-  description,
-  checkpoints,
-  extra,
-  comment,
-}: RecordFormValues): string {
-  return [
-    title,
-    description,
-    extra.topic,
-    extra.method,
-    extra.qualityRequirements,
-    extra.safetyMeasures,
-    extra.coveringWork,
-    extra.operation,
-    extra.findings,
-    extra.requirement,
-    ...checkpoints.map(checkpoint => checkpoint.note),
-    ...extra.problems.flatMap(({ problem, treatment }) => [problem, treatment]),
-    extra.conclusion,
-    comment,
-  ]
-    .filter(text => text.trim() !== '')
-    .join('\n');
-}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useServices } from '../../../shared/application/servicesContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { getTypedText } from '../../../shared/infrastructure/outbox/getOperationText';
 import { NEW_VERSION } from '../../../shared/infrastructure/outbox/operations';
 import { type ConflictSheetProps, useToast } from '../../../shared/ui';
-import { getTypedText } from '../domain/recordForm';
 import { keepSupersededDraft } from '../infrastructure/draftSubmission';
 import {
   findRecordDocument,

@@ -13,8 +13,8 @@ import { useCsvSharing } from './useCsvSharing';
 const PAGE_SIZE = 50;
 
 interface ModuleList {
-  /** `isFiltered` belongs to the result, which lags behind `filter` while the next one is read. */
-  query: UseQueryResult<ModulePage & { isFiltered: boolean }>;
+  /** A result has the filter that it was read with, which lags behind `filter` for a moment. */
+  query: UseQueryResult<ModulePage & { filter: RecordFilter }>;
   filter: RecordFilter;
   changeFilter: (changes: Partial<RecordFilter>) => void;
   loadNextPage: () => void;
@@ -40,7 +40,7 @@ export function useModuleList({
     ['modulePage', moduleQuery, limit],
     database => ({
       ...getModulePage(database, moduleQuery, limit),
-      isFiltered: Object.values(filter).some(Boolean),
+      filter,
     }),
     { shouldKeepPreviousData: true },
   );

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useNow } from '../../../shared/application/useNow';
 import { useRefresh } from '../../../shared/application/useRefresh';
@@ -54,22 +55,24 @@ export function ModuleListScreen({ route }: MainScreenProps<'ModuleList'>): Reac
       </ScreenHeader>
       <SyncBanner />
       <QueryView query={list.query}>
-        {({ entries, isFiltered }) =>
-          entries.length === 0 && !isFiltered ? (
+        {({ entries, filter }) =>
+          entries.length === 0 && !Object.values(filter).some(Boolean) ? (
             <ScreenScrollView onRefresh={refresh}>
-              <EmptyView
-                {...RECORD_TYPE_STYLES[type]}
-                title={t(`records.types.${type}.emptyTitle`)}
-                hint={t(`records.types.${type}.emptyHint`)}
-                action={newAction}
-              />
+              <View className="-mx-gutter grow">
+                <EmptyView
+                  {...RECORD_TYPE_STYLES[type]}
+                  title={t(`records.types.${type}.emptyTitle`)}
+                  hint={t(`records.types.${type}.emptyHint`)}
+                  action={newAction}
+                />
+              </View>
             </ScreenScrollView>
           ) : (
             <>
               <RecordFilterBar type={type} filter={list.filter} onChange={list.changeFilter} />
               <ScreenList
                 // Another filter starts at the top.
-                key={JSON.stringify(list.filter)}
+                key={JSON.stringify(filter)}
                 data={entries}
                 extraData={nowMs}
                 keyExtractor={entry => entry.id}

@@ -1,7 +1,7 @@
 export const inspections = {
   requestedFor: 'Requested for',
   requestedForHint: 'When the work will be ready for the supervisor.',
-  requestedAt: 'Requested for {{time}}',
+  requestedAt: 'Requested: {{time}}',
   coveringWork: 'Covering work',
   coveringWorkPlaceholder: 'What will cover it, such as backfill',
   testItems: {

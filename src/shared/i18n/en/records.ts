@@ -123,7 +123,7 @@ export const records = {
     details: 'Details',
     content: 'Content',
     attendees: 'Attendees',
-    parameters: 'Method',
+    parameters: 'Parameters',
     checklist: 'Checklist',
     readings: 'Readings',
     testItems: 'Test items',
@@ -180,6 +180,7 @@ export const records = {
     refused: 'The upload was refused.',
     conflictTitle: 'Changed by someone else.',
     conflictNotice: 'Reload to go on. Your version is kept.',
+    removeItem: { title: 'Remove this item?', message: 'What was entered for it is removed too.' },
     location: {
       use: 'Use my location',
       finding: 'Finding your location…',

@@ -182,6 +182,7 @@ export const records: Translations['records'] = {
     refused: '上传被拒。',
     conflictTitle: '已被他人修改。',
     conflictNotice: '请重新加载后继续，您的版本会保留。',
+    removeItem: { title: '移除此项？', message: '已填写的内容将一并移除。' },
     location: {
       use: '使用当前位置',
       finding: '正在定位…',

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentProject } from '../../../../shared/application/projectContext';
 import { useWorkspace } from '../../../../shared/application/workspaceContext';
 import { describeFailure } from '../../../../shared/i18n/describeError';
+import { getTypedText } from '../../../../shared/infrastructure/outbox/getOperationText';
 import {
   CopyableText,
   EmptyView,
@@ -17,7 +18,6 @@ import {
   ScreenScrollView,
   useToast,
 } from '../../../../shared/ui';
-import { getTypedText } from '../../domain/recordForm';
 import type { EditorSession } from '../../infrastructure/editorSession';
 import { discardRecordDraft, type RecordDraft } from '../../infrastructure/recordDrafts';
 import { reopenSubmission } from '../../infrastructure/refusedSubmissions';

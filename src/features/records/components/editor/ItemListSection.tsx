@@ -1,16 +1,19 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { getIn } from 'formik';
 import { type ComponentType, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_LIST_LENGTH } from '../../../../shared/domain/limits';
 import { UserFacingError } from '../../../../shared/i18n/describeError';
 import {
+  ConfirmSheet,
   Field,
   IconButton,
   ListCard,
   Section,
   type TextBinding,
+  useSheet,
   useToast,
 } from '../../../../shared/ui';
 import { getListFullMessage } from '../../domain/recordSchemas';
@@ -49,6 +52,7 @@ export function ItemListSection<Item>({
   const items = getIn(form.values, path) as Item[];
   const errors = getIn(form.errors, path) as ItemErrors<Item>[] | string | undefined;
 
+  // A keystroke outside this list changes `form` but none of these dependencies.
   return useMemo(() => {
     const listError = typeof errors === 'string' ? errors : undefined;
     const itemErrors = Array.isArray(errors) ? errors : [];
@@ -93,11 +97,15 @@ export function bindItemField<Key extends string>(
 
 interface RemoveItemButtonProps {
   label: string;
-  row: Pick<ItemRowProps<unknown>, 'index' | 'listPath' | 'setFieldValue'>;
+  row: Omit<ItemRowProps<object>, 'errors'>;
   onRemove?: () => void;
 }
 
+/** Asks first, unless the item is blank. */
 export function RemoveItemButton({ label, row, onRemove }: RemoveItemButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const hasContent = Object.values(row.item).some(Boolean);
   const removeItem = (): void => {
     onRemove?.();
     row.setFieldValue(row.listPath, (items: unknown[]) =>
@@ -111,7 +119,17 @@ export function RemoveItemButton({ label, row, onRemove }: RemoveItemButtonProps
         iconSize={18}
         color="muted-foreground"
         label={label}
-        onPress={removeItem}
+        onPress={hasContent ? sheet.open : removeItem}
+      />
+      <ConfirmSheet
+        isVisible={sheet.isVisible}
+        onClose={sheet.close}
+        isDestructive
+        icon={Trash2}
+        title={t('records.editor.removeItem.title')}
+        message={t('records.editor.removeItem.message')}
+        confirmLabel={t('common.remove')}
+        onConfirm={removeItem}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { FormikProps } from 'formik';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { FormScrollView, Pill, PillRow } from '../../../../shared/ui';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
@@ -19,9 +19,19 @@ const SectionPills = memo(function SectionPills({
   onSelect,
 }: SectionPillsProps): ReactElement {
   const { t } = useTranslation();
+  const rowRef = useRef<ScrollView>(null);
+  const names = Object.keys(sections) as SectionName[];
+  const isInSecondHalf = activeIndex >= names.length / 2;
+
+  // Keeps the current pill in view on a phone that is narrower than the row.
+  useEffect(() => {
+    if (isInSecondHalf) rowRef.current?.scrollToEnd();
+    else rowRef.current?.scrollTo({ x: 0 });
+  }, [isInSecondHalf]);
+
   return (
-    <PillRow>
-      {(Object.keys(sections) as SectionName[]).map((name, index) => (
+    <PillRow ref={rowRef}>
+      {names.map((name, index) => (
         <Pill
           key={name}
           label={t(`records.sections.${name}`)}

@@ -48,7 +48,7 @@ export function SubmitSheet({
         <Banner key={warning} icon={TriangleAlert} tone="amber" message={warning} />
       ))}
       <FormTextField
-        multiline
+        isWrapping
         label={t('records.submission.comment')}
         maxLength={MAX_LONG_TEXT_LENGTH}
         {...bindField(form, 'comment')}

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { FormTextField, FormTimeField } from '../../components/editor/FormFields
 import { OpeningFields } from '../../components/editor/SubjectFields';
 import { formatTimeSpan } from '../../domain/recordTimes';
 
-const BOUNDARY_ICONS = { start: Play, end: Square };
+const BOUNDARY_ICONS = { start: CirclePlay, end: CircleStop };
 
 /** The "now" button goes once there is a time, so that a stray tap cannot replace it. */
 function BoundaryField({

@@ -1,0 +1,264 @@
+import {
+  createPhone,
+  createProjectFixture,
+  createRecordContent,
+  createSubmitRequest,
+  openTestWorkspace,
+  type ProjectFixture,
+} from '../../../../test';
+import type { RecordType } from '../../../shared/domain/models';
+import '../../../shared/i18n/language';
+import type { RecordPreset } from '../../../shared/navigation/routes';
+import { findProject } from '../../projects';
+import type { ExtraValues } from '../domain/recordForm';
+import { canCreateRecord } from '../domain/workflow';
+import { reviewSubmission, submitDraft } from '../infrastructure/draftSubmission';
+import { type EditorRequest, startEditorSession } from '../infrastructure/editorSession';
+import { changeRecordSubject } from '../infrastructure/recordSubject';
+
+const RECORD_ID = '00000000-0000-4000-8000-000000000001';
+
+async function openWorkspace(fixture: ProjectFixture, user = fixture.contractor) {
+  const phone = createPhone(fixture.server, user);
+  const workspace = await openTestWorkspace(phone);
+  const project = findProject(workspace.database, fixture.projectId)!;
+  const startSession = (request: Partial<EditorRequest>) =>
+    startEditorSession(workspace, {
+      project,
+      author: phone.getSession().user,
+      recordId: RECORD_ID,
+      ...request,
+    });
+  return { phone, workspace, startSession };
+}
+
+async function startRecord(
+  fixture: ProjectFixture,
+  type: RecordType,
+  preset: RecordPreset = {},
+  extra: Partial<ExtraValues> = {},
+) {
+  const user = canCreateRecord('contractor', type) ? fixture.contractor : fixture.supervisor;
+  const { workspace, startSession } = await openWorkspace(fixture, user);
+  const session = startSession({ type, preset: { workItemId: fixture.workItem.id, ...preset } });
+  if (session.status === 'blocked') throw new Error(`the editor is blocked: ${session.reason}`);
+  const { initialDraft } = session;
+  const values = { ...initialDraft.values, extra: { ...initialDraft.values.extra, ...extra } };
+  return { workspace, values, draft: { ...initialDraft, values } };
+}
+
+function addItemWithProcess(fixture: ProjectFixture, name: string, stakeTo = 'K2+500') {
+  fixture.addWorkProcess({
+    name,
+    method: `${name} method`,
+    checkpoints: [`${name} set out`, `${name} clean`],
+    measurements: [{ name: 'Level', upperLimit: 10 }],
+    parameterNames: ['Slump'],
+  });
+  return fixture.addWorkItem({ name: `${name}s`, workProcess: name, stakeFrom: 'K2+100', stakeTo });
+}
+
+function createSignatures(path: string) {
+  const attendees = Array.from({ length: 200 }, (_item, index) => `Worker ${index}`);
+  const signedAt = '2027-03-16T02:00:00.000Z';
+  return {
+    attendees,
+    signatures: attendees.map(attendee => ({ attendee, trade: '', path, signedAt, textHash: '' })),
+  };
+}
+
+describe('a new record', () => {
+  it('takes the stakes, process, title, checklist, limits and parameters from its work item', async () => {
+    const fixture = createProjectFixture();
+    const workItemId = addItemWithProcess(fixture, 'Column').id;
+
+    const { values } = await startRecord(fixture, 'firstPiece', { workItemId });
+
+    expect(values).toMatchObject({
+      title: 'Columns first piece',
+      stakeTo: 'K2+500',
+      checkpoints: [{ label: 'Column set out', result: null }, { result: null }],
+      extra: {
+        workProcess: 'Column',
+        measurements: [{ upperLimit: '10' }],
+        parameters: [{ name: 'Slump' }],
+      },
+    });
+  });
+
+  it('replaces what was suggested and keeps what was typed when the work item changes', async () => {
+    const fixture = createProjectFixture();
+    const [columns, piles] = [
+      addItemWithProcess(fixture, 'Column'),
+      addItemWithProcess(fixture, 'Pile', 'K2+900'),
+    ];
+    const { workspace, values } = await startRecord(fixture, 'firstPiece', {
+      workItemId: columns.id,
+    });
+    values.title = 'My title';
+    values.checkpoints[0]!.result = 'pass';
+
+    const changed = changeRecordSubject(workspace.database, values, { workItemId: piles.id });
+
+    expect(changed).toMatchObject({
+      title: 'My title',
+      stakeTo: 'K2+900',
+      checkpoints: [
+        { label: 'Column set out' },
+        { label: 'Pile set out' },
+        { label: 'Pile clean' },
+      ],
+    });
+  });
+
+  it('fills a briefing with the process’s text and no checklist', async () => {
+    const fixture = createProjectFixture();
+    addItemWithProcess(fixture, 'Column');
+
+    const { values } = await startRecord(fixture, 'briefing', { workProcess: 'Column' });
+
+    expect(values).toMatchObject({
+      checkpoints: [],
+      extra: { method: 'Column method', briefer: 'Li Wei' },
+    });
+  });
+
+  it('starts a team first piece from the approved sample and the briefing, without results', async () => {
+    const fixture = createProjectFixture();
+    const subject = { workProcess: 'Rebar fixing', teamName: 'Bridge 2' };
+    const briefing = fixture.addRecord('briefing', { status: 'approved', extra: subject });
+    const sample = fixture.addRecord('firstPiece', {
+      status: 'approved',
+      checkpoints: [{ label: 'Cover', result: 'pass' }],
+      extra: { measurements: [{ name: 'Level', readings: [4] }] },
+    });
+
+    const { values } = await startRecord(fixture, 'teamFirstPiece', subject);
+
+    expect(values).toMatchObject({
+      checkpoints: [{ label: 'Cover', result: null }],
+      extra: {
+        sampleRecordId: sample.id,
+        briefingRecordId: briefing.id,
+        measurements: [{ readings: [] }],
+      },
+    });
+  });
+
+  it('copies a record without its results, readings and photos', async () => {
+    const fixture = createProjectFixture();
+    const original = fixture.addRecord('qualityCheck', {
+      photoCount: 1,
+      checkpoints: [{ label: 'Cover', result: 'fail', note: 'Thin' }],
+      extra: { measurements: [{ name: 'Level', readings: [4] }] },
+    });
+
+    const { values } = await startRecord(fixture, 'qualityCheck', { copiedRecordId: original.id });
+
+    expect(values).toMatchObject({
+      title: original.title,
+      files: [],
+      checkpoints: [{ label: 'Cover', result: null, note: '' }],
+      extra: { measurements: [{ name: 'Level', readings: [] }] },
+    });
+  });
+
+  it('carries a patrol’s stakes and findings into an instruction', async () => {
+    const fixture = createProjectFixture();
+    const patrol = fixture.addRecord('patrol', {
+      stakeTo: 'K2+050',
+      extra: { findings: 'Soft spots' },
+    });
+
+    const { values } = await startRecord(fixture, 'instruction', { sourceRecordId: patrol.id });
+
+    expect(values).toMatchObject({
+      stakeTo: 'K2+050',
+      description: 'Soft spots',
+      extra: { sourceRecordId: patrol.id },
+    });
+  });
+});
+
+describe('submitting', () => {
+  it.each<[RecordType, Partial<ExtraValues>]>([
+    ['briefing', {}],
+    ['firstPiece', { workProcess: 'Rebar' }],
+    ['teamFirstPiece', { workProcess: 'Rebar', teamName: 'Bridge 1' }],
+    ['inspectionRequest', {}],
+    ['concealedWork', {}],
+    ['qualityCheck', {}],
+    [
+      'completionTest',
+      { testItems: [{ name: 'Depth', unit: '', designValue: '9', tolerance: '1', measured: '9' }] },
+    ],
+    ['standby', { startAt: '2027-03-15T14:00:00.000Z', endAt: '2027-03-15T18:00:00.000Z' }],
+    ['patrol', {}],
+    ['instruction', { requirement: 'Clear the drain' }],
+  ])('accepts a %s with only its required fields', async (type, extra) => {
+    const fixture = createProjectFixture();
+    const { workspace, draft } = await startRecord(fixture, type, {}, extra);
+
+    submitDraft(workspace, draft);
+    await workspace.syncEngine.syncNow();
+
+    expect(fixture.getRecord(RECORD_ID).serialNo).toMatch(/-0001$/);
+  });
+
+  it('uploads a briefing with 200 signatures of the greatest length', async () => {
+    const fixture = createProjectFixture();
+    const signed = createSignatures('M100 100'.padEnd(8_000, 'L200 120'));
+    const { workspace, draft } = await startRecord(fixture, 'briefing', {}, signed);
+
+    reviewSubmission(workspace.database, draft.values);
+    submitDraft(workspace, draft);
+    await workspace.syncEngine.syncNow();
+
+    expect(fixture.getRecord(RECORD_ID).extra).toMatchObject(signed);
+  });
+
+  it('names the 2 MB limit when the content is larger', async () => {
+    const problems = Array.from({ length: 150 }, () => ({
+      problem: '裂'.repeat(5_000),
+      treatment: '',
+    }));
+    const { workspace, values } = await startRecord(
+      createProjectFixture(),
+      'firstPiece',
+      { workProcess: 'Rebar' },
+      { problems },
+    );
+
+    expect(() => reviewSubmission(workspace.database, values)).toThrow(/2 MB/);
+  });
+});
+
+describe('the editor is blocked', () => {
+  it('for a role that cannot write the type', async () => {
+    const { startSession } = await openWorkspace(createProjectFixture());
+
+    expect(startSession({ type: 'patrol' })).toMatchObject({ reason: 'supervisorOnly' });
+  });
+
+  it('in an archived project', async () => {
+    const fixture = createProjectFixture();
+    fixture.updateProject({ archived: true });
+    const { startSession } = await openWorkspace(fixture);
+
+    expect(startSession({ type: 'briefing' })).toMatchObject({ reason: 'archived' });
+  });
+
+  it('until the outcome of an interrupted submission is known', async () => {
+    const fixture = createProjectFixture();
+    const { phone, workspace, startSession } = await openWorkspace(fixture);
+    phone.network.dropResponse(/submit$/);
+    workspace.enqueueWrite(
+      createSubmitRequest(createRecordContent(fixture.workItem, 'briefing'), {
+        recordId: RECORD_ID,
+      }),
+    );
+    await workspace.syncEngine.push();
+
+    expect(startSession({})).toMatchObject({ reason: 'queued' });
+  });
+});
