@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Role } from '../../src/shared/domain/models';
-import { type ApiUser, createApiUser, generateEmail } from './ApiUser';
+import { createApiUser, generateEmail } from './ApiUser';
 
 const CONTRACTOR_ORG = 'Valley Civil Works';
 const SUPERVISOR_ORG = 'Keystone Supervision';
