@@ -48,6 +48,7 @@ test('viewing photos and PDFs', async ({ openPhone, captureScreen, t }) => {
   await phone.tapButton(
     new RegExp(t('attachments.gallery.openPhoto', { number: 1, photoCount: '\\d+' })),
   );
+  await phone.page.locator('[aria-modal] img').nth(1).waitFor({ state: 'attached' });
   await captureScreen(phone, 'photo-viewer--default');
   const { mouse } = phone.page;
   await mouse.move(340, 420);

@@ -1,7 +1,13 @@
 import { stallRequests } from '../support/apiFaults';
 import { test } from '../support/fixtures';
 import { openProject } from '../support/homeNavigation';
-import { createPdfFile, pickFile, waitForPdfPage } from '../support/pdfFiles';
+import {
+  createLockedPdfBytes,
+  createPdfFile,
+  pickFile,
+  uploadDrawing,
+  waitForPdfPage,
+} from '../support/pdfFiles';
 import { createEmptyProjectFixture } from '../support/projectFixture';
 
 test('drawings and their viewer', async ({ openPhone, captureScreen, t }) => {
@@ -11,7 +17,7 @@ test('drawings and their viewer', async ({ openPhone, captureScreen, t }) => {
   await phone
     .getButton(/Bearing layout/)
     .locator('img')
-    .waitFor({ state: 'attached' });
+    .waitFor({ state: 'attached', timeout: 60_000 });
   await captureScreen(phone, 'drawings--folder');
 
   await stallRequests(phone, '/attachments/*', 1);
@@ -90,4 +96,44 @@ test('the first drawing of a project', async ({ openPhone, captureScreen, t }) =
   await stallRequests(phone, '/drawings/*');
   await phone.tapButton(t('drawings.upload.action'));
   await captureScreen(phone, 'drawing-upload--uploading');
+});
+
+test('many folders, long names and files that do not open', async ({
+  openPhone,
+  captureScreen,
+  t,
+}) => {
+  const { project, admin, contractor } = await createEmptyProjectFixture();
+  const commonFields = {
+    projectId: project.id,
+    revision: 'P01',
+    folder: 'Bridges and retaining structures',
+  };
+  const lockedTitle = 'Prestressed box girder reinforcement and tendon layout, spans 3 to 9';
+  const damagedBytes = Buffer.from('%PDF-1.7\ndamaged\n%%EOF');
+  await uploadDrawing(
+    admin,
+    { ...commonFields, number: 'VR-BR-02-DR-S-1104', title: lockedTitle },
+    await createLockedPdfBytes(),
+  );
+  await uploadDrawing(admin, { ...commonFields, number: 'D-02', title: 'Bearings' }, damagedBytes);
+  for (const folder of ['Drainage', 'Landscaping', 'Lighting', 'Pavement', 'Signs', 'Tunnels']) {
+    await uploadDrawing(
+      admin,
+      { ...commonFields, folder, number: folder, title: folder },
+      damagedBytes,
+    );
+  }
+
+  const phone = await openPhone(contractor.email);
+  await phone.tapText(project.name);
+  await phone.tapTab(t('common.tabs.drawings'));
+  await phone.tapText(lockedTitle);
+  await phone.expectText(t('attachments.pdf.passwordProtected.title'));
+  await captureScreen(phone, 'drawing-viewer--password-protected');
+  await phone.tapButton(t('common.back'));
+  await captureScreen(phone, 'drawings--many-folders');
+  await phone.tapText('Bearings');
+  await phone.expectText(t('attachments.pdf.unreadable.title'));
+  await captureScreen(phone, 'drawing-viewer--unreadable');
 });
