@@ -109,7 +109,7 @@ CREATE TABLE `record_summaries` (
 	`signature_count` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `record_summaries_by_type` ON `record_summaries` (`project_id`,`type`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_type` ON `record_summaries` (`project_id`,`type`,`occurred_at`,`search_text`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_status` ON `record_summaries` (`project_id`,`status`,`type`,`return_count`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_work_item` ON `record_summaries` (`work_item_id`,`status`,`type`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_process` ON `record_summaries` (`project_id`,`type`,`process_key`,`team_key`,`status`,`status_changed_at`);--> statement-breakpoint

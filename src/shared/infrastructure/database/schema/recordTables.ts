@@ -45,7 +45,12 @@ export const recordSummaryTable = sqliteTable(
     signatureCount: integer().notNull(),
   },
   table => [
-    index('record_summaries_by_type').on(table.projectId, table.type, table.occurredAt),
+    index('record_summaries_by_type').on(
+      table.projectId,
+      table.type,
+      table.occurredAt,
+      table.searchText,
+    ),
     index('record_summaries_by_status').on(
       table.projectId,
       table.status,
