@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState } from 'react';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
@@ -15,6 +16,7 @@ const PAGE_SIZE = 50;
 interface ModuleList {
   /** A result has the filter that it was read with, which lags behind `filter` for a moment. */
   query: UseQueryResult<ModulePage & { filter: RecordFilter }>;
+  countText?: string;
   filter: RecordFilter;
   changeFilter: (changes: Partial<RecordFilter>) => void;
   loadNextPage: () => void;
@@ -23,6 +25,11 @@ interface ModuleList {
   openEntry: (entry: RecordListEntry) => void;
   isSharing: boolean;
   shareCsv: () => void;
+}
+
+function describeCount({ entries, totalCount }: ModulePage): string {
+  if (totalCount === null) return t('records.list.moreThan', { shownCount: entries.length });
+  return totalCount === 0 ? t('records.list.none') : t('records.list.count', { count: totalCount });
 }
 
 export function useModuleList({
@@ -47,6 +54,7 @@ export function useModuleList({
 
   return {
     query,
+    countText: query.data && describeCount(query.data),
     filter,
     changeFilter: changes => {
       setFilter(current => ({ ...current, ...changes }));
@@ -54,7 +62,7 @@ export function useModuleList({
     },
     loadNextPage: () => {
       const { data: page } = query;
-      if (page && page.entries.length < page.totalCount) setLimit(page.entries.length + PAGE_SIZE);
+      if (page?.hasMore) setLimit(page.entries.length + PAGE_SIZE);
     },
     canCreate: !project.archived && canCreateRecord(project.role, type),
     createRecord: () => {

@@ -31,8 +31,9 @@ export interface ModuleQuery extends RecordFilter {
 
 export interface ModulePage {
   entries: RecordListEntry[];
-  /** The number of matches, including those beyond this page. */
-  totalCount: number;
+  hasMore: boolean;
+  /** The number of all matches, or null where counting them would read the whole module. */
+  totalCount: number | null;
 }
 
 function createCondition(query: ModuleQuery): SQL | undefined {
@@ -145,6 +146,18 @@ function listSummaries(
   return limit === undefined ? query.all() : query.limit(limit).all();
 }
 
+/** Returns null for a filter that no index covers. */
+function countFromIndex(database: LocalDatabase, query: ModuleQuery): number | null {
+  const { projectId, type, status, ...unindexedFilter } = query;
+  if (Object.values(unindexedFilter).some(Boolean)) return null;
+  const row = database
+    .select({ rowCount: count() })
+    .from(recordSummaryTable)
+    .where(createCondition(query))
+    .get();
+  return row?.rowCount ?? 0;
+}
+
 /** Returns the matching drafts and queued submissions, then the latest `limit` server records. */
 export function getModulePage(
   database: LocalDatabase,
@@ -158,26 +171,23 @@ export function getModulePage(
   );
   const localIds = localEntries.map(entry => entry.id);
   const condition = createCondition(query);
-  const countSummaries = (where: SQL | undefined): number =>
-    database.select({ rowCount: count() }).from(recordSummaryTable).where(where).get()?.rowCount ??
-    0;
-
   const summaries = listSummaries(
     database,
     and(condition, notInArray(recordSummaryTable.id, localIds)),
-    limit,
+    limit + 1,
   );
-  const serverCount =
-    summaries.length < limit
-      ? summaries.length
-      : countSummaries(condition) -
-        countSummaries(and(condition, inArray(recordSummaryTable.id, localIds)));
+  const entries = [
+    ...addWorkItemPaths(database, localEntries),
+    ...getRecordListEntries(database, summaries.slice(0, limit)),
+  ];
+  if (summaries.length <= limit) return { entries, hasMore: false, totalCount: entries.length };
+
+  const serverCount = countFromIndex(database, query);
+  const newEntries = localEntries.filter(entry => entry.serialNo === null);
   return {
-    entries: [
-      ...addWorkItemPaths(database, localEntries),
-      ...getRecordListEntries(database, summaries),
-    ],
-    totalCount: localEntries.length + serverCount,
+    entries,
+    hasMore: true,
+    totalCount: serverCount === null ? null : serverCount + newEntries.length,
   };
 }
 

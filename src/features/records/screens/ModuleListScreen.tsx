@@ -31,20 +31,14 @@ export function ModuleListScreen({ route }: MainScreenProps<'ModuleList'>): Reac
   const refresh = useRefresh();
   const nowMs = useNow();
   const { type } = route.params;
-  const { data: page } = list.query;
-  const countText =
-    page &&
-    t(page.totalCount === 0 ? 'records.list.none' : 'records.list.count', {
-      count: page.totalCount,
-    });
   const newAction = list.canCreate
     ? { icon: Plus, label: t('common.new'), onPress: list.createRecord }
     : undefined;
 
   return (
     <Screen>
-      <ScreenHeader title={t(`records.types.${type}.module`)} subtitle={countText}>
-        {page?.entries.some(entry => entry.serialNo !== null) && (
+      <ScreenHeader title={t(`records.types.${type}.module`)} subtitle={list.countText}>
+        {list.query.data?.entries.some(entry => entry.serialNo !== null) && (
           <IconButton
             icon={Share}
             label={t('records.list.csv.share')}

@@ -66,6 +66,17 @@ describe('drafts', () => {
     expect(screen.getByText('Photos and files · 3 of 30')).toBeOnTheScreen();
   });
 
+  it('asks before removing a checkpoint that has content', async () => {
+    await openNewRecord('qualityCheck');
+    await pressButton('Add point');
+    await typeInto('Inspection point 1', 'Joints tight');
+
+    await pressButton('Remove point 1');
+    await pressButton('Remove');
+
+    expect(screen.queryByLabelText('Inspection point 1')).toBeNull();
+  });
+
   it('deletes a draft after asking', async () => {
     const { app, readDrafts } = await openNewRecord('qualityCheck');
     await typeInto('Title', 'Wrong pier');

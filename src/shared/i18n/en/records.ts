@@ -146,6 +146,7 @@ export const records = {
   list: {
     count_one: '{{count}} record',
     count_other: '{{count}} records',
+    moreThan: 'More than {{shownCount}} records',
     none: 'No records',
     search: 'Search titles',
     unsentChanges: 'Changes not submitted yet',
