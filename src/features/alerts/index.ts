@@ -1,1 +1,1 @@
-export {};
+export { AlertsEffect } from './components/AlertsEffect';

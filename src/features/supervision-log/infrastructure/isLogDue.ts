@@ -3,8 +3,10 @@ import { and, eq, gte } from 'drizzle-orm';
 
 import type { RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
-import { logEntryTable, recordActionTable } from '../../../shared/infrastructure/database/schema';
-import { applyQueuedWrites } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
+import { recordActionTable } from '../../../shared/infrastructure/database/schema';
+import { getLocalDate } from '../domain/logDates';
+import { canWriteLog } from '../domain/logForm';
+import { listDayEntries } from './entryQueries';
 
 /** Returns whether a supervisor has written a record today and no log entry yet. */
 export function isLogDue(
@@ -13,7 +15,7 @@ export function isLogDue(
   userId: string,
   nowMs: number,
 ): boolean {
-  if (project.role !== 'supervisor' || project.archived) return false;
+  if (!canWriteLog(project)) return false;
 
   const today = dayjs(nowMs).startOf('day');
   const { action, actorId, at, projectId } = recordActionTable;
@@ -32,16 +34,7 @@ export function isLogDue(
     .get();
   if (!submission) return false;
 
-  const date = today.format('YYYY-MM-DD');
-  const serverCopies = database
-    .select()
-    .from(logEntryTable)
-    .where(and(eq(logEntryTable.projectId, project.id), eq(logEntryTable.date, date)))
-    .all();
-  const entries = applyQueuedWrites(
-    database,
-    { entity: 'logEntry', projectId: project.id },
-    serverCopies,
+  return !listDayEntries(database, project.id, getLocalDate(nowMs)).some(
+    entry => entry.authorId === userId,
   );
-  return !entries.some(entry => entry.authorId === userId && entry.date === date);
 }

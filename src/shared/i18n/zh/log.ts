@@ -1,3 +1,76 @@
 import type { Translations } from '../en';
 
-export const log: Translations['log'] = {};
+export const log: Translations['log'] = {
+  title: '监理日志',
+  monthCount_one: '本月 {{count}} 篇',
+  monthCount_other: '本月 {{count}} 篇',
+  share: '导出本月日志 PDF',
+  updated: '更新于 {{time}}',
+  records: '当日监理记录',
+  ownDecisions: '我的审批',
+  decisionsBy: '{{name}} 的审批',
+  refused: '{{day}}的日志未被接受。',
+  actions: { write: '写日志', edit: '修改我的日志', continue: '继续写草稿' },
+  calendar: {
+    monthPattern: 'YYYY年M月',
+    dayPattern: 'M月D日 dddd',
+    weekdayInitials: '一二三四五六日',
+    dayWithEntry: '{{day}}，已有日志',
+    previousMonth: '上个月',
+    nextMonth: '下个月',
+  },
+  empty: {
+    title: '当天没有日志',
+    writerHint: '记下天气和施工情况，当日记录会自动列入。',
+    readerHint: '带绿点的日期有日志。',
+  },
+  contractor: {
+    title: '日志由监理填写',
+    hint: '仅监理和项目管理员可以查看。如需摘录，请与他们联系。',
+    supervisors: '填写人',
+  },
+  fields: {
+    weather: '天气',
+    temperature: '气温',
+    activities: '施工情况',
+    problems: '发现的问题',
+    actions: '处理措施',
+  },
+  placeholders: {
+    activities: '施工内容、部位和班组',
+    problems: '质量缺陷、安全隐患和延误',
+    actions: '对施工单位的要求及落实情况',
+  },
+  weather: {
+    sunny: '晴',
+    cloudy: '多云',
+    overcast: '阴',
+    rain: '雨',
+    storm: '雷暴',
+    snow: '雪',
+    fog: '雾',
+    windy: '大风',
+  },
+  editor: {
+    save: '保存日志',
+    saved: '日志已保存',
+    discard: '丢弃草稿',
+    discardMessage: '上次保存日志之后输入的内容将被删除。',
+  },
+  merge: {
+    offerTitle: '另一部手机也写了{{day}}的日志。',
+    offerMessage: '合并两份内容。',
+    title: '两份内容都在这里。',
+    message: '本机的内容接在已保存的内容之后，请核对后保存。',
+    changedMeanwhile: '另一部手机修改了这篇日志，请核对两份内容后再次保存。',
+  },
+  blockers: {
+    role: '只有监理可以写日志。',
+    archived: '项目已归档，日志不能再修改。',
+    future: '不能提前填写日志。',
+  },
+  errors: {
+    empty: '请填写现场情况。',
+    temperatureRange: '气温应在 −{{limit}} 至 {{limit}} °C 之间。',
+  },
+};
