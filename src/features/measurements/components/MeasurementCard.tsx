@@ -3,7 +3,7 @@ import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field, Icon, NumberField, Touchable } from '../../../shared/ui';
+import { Field, Icon, NumberField, Text, Touchable } from '../../../shared/ui';
 import { evaluateMeasurement } from '../domain/evaluateMeasurement';
 import {
   getMeasurementErrors,
@@ -81,15 +81,20 @@ export const MeasurementCard = memo(function MeasurementCard({
         </Touchable>
       </Field>
       {isDesignFieldVisible && (
-        <NumberField
-          isLabelHidden
-          label={t('measurements.designValueOf', { name: values.name })}
-          placeholder={t('measurements.fields.designValue')}
-          unit={values.unit}
-          value={values.designValue}
-          error={designValue}
-          onChangeText={text => setFieldValue(`${path}.designValue`, text)}
-        />
+        <View className="flex-row gap-3">
+          <Text variant="label" className="pt-3.5">
+            {t('measurements.fields.designValue')}
+          </Text>
+          <NumberField
+            isLabelHidden
+            label={t('measurements.designValueOf', { name: values.name })}
+            className="flex-1"
+            unit={values.unit}
+            value={values.designValue}
+            error={designValue}
+            onChangeText={text => setFieldValue(`${path}.designValue`, text)}
+          />
+        </View>
       )}
       {hasReadings && (
         <>

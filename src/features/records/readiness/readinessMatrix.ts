@@ -1,3 +1,4 @@
+import type { WorkTeam } from '../../../shared/domain/models';
 import { compareNames, getNameKey } from '../../../shared/domain/names';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { listWorkProcesses } from '../../work-processes';
@@ -8,6 +9,7 @@ import {
   findOpenBriefing,
   type Readiness,
   type ReadinessStep,
+  type StepCandidate,
 } from './readinessRules';
 import { listStepCandidates } from './stepCandidates';
 
@@ -25,10 +27,7 @@ export interface ProcessReadiness {
   teams: TeamReadinessRow[];
 }
 
-interface NamePair {
-  processName: string;
-  teamName: string;
-}
+type NamePair = Pick<StepCandidate, 'processName' | 'processKey' | 'teamName' | 'teamKey'>;
 
 interface ProcessGroup {
   processName: string;
@@ -39,12 +38,21 @@ function indexByNameKey<Item extends { name: string }>(items: Item[]): Map<strin
   return new Map(items.map(item => [getNameKey(item.name), item]));
 }
 
+function listTeamPairs({ name: teamName, workProcesses }: WorkTeam): NamePair[] {
+  const teamKey = getNameKey(teamName);
+  return workProcesses.map(processName => ({
+    processName,
+    processKey: getNameKey(processName),
+    teamName,
+    teamKey,
+  }));
+}
+
 function groupByProcessKey(pairs: NamePair[]): Map<string, ProcessGroup> {
   const groups = new Map<string, ProcessGroup>();
-  for (const { processName, teamName } of pairs) {
-    const processKey = getNameKey(processName);
+  for (const { processName, processKey, teamName, teamKey } of pairs) {
     const group = groups.get(processKey) ?? { processName, teamNamesByKey: new Map() };
-    group.teamNamesByKey.set(getNameKey(teamName), teamName);
+    group.teamNamesByKey.set(teamKey, teamName);
     groups.set(processKey, group);
   }
   return groups;
@@ -82,9 +90,7 @@ export function listReadiness(database: LocalDatabase, projectId: string): Proce
   };
 
   const groups = groupByProcessKey([
-    ...teams.flatMap(team =>
-      team.workProcesses.map(processName => ({ processName, teamName: team.name })),
-    ),
+    ...teams.flatMap(listTeamPairs),
     ...candidates.filter(candidate => candidate.teamKey !== ''),
   ]);
   return [...groups]

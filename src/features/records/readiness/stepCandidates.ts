@@ -22,7 +22,7 @@ function createEvidenceCondition(columns: EvidenceColumns): SQL {
 
 /**
  * Returns one record per type, process, team and status: the latest, or for briefings the latest
- * signed one. The groups come from the index alone, so the cost does not grow with full rows read.
+ * signed one. The groups come from the index alone, and only the selected rows are read.
  */
 function listServerCandidates(
   database: LocalDatabase,
@@ -47,9 +47,9 @@ function listServerCandidates(
     .as('record_groups');
 
   const members = alias(records, 'group_members');
-  const selectLatestId = (condition?: SQL): SQL =>
+  const selectLatestRowId = (condition?: SQL): SQL =>
     database
-      .select({ id: members.id })
+      .select({ rowId: sql`rowid` })
       .from(members)
       .where(
         and(
@@ -64,7 +64,7 @@ function listServerCandidates(
       .orderBy(desc(members.statusChangedAt))
       .limit(1)
       .getSQL();
-  const latestId = sql`coalesce((${selectLatestId(createEvidenceCondition(members))}), (${selectLatestId()}))`;
+  const latestRowId = sql`coalesce((${selectLatestRowId(createEvidenceCondition(members))}), (${selectLatestRowId()}))`;
 
   return database
     .select({
@@ -81,7 +81,7 @@ function listServerCandidates(
     })
     .from(groups)
     .crossJoin(records)
-    .where(eq(records.id, latestId))
+    .where(sql`${records}.rowid = ${latestRowId}`)
     .all();
 }
 

@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
-import type { WorkProcess } from '../../../shared/domain/models';
+import type { RecordType, WorkProcess } from '../../../shared/domain/models';
 import { compareNames, getNameKey, isSameName } from '../../../shared/domain/names';
+import { TEAM_RECORD_TYPES } from '../../../shared/domain/recordFields';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
   recordSummaryTable,
@@ -11,6 +12,15 @@ import {
   applyQueuedWrites,
   type WithOutboxState,
 } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
+
+/** The index on the process starts with the record type. */
+const PROCESS_RECORD_TYPES: RecordType[] = [
+  ...TEAM_RECORD_TYPES,
+  'inspectionRequest',
+  'concealedWork',
+  'qualityCheck',
+  'completionTest',
+];
 
 /** Returns the project's processes by name, archived ones included. */
 export function listWorkProcesses(
@@ -42,11 +52,17 @@ export function isProcessNameInUse(
   projectId: string,
   name: string,
 ): boolean {
-  const { processKey } = recordSummaryTable;
+  const { type, processKey } = recordSummaryTable;
   const row = database
     .select({ processKey })
     .from(recordSummaryTable)
-    .where(and(eq(recordSummaryTable.projectId, projectId), eq(processKey, getNameKey(name))))
+    .where(
+      and(
+        eq(recordSummaryTable.projectId, projectId),
+        inArray(type, PROCESS_RECORD_TYPES),
+        eq(processKey, getNameKey(name)),
+      ),
+    )
     .limit(1)
     .get();
   return row !== undefined;

@@ -51,7 +51,7 @@ const RosterRow = memo(function RosterRow({
   return (
     <Field error={nameError ?? tradeError}>
       <View className="-mr-3 flex-row items-center">
-        <View className="mr-2 flex-1">
+        <View className="mr-2 flex-[1.2]">
           <TextBox
             label={t('workTeams.roster.name', { number })}
             placeholder={t('workTeams.roster.namePlaceholder')}
