@@ -1,6 +1,11 @@
 import { t } from 'i18next';
 
-import type { Measurement, RecordContent, WorkProcess } from '../../../shared/domain/models';
+import type {
+  Measurement,
+  RecordContent,
+  RecordType,
+  WorkProcess,
+} from '../../../shared/domain/models';
 import {
   countReadings,
   evaluateMeasurement,
@@ -11,6 +16,9 @@ import { listFailedTestItems } from './actionRules';
 import { formatTestResult, joinParts } from './itemTexts';
 import { type ItemPair, pairByName } from './pairByName';
 import { listMeasurements } from './submissions';
+
+/** The other types cover one step of a process, to which only some of its measurements apply. */
+const FULLY_MEASURED_TYPES: RecordType[] = ['firstPiece', 'teamFirstPiece', 'qualityCheck'];
 
 /** Something that the supervisor should know before approving. */
 export interface Finding {
@@ -46,11 +54,13 @@ function listFailures(content: RecordContent): Finding[] {
   ];
 }
 
-function describeMeasurementWarning({
-  previous: definition,
-  current: measurement,
-}: ItemPair<Measurement>): string | null {
-  if (!measurement || measurement.readings.length === 0) return t('approvals.findings.notMeasured');
+function describeMeasurementWarning(
+  type: RecordType,
+  { previous: definition, current: measurement }: ItemPair<Measurement>,
+): string | null {
+  if (!measurement || measurement.readings.length === 0) {
+    return FULLY_MEASURED_TYPES.includes(type) ? t('approvals.findings.notMeasured') : null;
+  }
   if (definition && !hasSameLimits(definition, measurement)) {
     return t('approvals.findings.differentLimits', {
       limits: formatAllLimits(measurement),
@@ -67,13 +77,13 @@ export function listContentFindings(
   content: RecordContent,
   process: Pick<WorkProcess, 'measurements'> | null,
 ): Finding[] {
-  const definitions = process && 'measurements' in content.extra ? process.measurements : [];
+  const definitions = process?.measurements ?? [];
   const warnings = pairByName<Measurement>(
     definitions.map(definition => ({ ...definition, readings: [] })),
     listMeasurements(content),
     item => item.name,
   ).flatMap(pair => {
-    const detail = describeMeasurementWarning(pair);
+    const detail = describeMeasurementWarning(content.type, pair);
     return detail ? [createWarning(pair.name, detail)] : [];
   });
   return [...listFailures(content), ...warnings];

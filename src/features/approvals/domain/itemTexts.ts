@@ -10,6 +10,11 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces spaces with no-break spaces, so that a date and time wrap as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function formatQuantity(value: number, unit: string): string {
   return `${formatDecimal(value)} ${unit}`.trim();
 }

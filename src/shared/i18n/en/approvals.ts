@@ -85,7 +85,7 @@ export const approvals = {
     },
   },
   sample: {
-    title: 'Against the approved first piece',
+    title: 'Against the approved sample',
     approved: 'Approved',
     team: 'This team',
     passRate: 'Pass rate',
@@ -110,7 +110,7 @@ export const approvals = {
     approve: {
       action: 'Approve',
       title: 'Approve {{serialNo}}?',
-      message: 'An approved record is final and can’t be changed.',
+      message: 'An approved record can’t be changed.',
       comment: 'Comment (optional)',
       confirm: 'Confirm approval',
       done: '{{serialNo}} approved',
@@ -154,11 +154,11 @@ export const approvals = {
       notice: 'Sent back by {{name}}.',
     },
     close: {
-      action: 'Verify and close',
+      action: 'Verify',
       title: 'Close {{serialNo}}?',
       message: 'You confirm that the work was put right. It can’t be reopened.',
       comment: 'Comment (optional)',
-      confirm: 'Close instruction',
+      confirm: 'Verify and close',
       done: '{{serialNo}} closed',
     },
     reply: { action: 'Reply', done: 'Reply to {{serialNo}} sent' },

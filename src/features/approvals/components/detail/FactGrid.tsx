@@ -5,18 +5,21 @@ import { Card, Text } from '../../../../shared/ui';
 import type { DetailRow } from '../../../records';
 
 export function FactGrid({ rows }: { rows: DetailRow[] }): ReactElement {
+  // Coordinates need a whole line, and would leave a gap between the shorter facts.
+  const facts = rows
+    .filter(row => row.kind === 'fact')
+    .sort((first, second) => Number(first.key === 'location') - Number(second.key === 'location'));
+
   return (
     <Card className="flex-row flex-wrap gap-y-3">
-      {rows
-        .filter(row => row.kind === 'fact')
-        .map(({ key, label, text, isMonospaced }) => (
-          <View key={key} accessible className="min-w-[50%] max-w-full gap-px pr-2">
-            <Text variant="secondary">{label}</Text>
-            <Text selectable variant={isMonospaced ? 'monoLarge' : 'bodyMedium'}>
-              {text}
-            </Text>
-          </View>
-        ))}
+      {facts.map(({ key, label, text, isMonospaced }) => (
+        <View key={key} accessible className="min-w-[50%] max-w-full gap-px pr-2">
+          <Text variant="secondary">{label}</Text>
+          <Text selectable variant={isMonospaced ? 'monoLarge' : 'bodyMedium'}>
+            {text}
+          </Text>
+        </View>
+      ))}
     </Card>
   );
 }

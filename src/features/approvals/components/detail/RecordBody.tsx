@@ -1,31 +1,19 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { getProcessName, TEAM_RECORD_TYPES } from '../../../../shared/domain/recordFields';
-import { AttachmentGallery } from '../../../attachments';
 import { getDetailRows, isSavedAsFinal, RecordLinkCard } from '../../../records';
 import type { RecordDetail } from '../../domain/recordDetail';
-import { SampleComparison } from '../review/SampleComparison';
 import { FactGrid } from './FactGrid';
 import { RaisedInstructions } from './RaisedInstructions';
 import { ReadinessStepper } from './ReadinessStepper';
-import { RequirementCard } from './RequirementCard';
 import { RowSection } from './RowSection';
 
 /** Rows that the heading or the requirement card shows. */
-const LEADING_ROW_KEYS = ['title', 'stakes', 'requirement'];
+const LEADING_ROW_KEYS = ['title', 'stakes', 'requirement', 'targetOrg'];
 /** Rows that the comparison with the approved sample shows. */
 const COMPARED_ROW_KEYS = ['parameters', 'sample'];
 
-function LeadingContent({ detail }: { detail: RecordDetail }): ReactElement {
-  const { content, files, sample } = detail;
-  if (content.type === 'instruction') return <RequirementCard content={content} files={files} />;
-  if (content.type === 'teamFirstPiece' && sample) {
-    return <SampleComparison sample={sample} teamPiece={content} files={files} />;
-  }
-  return <AttachmentGallery files={files} />;
-}
-
-/** Everything that the author wrote and attached. */
+/** The record's facts, texts, lists and links. */
 export function RecordBody({ detail }: { detail: RecordDetail }): ReactElement {
   const { id, content, sample } = detail;
   const allRows = useMemo(() => getDetailRows(content), [content]);
@@ -36,7 +24,6 @@ export function RecordBody({ detail }: { detail: RecordDetail }): ReactElement {
 
   return (
     <>
-      <LeadingContent detail={detail} />
       {hasSteps && <ReadinessStepper recordId={id} />}
       <FactGrid rows={rows} />
       {rows.map(row => (

@@ -8,6 +8,7 @@ import type { RecordDetail } from '../../domain/recordDetail';
 import { RecordActions } from '../actions/RecordActions';
 import { UnsentDraftNotice } from '../actions/UnsentDraftNotice';
 import { ChangesBanner, ChangesSection } from '../review/ChangesSection';
+import { LeadingContent } from './LeadingContent';
 import { RecordBody } from './RecordBody';
 import { RecordHeading } from './RecordHeading';
 import { StatusNotices } from './StatusNotices';
@@ -20,6 +21,8 @@ export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactEle
   const changesAnchorRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
   const changes = useMemo(() => record && listChangesSinceReturn(record), [record]);
+  // An instruction's replies are in its timeline, which therefore follows the requirement.
+  const isTimelineFirst = detail.content.type === 'instruction';
 
   const scrollToChanges = (): void => {
     if (!contentRef.current) return;
@@ -38,13 +41,15 @@ export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactEle
           {detail.allowedActions.length === 0 && !detail.outboxItem && (
             <UnsentDraftNotice recordId={detail.id} />
           )}
+          <LeadingContent detail={detail} />
+          {isTimelineFirst && <Timeline detail={detail} />}
           <RecordBody detail={detail} />
           {changes && (
             <View ref={changesAnchorRef} collapsable={false}>
               <ChangesSection changes={changes} returnAction={record?.actions.at(-2)} />
             </View>
           )}
-          <Timeline detail={detail} />
+          {!isTimelineFirst && <Timeline detail={detail} />}
         </View>
       </ScreenScrollView>
       <RecordActions detail={detail} />

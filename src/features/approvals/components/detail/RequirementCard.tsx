@@ -22,6 +22,12 @@ export function RequirementCard({ content, files }: RequirementCardProps): React
         <Text selectable>{content.extra.requirement}</Text>
       </View>
       <AttachmentGallery files={files} />
+      {content.extra.targetOrg !== '' && (
+        <View accessible className="gap-px">
+          <Text variant="secondary">{t('supervision.targetOrg')}</Text>
+          <Text variant="bodyMedium">{content.extra.targetOrg}</Text>
+        </View>
+      )}
     </Card>
   );
 }

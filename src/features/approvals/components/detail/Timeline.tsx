@@ -21,7 +21,7 @@ import {
 } from '../../../../shared/ui';
 import { AttachmentGallery } from '../../../attachments';
 import { getActionLabel } from '../../../records';
-import { joinParts } from '../../domain/itemTexts';
+import { joinParts, preventLineBreaks } from '../../domain/itemTexts';
 import { describeNextActor, type RecordDetail } from '../../domain/recordDetail';
 import { getActionFiles } from '../../domain/submissions';
 import { getActionStyle } from '../actionStyles';
@@ -43,7 +43,7 @@ function listActionEntries(record: QualityRecord, nowMs: number): TimelineEntry[
     subtitle: joinParts(
       action.actorName,
       t(`common.roles.${action.actorRole}`),
-      formatRelativeDateTime(action.at, nowMs),
+      preventLineBreaks(formatRelativeDateTime(action.at, nowMs)),
     ),
     comment: action.comment,
     files: action.action === 'reply' ? getActionFiles(record, action) : [],

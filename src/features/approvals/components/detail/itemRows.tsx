@@ -10,7 +10,12 @@ import {
   isTestItemPassed,
   SignatureImage,
 } from '../../../records';
-import { formatQuantity, formatTestLimits, joinParts } from '../../domain/itemTexts';
+import {
+  formatQuantity,
+  formatTestLimits,
+  joinParts,
+  preventLineBreaks,
+} from '../../domain/itemTexts';
 import { ResultChip } from '../ResultChip';
 
 type ItemOf<Kind extends DetailRow['kind']> = Extract<
@@ -120,7 +125,7 @@ export function SignedAttendeeRow({ item }: { item: ItemOf<'attendees'> }): Reac
         <Text variant="rowTitle">{name}</Text>
         {signature && (
           <Text variant="secondary">
-            {joinParts(signature.trade, formatFullDateTime(signature.signedAt))}
+            {joinParts(signature.trade, preventLineBreaks(formatFullDateTime(signature.signedAt)))}
           </Text>
         )}
         {isSignatureOutdated && (

@@ -1,0 +1,84 @@
+import type { Member } from '../../src/shared/domain/models';
+import { respondWithError } from '../support/apiFaults';
+import { test } from '../support/fixtures';
+import { openModule, openProject } from '../support/homeNavigation';
+import { createProjectFixture } from '../support/projectFixture';
+import { applyAction, createSubmittedRecord } from '../support/recordBuilders';
+import { makeDecision } from '../support/recordDetail';
+
+const COMMENT = 'Roll the left edge again and add the density results.';
+
+test('a record that changes during a decision', async ({ openPhone, captureScreen, t }) => {
+  const fixture = await createProjectFixture();
+  const { supervisor, contractor } = fixture;
+  let record = await createSubmittedRecord(fixture, {
+    type: 'qualityCheck',
+    title: 'Lift 6 compaction and level, left carriageway',
+    extra: {},
+    photoCount: 1,
+  });
+  const returnAndResubmit = async () => {
+    record = await applyAction(
+      contractor,
+      await applyAction(supervisor, record, 'return', COMMENT),
+      'submit',
+    );
+  };
+  const phone = await openPhone(supervisor.email);
+  await openProject(phone, fixture.project.name);
+  await phone.tapText(record.title);
+  await captureScreen(phone, 'record-detail--quality-check');
+
+  await phone.setOffline(true);
+  await phone.tapButton(t('approvals.actions.return.action'));
+  await phone.fillInput(t('approvals.actions.return.comment'), COMMENT);
+  await returnAndResubmit();
+  await phone.setOffline(false);
+  await phone.expectText(t('approvals.outdated.message'));
+  await captureScreen(phone, 'record-detail--changed-while-deciding');
+  await phone.tapButton(t('approvals.outdated.review'));
+  await phone.waitForSheetToClose();
+
+  await phone.setOffline(true);
+  await makeDecision(phone, t, 'approve', 'Checked on site with the laboratory.');
+  await returnAndResubmit();
+  await phone.setOffline(false);
+  await phone.expectText(t('approvals.conflict.message'));
+  await captureScreen(phone, 'record-detail--conflict');
+  await phone.tapButton(t('sync.conflict.reload'));
+  await phone.waitForSheetToClose();
+
+  await respondWithError(phone, '/records/*/approve', 403, 'forbidden');
+  await makeDecision(phone, t, 'approve');
+  await phone.expectText(t('errors.forbidden'));
+  await captureScreen(phone, 'record-detail--refused');
+});
+
+test('returned records', async ({ openPhone, captureScreen, t }) => {
+  const fixture = await createProjectFixture();
+  const { admin, contractor, supervisor, project } = fixture;
+  const record = await createSubmittedRecord(fixture, { photoCount: 2 });
+  await applyAction(supervisor, record, 'return', COMMENT);
+  const phone = await openPhone(contractor.email);
+  await openProject(phone, project.name);
+  await openModule(phone, t('records.types.firstPiece.module'));
+  await phone.tapText(record.title);
+  await captureScreen(phone, 'record-detail--returned');
+
+  await phone.setOffline(true);
+  const { items } = await admin.sendRequest<{ items: Member[] }>(
+    'GET',
+    `/projects/${project.id}/members`,
+  );
+  const author = items.find(member => member.inviteEmail === contractor.email)!;
+  await admin.saveResource('members', { ...author, role: 'admin' }, author.id);
+  await phone.setOffline(false);
+  await phone.expectText(t('approvals.notices.orphaned', { name: contractor.name }));
+  await captureScreen(phone, 'record-detail--author-left');
+
+  await phone.setOffline(true);
+  await admin.saveResource('projects', { ...project, archived: true }, project.id);
+  await phone.setOffline(false);
+  await phone.expectText(t('errors.project_archived'));
+  await captureScreen(phone, 'record-detail--archived');
+});

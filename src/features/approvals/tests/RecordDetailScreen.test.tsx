@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import Infinity from 'lucide-react-native/icons/infinity';
+
+import {
+  createPhone,
+  createProjectFixture,
+  createRecordContent,
+  createSubmitRequest,
+  openTestWorkspace,
+  pressButton,
+  renderApp,
+} from '../../../../test';
+import { renderRecordDetail } from './renderRecordDetail';
+
+it('opens a record once it reaches the phone', async () => {
+  const fixture = createProjectFixture();
+  const record = fixture.addRecord('firstPiece', { status: 'draft' });
+  await renderRecordDetail(fixture, fixture.supervisor, record);
+  fixture.applyAction(record, 'submit');
+
+  await pressButton('Check again');
+
+  expect(screen.getByText('FP-0001')).toBeOnTheScreen();
+});
+
+it('reopens a refused submission that exists only in the outbox', async () => {
+  const { server, contractor, workItem, projectId } = createProjectFixture();
+  const phone = createPhone(server, contractor);
+  const request = createSubmitRequest(createRecordContent(workItem, 'qualityCheck'));
+  phone.network.respondWithError(/PUT/, 'validation_failed', Infinity);
+  (await openTestWorkspace(phone)).enqueueWrite(request);
+  await renderApp(phone, 'RecordDetail', { projectId, recordId: request.entityId });
+
+  await pressButton('Correct');
+
+  expect(screen.getByDisplayValue('Pier 3 cap')).toBeOnTheScreen();
+});
+
+it('offers a copy of a returned record whose author has left', async () => {
+  const fixture = createProjectFixture();
+  const record = fixture.addRecord('firstPiece', { status: 'returned' });
+  fixture.removeMember(fixture.contractor);
+  await renderRecordDetail(fixture, fixture.addMember('contractor', 'Wang Fang'), record);
+  expect(screen.getByText('Li Wei is no longer a contractor here.')).toBeOnTheScreen();
+
+  await pressButton('Copy to new draft');
+
+  expect(screen.getByDisplayValue('Pier 3 cap')).toBeOnTheScreen();
+});
+
+it('shows all of 200 attendees on request', async () => {
+  const fixture = createProjectFixture();
+  const attendees = Array.from({ length: 200 }, (_item, index) => `Worker ${index + 1}`);
+  await renderRecordDetail(
+    fixture,
+    fixture.admin,
+    fixture.addRecord('briefing', { extra: { attendees } }),
+  );
+  expect(screen.queryByText('Worker 200')).toBeNull();
+
+  await pressButton('Show all 200');
+
+  expect(screen.getByText('Worker 200')).toBeOnTheScreen();
+});
+
+it('links a patrol to the instruction raised from it', async () => {
+  const fixture = createProjectFixture();
+  const patrol = fixture.addRecord('patrol');
+  fixture.addRecord('instruction', {
+    title: 'Clear the drain',
+    extra: { sourceRecordId: patrol.id },
+  });
+  await renderRecordDetail(fixture, fixture.supervisor, patrol);
+
+  await pressButton(/Clear the drain/);
+
+  expect(screen.getByText('Raised from')).toBeOnTheScreen();
+});

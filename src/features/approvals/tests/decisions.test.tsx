@@ -1,0 +1,163 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createProjectFixture,
+  flushUpdates,
+  getTopLayer,
+  pressButton,
+  typeInto,
+} from '../../../../test';
+import { listOutboxItems } from '../../../shared/infrastructure/outbox/outboxStore';
+import { renderRecordDetail } from './renderRecordDetail';
+
+const COMMENT = 'Add the cover readings';
+
+async function openForReview(fixture = createProjectFixture()) {
+  const record = fixture.addRecord('firstPiece', {
+    checkpoints: [{ label: 'Ties are tight', result: 'fail' }],
+  });
+  return { fixture, record, ...(await renderRecordDetail(fixture, fixture.supervisor, record)) };
+}
+
+async function typeReturnComment() {
+  await pressButton('Return');
+  await typeInto('What needs correcting', COMMENT);
+}
+
+it('lists what failed and what is missing before an approval', async () => {
+  await openForReview();
+
+  await pressButton('Approve');
+
+  expect(getTopLayer().getByText('Ties are tight')).toBeOnTheScreen();
+  expect(getTopLayer().getByText(/No approved briefing/)).toBeOnTheScreen();
+});
+
+it('queues one approval on a double tap, and offers no second decision', async () => {
+  const { app } = await openForReview();
+  await app.goOffline();
+  await pressButton('Approve');
+  const button = getTopLayer().getByRole('button', { name: 'Confirm approval' });
+
+  await flushUpdates(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(listOutboxItems(await app.openDatabase())).toHaveLength(1);
+  expect(screen.getByText('You · Waiting to upload')).toBeOnTheScreen();
+  expect(screen.queryByText('Approve')).toBeNull();
+});
+
+it('opens the next record in one tap after a decision', async () => {
+  const fixture = createProjectFixture();
+  fixture.addRecord('qualityCheck');
+  await openForReview(fixture);
+  await pressButton('Approve');
+  await pressButton('Confirm approval');
+
+  await pressButton('Next');
+
+  expect(screen.getByText('QC-0001')).toBeOnTheScreen();
+});
+
+it('rejects from the menu', async () => {
+  const { fixture, record } = await openForReview();
+
+  await pressButton('More actions');
+  await pressButton(/^Reject/);
+  await typeInto('Why it is rejected', 'Wrong steel grade');
+  await pressButton('Reject record');
+
+  expect(fixture.getRecord(record.id).status).toBe('rejected');
+});
+
+it('restores a typed comment after the app is killed', async () => {
+  const { app, params } = await openForReview();
+  await typeReturnComment();
+  await app.advanceTime(500);
+
+  await app.restartApp('RecordDetail', params);
+  await pressButton('Return');
+
+  expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
+});
+
+it('keeps the sheet and the comment when the disk is full', async () => {
+  const { phone } = await openForReview();
+  await typeReturnComment();
+  phone.setStorageFull(true);
+
+  await pressButton('Return to contractor');
+
+  expect(getTopLayer().getByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
+});
+
+it('stops a decision when a pull changes the record, and keeps the comment', async () => {
+  const { app, fixture, record } = await openForReview();
+  await typeReturnComment();
+  fixture.applyAction(record, 'return');
+  fixture.applyAction(record, 'submit');
+
+  await app.syncNow();
+  expect(screen.queryByText('Return to contractor')).toBeNull();
+  await pressButton('See the latest version');
+  await pressButton('Return');
+
+  expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
+});
+
+it('never applies an offline approval to a later submission', async () => {
+  const { app, phone, fixture, record } = await openForReview();
+  await app.goOffline();
+  await pressButton('Approve');
+  await typeInto('Comment (optional)', 'Seen on site');
+  await pressButton('Confirm approval');
+  fixture.applyAction(record, 'return', { actor: fixture.addMember('supervisor', 'Wang Fang') });
+  fixture.applyAction(record, 'submit');
+
+  await app.syncNow();
+  await pressButton('Copy');
+  await pressButton('Reload');
+  await app.syncNow();
+
+  expect(phone.operatingSystem.clipboardText).toBe('Seen on site');
+  expect(fixture.getRecord(record.id).status).toBe('submitted');
+});
+
+describe('a refused decision', () => {
+  async function openRefusedReturn() {
+    const review = await openForReview();
+    review.phone.network.respondWithError(/return/, 'forbidden', 1);
+    await typeReturnComment();
+    await pressButton('Return to contractor');
+    return review;
+  }
+
+  it('shows the reason and can be sent again', async () => {
+    const { fixture, record } = await openRefusedReturn();
+    expect(screen.getByText(/Your role on this project/)).toBeOnTheScreen();
+
+    await pressButton('Try again');
+
+    expect(fixture.getRecord(record.id).status).toBe('returned');
+  });
+
+  it('reopens with its comment', async () => {
+    await openRefusedReturn();
+
+    await pressButton('Correct');
+
+    expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
+  });
+
+  it('can be discarded', async () => {
+    await openRefusedReturn();
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+
+    expect(screen.getByText('Waiting for your review')).toBeOnTheScreen();
+  });
+});
