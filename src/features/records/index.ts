@@ -15,7 +15,6 @@ export { listSigningWarnings } from './domain/submissionWarnings';
 export { formatDeviation, isTestItemPassed } from './domain/testItems';
 export {
   canCreateRecord,
-  canEditRecord,
   getWorkflowPosition,
   listAllowedActions,
   type RequestedAction,

@@ -19,7 +19,7 @@ interface Actor {
   isLastActor: boolean;
 }
 
-export interface WorkflowPosition extends Actor {
+interface WorkflowPosition extends Actor {
   type: RecordType;
   status: RecordStatus;
 }

@@ -24,7 +24,7 @@ export interface EditorRequest {
   preset?: RecordPreset;
 }
 
-export type BlockReason =
+type BlockReason =
   'archived' | 'contractorOnly' | 'supervisorOnly' | 'missing' | 'queued' | 'refused' | 'locked';
 
 export type EditorSession =

@@ -70,7 +70,8 @@ export function RecordEditor(options: RecordEditorOptions): ReactElement {
         />
         <Button
           className="shrink grow"
-          icon={SUBMISSION_ICONS[submissionKind]}
+          // With an icon, "Save as final" wraps on a narrow phone.
+          icon={submissionKind === 'finalize' ? undefined : SUBMISSION_ICONS[submissionKind]}
           label={t(`records.submission.${submissionKind}.action`)}
           isLoading={editor.isImportingFiles}
           onPress={conflict.hasConflict ? conflict.openSheet : formik.handleSubmit}
