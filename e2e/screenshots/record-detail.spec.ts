@@ -127,4 +127,9 @@ test('replying to an overdue instruction', async ({ openPhone, captureScreen, t 
   await phone.tapButton(t('attachments.field.camera'));
   await phone.getButton(t('attachments.photoNumber', { number: 1 })).waitFor();
   await captureScreen(phone, 'instruction-reply--offline');
+
+  await phone.tapButton(t('approvals.reply.send'));
+  await phone.expectText(t('sync.states.pending'));
+  await scrollToHeading(phone, t('approvals.timeline.title'));
+  await captureScreen(phone, 'record-detail--reply-waiting');
 });

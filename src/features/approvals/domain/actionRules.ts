@@ -74,7 +74,7 @@ export function createActionSchema(
   return z.object({
     comment: createTextSchema(MAX_LONG_TEXT_LENGTH).superRefine((comment, context) => {
       const message = getCommentError(record, action, comment);
-      if (message) context.addIssue(message);
+      if (message !== null) context.addIssue(message);
     }),
     files: z
       .array(z.custom<AttachedFile>())

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import Infinity from 'lucide-react-native/icons/infinity';
 
 import {
   createPhone,

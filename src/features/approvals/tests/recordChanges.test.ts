@@ -1,3 +1,5 @@
+import '../../../shared/i18n/language';
+
 import type {
   AttachedFile,
   Checkpoint,

@@ -1,3 +1,5 @@
+import '../../../shared/i18n/language';
+
 import { createProjectFixture } from '../../../../test';
 import type { Measurement } from '../../../shared/domain/models';
 import { createActionSchema } from '../domain/actionRules';

@@ -54,7 +54,7 @@ export const approvals = {
     banner_other: 'Resubmitted with {{count}} changes',
     unchangedBanner: 'Resubmitted without changes',
     unchanged: 'Nothing changed',
-    unchangedHint: 'The details and files are the same as before.',
+    unchangedHint: 'The details and files are the same.',
     added: 'Added',
     removed: 'Removed',
     empty: 'empty',
@@ -200,7 +200,7 @@ export const approvals = {
   queue: {
     all: 'All',
     waiting: 'Waiting {{duration}}',
-    emptyHint: 'Submitted records wait here, oldest first.',
+    emptyHint: 'Submitted records wait here.',
     own: {
       subtitle: '{{totalCount}} waiting for you · oldest first',
       emptyTitle: 'Nothing to review',
