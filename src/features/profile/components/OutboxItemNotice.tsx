@@ -14,7 +14,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import { getFileTitle } from '../../attachments';
-import { hasRepeatedServerErrors } from '../domain/outboxActions';
+import { hasRepeatedServerErrors, isLogConflict } from '../domain/outboxActions';
 import { useItemStatus } from '../hooks/useItemStatus';
 
 /** Says why the item is still on the phone, and which of its files is the cause. */
@@ -24,6 +24,7 @@ export function OutboxItemNotice({ item }: { item: OutboxItem }): ReactElement {
   const { state, lastError } = item;
   const files = getOperationFiles(item.payload);
   const problemFile = files.find(file => file.id === lastError?.fileId);
+  const reason = state === 'conflict' || state === 'kept' ? t(`profile.item.${state}`) : statusText;
   return (
     <Card className="gap-3">
       <View className="flex-row gap-3">
@@ -31,7 +32,7 @@ export function OutboxItemNotice({ item }: { item: OutboxItem }): ReactElement {
         <View aria-live="polite" className="flex-1">
           <Text variant="rowTitle">{t(`sync.states.${state}`)}</Text>
           <Text variant="note" color="muted-foreground">
-            {state === 'conflict' || state === 'kept' ? t(`profile.item.${state}`) : statusText}
+            {isLogConflict(item) ? t('log.merge.reason') : reason}
           </Text>
         </View>
       </View>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '../../../shared/application/useSyncStatus';
+import { useUploadProgress } from '../../../shared/application/useUploadProgress';
 import { getOperationFiles } from '../../../shared/infrastructure/outbox/operations';
 import { ActionBar, Button } from '../../../shared/ui';
 import { getOperationLabel } from '../domain/labels';
@@ -15,13 +17,19 @@ import type { OutboxItemDetails } from '../infrastructure/outboxQueries';
 import { LocalCopyLayout } from './LocalCopyLayout';
 import { OutboxItemNotice } from './OutboxItemNotice';
 
-const ACTION_ICONS = { correct: Pencil, recover: FilePen, reload: RefreshCw, retry: RefreshCw };
+const ACTION_ICONS = {
+  correct: Pencil,
+  merge: Merge,
+  recover: FilePen,
+  reload: RefreshCw,
+  retry: RefreshCw,
+};
 
 export function OutboxItemView({ item, project, text }: OutboxItemDetails): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runningAction, runAction } = useOutboxAction(item);
-  const isUploading = useSyncStatus('upload')?.itemId === item.id;
+  const isUploading = useUploadProgress(item.id) !== null;
   const isSessionExpired = useSyncStatus('isSessionExpired');
   const actions = listOutboxActions(item, project);
 
@@ -36,7 +44,7 @@ export function OutboxItemView({ item, project, text }: OutboxItemDetails): Reac
         key={action}
         variant={index === 0 ? 'primary' : 'secondary'}
         icon={index === 0 ? ACTION_ICONS[action] : undefined}
-        label={t(`profile.actions.${action}`)}
+        label={t(action === 'merge' ? 'log.merge.action' : `profile.actions.${action}`)}
         isLoading={action === runningAction}
         isDisabled={isUploading}
         onPress={() => pressAction(action)}

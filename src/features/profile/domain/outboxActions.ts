@@ -4,7 +4,7 @@ import { canCreateRecord } from '../../records';
 
 const MIN_SERVER_ERROR_COUNT = 3;
 
-export type OutboxAction = 'correct' | 'recover' | 'reload' | 'retry' | 'discard';
+export type OutboxAction = 'correct' | 'merge' | 'recover' | 'reload' | 'retry' | 'discard';
 
 /**
  * The server rolls back a request that ends in `internal_error`, so the outcome is known. After any
@@ -16,6 +16,12 @@ export function hasRepeatedServerErrors({ state, attempts, lastError }: OutboxIt
     lastError?.code === 'internal_error' &&
     attempts >= MIN_SERVER_ERROR_COUNT
   );
+}
+
+/** Returns whether a log entry was refused because another phone wrote the same day. */
+export function isLogConflict({ entity, state, lastError }: OutboxItem): boolean {
+  const hasVersionConflict = entity === 'logEntry' && (state === 'conflict' || state === 'kept');
+  return hasVersionConflict || lastError?.code === 'duplicate_log_entry';
 }
 
 function listEditActions(
@@ -34,6 +40,9 @@ function listEditActions(
 
 /** Returns what the user can do, with the main action first. `project` is null once it is lost. */
 export function listOutboxActions(item: OutboxItem, project: RoadProject | null): OutboxAction[] {
+  if (isLogConflict(item) && project?.role === 'supervisor' && !project.archived) {
+    return ['merge', 'discard'];
+  }
   switch (item.state) {
     case 'pending':
       return hasRepeatedServerErrors(item)

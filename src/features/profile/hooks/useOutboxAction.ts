@@ -61,6 +61,7 @@ export function useOutboxAction(item: OutboxItem): OutboxActionRunner {
         openEntity(navigation, refusedItem);
       }
     },
+    merge: () => openEntity(navigation, item),
     recover: async () => {
       const recordId = await recoverAsNewDraft(workspace, services, item);
       navigation.replace('RecordEditor', { projectId, recordId });

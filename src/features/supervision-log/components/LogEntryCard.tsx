@@ -32,9 +32,11 @@ export function LogEntryCard({ entry }: { entry: LocalLogEntry }): ReactElement 
         )}
       </View>
       {LOG_TEXT_KEYS.filter(key => entry[key] !== '').map(key => (
-        <View key={key} className="gap-0.5">
+        <View key={key} className="gap-1">
           {key !== 'activities' && <Text variant="section">{t(`log.fields.${key}`)}</Text>}
-          <Text selectable>{entry[key]}</Text>
+          <Text selectable variant="note">
+            {entry[key]}
+          </Text>
         </View>
       ))}
       {entry.outboxState && (

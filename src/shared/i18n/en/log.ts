@@ -56,6 +56,8 @@ export const log = {
     discardMessage: 'What you typed since you last saved this entry is deleted.',
   },
   merge: {
+    action: 'Merge both texts',
+    reason: 'This day was also written on another phone. Neither text is lost.',
     offerTitle: '{{day}} was also written on another phone.',
     offerMessage: 'Merge both texts.',
     title: 'Both texts are here.',

@@ -58,6 +58,8 @@ export const log: Translations['log'] = {
     discardMessage: '上次保存日志之后输入的内容将被删除。',
   },
   merge: {
+    action: '合并两份内容',
+    reason: '另一部手机也写了当天的日志，两份内容都没有丢失。',
     offerTitle: '另一部手机也写了{{day}}的日志。',
     offerMessage: '合并两份内容。',
     title: '两份内容都在这里。',
