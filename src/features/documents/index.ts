@@ -1,1 +1,2 @@
-export {};
+export { QcDocumentScreen } from './screens/QcDocumentScreen';
+export { QcDocumentsScreen } from './screens/QcDocumentsScreen';

@@ -1,0 +1,184 @@
+import { t } from 'i18next';
+
+import type {
+  ApprovalAction,
+  AttachedFile,
+  QualityRecord,
+  RecordContent,
+  RecordStatus,
+  RecordType,
+  RoadProject,
+} from '../../../shared/domain/models';
+import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
+import type { OutboxState } from '../../../shared/infrastructure/outbox/operations';
+import {
+  type DetailRow,
+  getActionLabel,
+  getDetailRows,
+  getStatusLabel,
+  isSavedAsFinal,
+} from '../../records';
+import type { Block, Cell, Fact, Form, PhotoBlock, Span, TableBlock } from './documentModel';
+import { createRowTable } from './rowTables';
+import {
+  createCell,
+  createFactTable,
+  createMonoCell,
+  createNumberedTable,
+  listProjectFacts,
+} from './tables';
+
+export const ACCEPTED_STATUSES: RecordStatus[] = ['approved', 'closed'];
+
+export interface PrintableRecord {
+  content: RecordContent;
+  workItemPath: string[];
+  alignment: string;
+  files: AttachedFile[];
+  /** Null for a record that the server does not have yet. */
+  record: QualityRecord | null;
+  /** Set when `content` is a submission that the server has not accepted. */
+  outboxState: OutboxState | null;
+  /** Returns the serial number and title of a linked record. */
+  describeLink: (recordId: string) => string;
+}
+
+function isAccepted({ record, outboxState }: PrintableRecord): boolean {
+  return record !== null && outboxState === null && ACCEPTED_STATUSES.includes(record.status);
+}
+
+function describeStatus({ content, record, outboxState }: PrintableRecord): string {
+  return outboxState
+    ? t(`sync.states.${outboxState}`)
+    : getStatusLabel(content.type, record?.status ?? 'draft');
+}
+
+function getWarning(printable: PrintableRecord): string {
+  const { type } = printable.content;
+  const status = describeStatus(printable);
+  if (type === 'instruction') return t('documents.warnings.notClosed', { status });
+  return t(`documents.warnings.${isSavedAsFinal(type) ? 'notFinal' : 'notApproved'}`, { status });
+}
+
+function getRowFact(row: DetailRow, { describeLink }: PrintableRecord): Fact | null {
+  const { key, label } = row;
+  if (row.kind === 'link') return { label, text: describeLink(row.recordId), isWide: true };
+  if (row.kind !== 'fact') return null;
+  if (key === 'title') return { label, text: row.text, font: 'strong' };
+  return {
+    label,
+    text: row.text,
+    font: row.isMonospaced ? 'mono' : 'regular',
+    isWide: key === 'workItem',
+  };
+}
+
+function createHeadTable(
+  project: RoadProject,
+  printable: PrintableRecord,
+  rows: DetailRow[],
+): TableBlock {
+  const rowFacts = rows.flatMap(row => getRowFact(row, printable) ?? []);
+  const statusFact: Fact = {
+    label: t('documents.facts.status'),
+    text: describeStatus(printable),
+    font: 'strong',
+    tone: isAccepted(printable) ? 'pass' : 'fail',
+  };
+  // The status shares the row of the title, which is the first fact.
+  return createFactTable([
+    ...listProjectFacts(project),
+    ...rowFacts.slice(0, 1),
+    statusFact,
+    ...rowFacts.slice(1),
+  ]);
+}
+
+/** The submission's photos, then those of each reply, numbered through the whole form. */
+function listPhotoBlocks({ files, record }: PrintableRecord): PhotoBlock[] {
+  const replyGroups = record?.actions
+    .filter(({ action }) => action === 'reply')
+    .map((reply, index) => ({
+      title: t('documents.form.replyPhotos', { number: index + 1 }),
+      files: reply.attachmentIds.flatMap(id => record.attachments.filter(file => file.id === id)),
+    }));
+  const groups = [{ title: t('documents.form.photos'), files }, ...(replyGroups ?? [])];
+  const allPhotos = groups.flatMap(group => group.files).filter(file => file.kind === 'photo');
+  return groups.map(group => ({
+    kind: 'photos',
+    title: group.title,
+    photos: group.files
+      .filter(file => file.kind === 'photo')
+      .map(photo => ({
+        id: photo.id,
+        label: t('attachments.photoNumber', { number: allPhotos.indexOf(photo) + 1 }),
+        caption: photo.caption,
+        takenAtText: formatFullDateTime(photo.takenAt),
+      })),
+  }));
+}
+
+/** An attached PDF is not copied in. Its digest identifies the file. */
+function createFileTable(files: AttachedFile[]): TableBlock {
+  return createNumberedTable(
+    t('documents.form.attachedFiles'),
+    [
+      { heading: t('documents.columns.fileName'), width: 59 },
+      { heading: 'SHA-256', width: 35 },
+    ],
+    files
+      .filter(file => file.kind === 'pdf')
+      .map(file => [createCell(file.name), createMonoCell(file.sha256)]),
+  );
+}
+
+function createActionCells(type: RecordType, action: ApprovalAction): Cell[] {
+  const overrideSpan: Span = {
+    text: `${t('approvals.timeline.override')}\n`,
+    font: 'strong',
+    tone: 'warning',
+  };
+  return [
+    createCell(getActionLabel(type, action.action), { font: 'strong' }),
+    {
+      spans: [
+        { text: action.actorName },
+        { text: `\n${t(`common.roles.${action.actorRole}`)}`, tone: 'muted' },
+      ],
+    },
+    createCell(formatFullDateTime(action.at)),
+    { spans: [...(action.isOverride ? [overrideSpan] : []), { text: action.comment }] },
+  ];
+}
+
+function createTimelineTable({ content, record }: PrintableRecord): TableBlock {
+  return createNumberedTable(
+    t('documents.form.timeline'),
+    [
+      { heading: t('documents.columns.action'), width: 18 },
+      { heading: t('documents.columns.actor'), width: 18 },
+      { heading: t('documents.columns.time'), width: 22 },
+      { heading: t('documents.columns.comment'), width: 36 },
+    ],
+    (record?.actions ?? []).map(action => createActionCells(content.type, action)),
+  );
+}
+
+export function createRecordForm(project: RoadProject, printable: PrintableRecord): Form {
+  const { alignment, content, files, record, workItemPath } = printable;
+  const stakes = { stakeFrom: alignment + content.stakeFrom, stakeTo: alignment + content.stakeTo };
+  const rows = getDetailRows({ ...content, ...stakes }, workItemPath);
+  const blocks: Block[] = [
+    createHeadTable(project, printable, rows),
+    ...rows.flatMap(row => createRowTable(row) ?? []),
+    createFileTable(files),
+    createTimelineTable(printable),
+    ...listPhotoBlocks(printable),
+  ];
+  return {
+    title: t(`documents.formTitles.${content.type}`),
+    reference: record?.serialNo ?? t('documents.form.noSerialNo'),
+    warning: isAccepted(printable) ? undefined : getWarning(printable),
+    blocks,
+  };
+}

@@ -1,0 +1,157 @@
+import {
+  and,
+  count,
+  desc,
+  eq,
+  exists,
+  gte,
+  inArray,
+  isNull,
+  lte,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+
+import type { RecordType, WorkItem } from '../../../shared/domain/models';
+import { parseStake } from '../../../shared/domain/stakes';
+import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
+import {
+  type RecordSummary,
+  recordSummaryTable,
+  workItemTable,
+} from '../../../shared/infrastructure/database/schema';
+import { RECORD_TYPES } from '../../records';
+import { getWorkItemPaths } from '../../work-items';
+
+/** A title or serial number finds the groups of this many of the latest matching records. */
+const MAX_RECORD_MATCH_COUNT = 200;
+
+/** The approved records of one work item. */
+export interface DocumentGroup {
+  workItem: WorkItem;
+  ancestorNames: string[];
+  typeCounts: { type: RecordType; count: number }[];
+}
+
+const { occurredAt, searchText: recordText, status, type, workItemId } = recordSummaryTable;
+const isApproved = eq(status, 'approved');
+
+/** Matches a stake in the work item's range, its code, or any name on its path. */
+function createWorkItemCondition(
+  database: LocalDatabase,
+  projectId: string,
+  searchText: string,
+): SQL | undefined {
+  const { code, fromMeters, id, name, parentId, toMeters } = workItemTable;
+  const meters = parseStake(searchText);
+  if (meters !== null) return and(lte(fromMeters, meters), gte(toMeters, meters));
+
+  const createParentCondition = (...conditions: (SQL | undefined)[]): SQL => {
+    const parents = database.select({ id }).from(workItemTable);
+    return inArray(
+      parentId,
+      parents.where(and(eq(workItemTable.projectId, projectId), ...conditions)),
+    );
+  };
+  const pattern = `%${searchText.replace(/[\\%_]/g, '\\$&')}%`;
+  const hasName = sql`${name} like ${pattern} escape '\\'`;
+  const hasUnitName = createParentCondition(isNull(parentId), hasName);
+  const isSubunit = createParentCondition(isNull(parentId));
+  return or(
+    hasName,
+    sql`${code} like ${pattern} escape '\\'`,
+    hasUnitName,
+    createParentCondition(isSubunit, or(hasName, hasUnitName)),
+  );
+}
+
+function createMatchCondition(
+  database: LocalDatabase,
+  projectId: string,
+  searchText: string,
+): SQL | undefined {
+  if (searchText === '') return undefined;
+  const matchingRecords = database
+    .select({ workItemId })
+    .from(recordSummaryTable)
+    .where(
+      and(
+        eq(recordSummaryTable.projectId, projectId),
+        sql`instr(${recordText}, ${searchText.toLowerCase()})`,
+        // The unary plus keeps SQLite on the index that holds the text.
+        sql`+${status} = 'approved'`,
+      ),
+    )
+    .orderBy(desc(occurredAt))
+    .limit(MAX_RECORD_MATCH_COUNT);
+  return or(
+    createWorkItemCondition(database, projectId, searchText),
+    inArray(workItemTable.id, matchingRecords),
+  );
+}
+
+export function countApprovedRecords(database: LocalDatabase, projectId: string): number {
+  return (
+    database
+      .select({ count: count() })
+      .from(recordSummaryTable)
+      .where(and(eq(recordSummaryTable.projectId, projectId), isApproved))
+      .get()?.count ?? 0
+  );
+}
+
+/** Returns the first `limit` groups along the road. `searchText` matches work items and records. */
+export function listDocumentGroups(
+  database: LocalDatabase,
+  projectId: string,
+  searchText: string,
+  limit: number,
+): DocumentGroup[] {
+  const approvedRecords = database
+    .select({ workItemId })
+    .from(recordSummaryTable)
+    .where(and(eq(workItemId, workItemTable.id), isApproved));
+  const workItems = database
+    .select()
+    .from(workItemTable)
+    .where(
+      and(
+        eq(workItemTable.projectId, projectId),
+        createMatchCondition(database, projectId, searchText.trim()),
+        exists(approvedRecords),
+      ),
+    )
+    .orderBy(workItemTable.alignment, workItemTable.fromMeters, workItemTable.toMeters)
+    .limit(limit)
+    .all();
+  const ids = workItems.map(workItem => workItem.id);
+  const paths = getWorkItemPaths(database, ids);
+  const countRows = database
+    .select({ workItemId, type, count: count() })
+    .from(recordSummaryTable)
+    .where(and(inArray(workItemId, ids), isApproved))
+    .groupBy(workItemId, type)
+    .all();
+  const countsByKey = new Map(countRows.map(row => [`${row.workItemId}:${row.type}`, row]));
+  return workItems.map(workItem => ({
+    workItem,
+    ancestorNames: paths.get(workItem.id)?.slice(0, -1) ?? [],
+    typeCounts: RECORD_TYPES.flatMap(name => countsByKey.get(`${workItem.id}:${name}`) ?? []),
+  }));
+}
+
+/** Returns the first `limit` approved records of a work item, latest first. */
+export function listGroupRecords(
+  database: LocalDatabase,
+  groupWorkItemId: string,
+  limit: number,
+): RecordSummary[] {
+  return database
+    .select()
+    .from(recordSummaryTable)
+    .where(and(eq(workItemId, groupWorkItemId), isApproved))
+    .orderBy(desc(occurredAt))
+    .limit(limit)
+    .all();
+}
