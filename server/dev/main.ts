@@ -7,14 +7,16 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Knex } from 'knex';
 import { pino } from 'pino';
+import { z } from 'zod';
 import { createHttpServer } from '../src/app.js';
-import { parseConfig, serverConfigSchema } from '../src/config.js';
+import { listenerConfigSchema, parseConfig } from '../src/config.js';
 import {
   assertRowSecurityActive,
   createApiDatabase,
   createOwnerDatabase,
 } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
+import { startBackgroundJobs } from '../src/maintenance/backgroundJobs.js';
 import { createDiskStorage } from '../src/storage/fileStorage.js';
 import { createConsoleMailer } from './consoleMailer.js';
 import { DEV_DATABASE_URL, dropDatabase, getDatabaseUrl } from './databaseServer.js';
@@ -26,6 +28,11 @@ import { PROJECT_CREATOR_EMAILS, TEST_LOGINS } from './testLogins.js';
 
 // Constant, so that tokens survive a restart.
 const AUTH_SECRET = 'kilopost-development-only-auth-secret';
+
+const devConfigSchema = listenerConfigSchema.extend({
+  /** The browser preview's port, which is part of the origin of its passkeys. */
+  PREVIEW_PORT: z.coerce.number().int().default(8082),
+});
 
 const FLAG_OPTIONS = {
   /** Drops the dev database and seeds it again. */
@@ -67,6 +74,8 @@ async function runSeed(
   const server = await startServer(app, '127.0.0.1', 0);
   await seedDevDatabase(getServerUrl(server), ownerDatabase);
   server.close();
+  // The demo data is history, so none of it is e-mailed.
+  await ownerDatabase.raw('truncate invitation_mails, notifications');
   await setSeedState(ownerDatabase, databaseName, 'complete');
 }
 
@@ -90,10 +99,7 @@ async function startDevServer(): Promise<void> {
   if (flags.empty && !flags.temporary) {
     throw new StartupError('--empty requires --temporary.');
   }
-  const { HOST, PORT } = parseConfig(
-    serverConfigSchema.pick({ HOST: true, PORT: true }),
-    process.env,
-  );
+  const { HOST, PORT, PREVIEW_PORT } = parseConfig(devConfigSchema, process.env);
   // Fails on a busy port before any database is created or seeded.
   (await startServer((_request, response) => response.destroy(), HOST, PORT)).close();
 
@@ -121,6 +127,7 @@ async function startDevServer(): Promise<void> {
     fileStorage: await createDiskStorage(storageDirectory),
     logger: pino({ level: 'warn' }),
     authSecret: AUTH_SECRET,
+    relyingParty: { domain: 'localhost', origins: [`http://localhost:${PREVIEW_PORT}`] },
   };
   const app = createDevApp(services, ownerDatabase);
   if (!isSeeded && !flags.empty) {
@@ -128,6 +135,7 @@ async function startDevServer(): Promise<void> {
   }
 
   const server = await startServer(app, HOST, PORT);
+  startBackgroundJobs(services);
   const emails = Object.values(TEST_LOGINS).map(login => login.email);
   console.log(`Kilopost API: ${getServerUrl(server)}`);
   console.log(`Test logins (sign-in codes are printed here): ${emails.join(', ')}`);

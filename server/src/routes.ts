@@ -6,9 +6,11 @@ import { healthRoutes } from './health/routes.js';
 import type { Route } from './http/route.js';
 import { logEntryRoutes } from './log-entries/routes.js';
 import { memberRoutes } from './members/routes.js';
+import { passkeyRoutes } from './passkeys/routes.js';
 import { projectRoutes } from './projects/routes.js';
 import { recordRoutes } from './records/routes.js';
 import { userRoutes } from './users/routes.js';
+import { workItemImportRoutes } from './work-item-import/routes.js';
 import { workItemRoutes } from './work-items/routes.js';
 import { workProcessRoutes } from './work-processes/routes.js';
 import { workTeamRoutes } from './work-teams/routes.js';
@@ -17,10 +19,12 @@ import { workTeamRoutes } from './work-teams/routes.js';
 export const routesByResource: Record<string, Route[]> = {
   health: healthRoutes,
   auth: authRoutes,
+  passkeys: passkeyRoutes,
   users: userRoutes,
   projects: projectRoutes,
   members: memberRoutes,
   workItems: workItemRoutes,
+  workItemImport: workItemImportRoutes,
   workTeams: workTeamRoutes,
   workProcesses: workProcessRoutes,
   records: recordRoutes,

@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 import type { Mailer } from './mail/mailer.js';
+import type { RelyingParty } from './passkeys/relyingParty.js';
 import type { FileStorage } from './storage/fileStorage.js';
 
 /** What the API needs from outside. `server.ts`, the dev entry and the tests each pass their own. */
@@ -11,4 +12,8 @@ export interface Services {
   fileStorage: FileStorage;
   logger: Logger;
   authSecret: string;
+  /** Without it, passkeys are disabled. */
+  relyingParty?: RelyingParty;
+  /** Where an invitation links to. */
+  appDownloadUrl?: string;
 }

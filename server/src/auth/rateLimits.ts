@@ -6,6 +6,7 @@ import { hashCredential } from './credentials.js';
 const RATE_LIMITS = {
   codesPerAddress: { points: 5, duration: 15 * 60 },
   codesPerIpAddress: { points: 200, duration: 15 * 60 },
+  challengesPerIpAddress: { points: 200, duration: 15 * 60 },
   failedAttemptsPerAddress: { points: 15, duration: 24 * 60 * 60 },
 };
 

@@ -29,4 +29,12 @@ export const authRoutes = [
     handle: ({ transaction, tokenHash }) =>
       selectValue<void>(transaction, 'app.delete_session(?)', [tokenHash]),
   }),
+  defineRoute({
+    operationId: 'signOutOtherDevices',
+    summary: "Revoke the user's other tokens, and remove all of the user's passkeys",
+    method: 'post',
+    path: '/auth/sign-out-others',
+    handle: ({ transaction, tokenHash }) =>
+      selectValue<void>(transaction, 'app.revoke_other_credentials(?)', [tokenHash]),
+  }),
 ];

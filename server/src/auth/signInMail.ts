@@ -1,4 +1,4 @@
-import { renderMailLayout } from '../mail/layout.js';
+import { MAIL_STYLES, renderMailLayout } from '../mail/layout.js';
 import type { Mail } from '../mail/mailer.js';
 import type { Language } from '../users/schemas.js';
 
@@ -29,7 +29,7 @@ export function createSignInMail(email: string, code: string, language: Language
 <p style="margin:16px 0;padding:16px;background:#F1F5F9;border-radius:12px;text-align:center;
   font:700 32px Menlo,Consolas,monospace;letter-spacing:6px">${code}</p>
 <p style="margin:0">${validity}</p>
-<p style="margin:24px 0 0;font-size:14px;color:#5B6B82">${footer}</p>`,
+<p style="${MAIL_STYLES.footer}">${footer}</p>`,
     ),
   };
 }

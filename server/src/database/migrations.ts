@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Knex } from 'knex';
+import { selectValue } from './connection.js';
 
 const MIGRATION_DIRECTORY = new URL('../../migrations/', import.meta.url);
 
@@ -21,6 +22,25 @@ const migrationSource: Knex.MigrationSource<string> = {
     };
   },
 };
+
+async function listAppliedMigrations(database: Knex): Promise<string[]> {
+  const hasFunction = await selectValue<boolean>(
+    database,
+    "to_regproc('app.list_applied_migrations') is not null",
+  );
+  return hasFunction ? selectValue(database, 'app.list_applied_migrations()') : [];
+}
+
+/** Accepts a database that is ahead of this build, as it is during a rolling upgrade. */
+export async function assertMigrated(database: Knex): Promise<void> {
+  const appliedNames = await listAppliedMigrations(database);
+  const pendingName = (await migrationSource.getMigrations([]))
+    .map(fileName => migrationSource.getMigrationName(fileName))
+    .find(name => !appliedNames.includes(name));
+  if (pendingName) {
+    throw new Error(`migration ${pendingName} is not applied; run "npm run migrate".`);
+  }
+}
 
 /** Applies pending migrations and makes `adminEmails` the addresses that may create projects. */
 export async function migrateDatabase(ownerDatabase: Knex, adminEmails: string[]): Promise<void> {

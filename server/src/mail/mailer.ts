@@ -31,7 +31,12 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
 
   return {
     async sendMail(mail) {
-      await transport.sendMail({ from: sender, ...mail });
+      // The header suppresses out-of-office replies.
+      await transport.sendMail({
+        from: sender,
+        headers: { 'Auto-Submitted': 'auto-generated' },
+        ...mail,
+      });
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 import { selectValue } from '../database/connection.js';
 import { selectPage } from '../database/pagination.js';
 import { requireRow } from '../database/rows.js';
-import { createFieldError, createNotFoundError } from '../http/errors.js';
+import { ApiError, createFieldError, createNotFoundError } from '../http/errors.js';
 import type { Page, PageQuery } from '../http/pageSchemas.js';
 import { requireRole } from './roles.js';
 import type { Member, MemberInput } from './schemas.js';
@@ -35,7 +35,7 @@ export async function listMembers(
   return selectPage(selectMembers(transaction).where('project_id', projectId), query);
 }
 
-/** Invites an address or changes a role. Saving a removed membership invites its address again. */
+/** Invites an address or changes a role. The database refuses to change a removed membership. */
 export async function saveMember(
   transaction: Knex.Transaction,
   id: string,
@@ -60,17 +60,37 @@ export async function saveMember(
   } else if (stored.inviteEmail !== input.inviteEmail) {
     throw createFieldError('inviteEmail', 'cannot be changed');
   } else {
-    await transaction('memberships')
-      .where({ id })
-      .update({ role: input.role, status: stored.status === 'removed' ? 'invited' : undefined });
+    await transaction('memberships').where({ id }).update({ role: input.role });
   }
   return requireRow(await findMembers(transaction, [id]), 'member', id);
 }
 
-export async function removeMember(transaction: Knex.Transaction, id: string): Promise<void> {
+async function getMemberAsAdmin(transaction: Knex.Transaction, id: string): Promise<Member> {
   const member = requireRow(await findMembers(transaction, [id]), 'member', id);
   await requireRole(transaction, member.projectId, ['admin']);
-  await transaction('memberships').where({ id }).update({ status: 'removed' });
+  return member;
+}
+
+export async function removeMember(transaction: Knex.Transaction, id: string): Promise<void> {
+  await getMemberAsAdmin(transaction, id);
+  await transaction('memberships')
+    .where({ id })
+    .whereNot({ status: 'removed' })
+    .update({ status: 'removed' });
+}
+
+export async function resendInvitation(transaction: Knex.Transaction, id: string): Promise<void> {
+  const { status, projectId } = await getMemberAsAdmin(transaction, id);
+  if (status === 'active') {
+    throw new ApiError('duplicate_member', `member ${id} has already joined`);
+  }
+  if (status === 'removed') {
+    throw new ApiError('member_removed', `member ${id} was removed`);
+  }
+  if (await transaction('projects').where({ id: projectId, archived: true }).first('id')) {
+    throw new ApiError('project_archived', `project ${projectId} is archived`);
+  }
+  await selectValue(transaction, 'app.requeue_invitation_mail(?)', [id]);
 }
 
 export async function activateInvitations(transaction: Knex.Transaction): Promise<void> {

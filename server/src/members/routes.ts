@@ -1,7 +1,7 @@
 import { idParamsSchema } from '../http/fieldSchemas.js';
 import { createPageSchema, pageQuerySchema } from '../http/pageSchemas.js';
 import { defineRoute } from '../http/route.js';
-import { listMembers, removeMember, saveMember } from './queries.js';
+import { listMembers, removeMember, resendInvitation, saveMember } from './queries.js';
 import { memberInputSchema, memberSchema } from './schemas.js';
 
 export const memberRoutes = [
@@ -32,5 +32,13 @@ export const memberRoutes = [
     path: '/members/:id',
     params: idParamsSchema,
     handle: ({ transaction, params }) => removeMember(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'resendInvitation',
+    summary: 'Queue the e-mail of an open invitation again',
+    method: 'post',
+    path: '/members/:id/resend-invitation',
+    params: idParamsSchema,
+    handle: ({ transaction, params }) => resendInvitation(transaction, params.id),
   }),
 ];

@@ -1,5 +1,15 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, mkdtemp, open, rename, rm, stat } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  mkdtemp,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -14,6 +24,8 @@ export interface FileStorage {
   /** Moves a file out of a temporary directory. Once it resolves, the file survives a power loss. */
   storeFile(temporaryPath: string, key: string): Promise<void>;
   getFile(key: string): Promise<ReadableFile>;
+  /** Deletes the temporary directories older than `maxAgeMs`, which a killed process leaves. */
+  deleteTemporaryFiles(maxAgeMs: number): Promise<void>;
 }
 
 async function flushToDisk(fileOrDirectory: string): Promise<void> {
@@ -30,6 +42,7 @@ export async function createDiskStorage(rootDirectory: string): Promise<FileStor
   const temporaryRoot = path.join(rootDirectory, 'temporary');
   const fileRoot = path.join(rootDirectory, 'files');
   await mkdir(temporaryRoot, { recursive: true });
+  await access(temporaryRoot, constants.W_OK);
   const getFilePath = (key: string): string => path.join(fileRoot, key.slice(0, 2), key);
 
   return {
@@ -54,6 +67,17 @@ export async function createDiskStorage(rootDirectory: string): Promise<FileStor
       const filePath = getFilePath(key);
       const { size } = await stat(filePath);
       return { sizeBytes: size, createStream: () => createReadStream(filePath) };
+    },
+
+    async deleteTemporaryFiles(maxAgeMs) {
+      for (const name of await readdir(temporaryRoot)) {
+        const directory = path.join(temporaryRoot, name);
+        // An upload that has ended since readdir has deleted its own directory.
+        const stats = await stat(directory).catch(() => null);
+        if (stats && Date.now() - stats.mtimeMs > maxAgeMs) {
+          await rm(directory, { recursive: true, force: true });
+        }
+      }
     },
   };
 }

@@ -1,7 +1,7 @@
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { getDatabaseUrl } from '../../dev/databaseServer.js';
-import { createApp } from '../../src/app.js';
+import { createApp, createHttpServer } from '../../src/app.js';
 import { createApiDatabase } from '../../src/database/connection.js';
 import { anonymous, createUser, expectError } from '../support/client.js';
 import { generateDatabaseName } from '../support/databaseNames.js';
@@ -59,6 +59,12 @@ describe('an unexpected database error', () => {
     expect(log).not.toContain('Confidential');
     expect(log).not.toContain(contractor.token);
   });
+});
+
+it('allows a request the time that 50 MB take at 50 kB/s', () => {
+  const uploadTimeMs = ((50 * 1_048_576) / 50_000) * 1000;
+
+  expect(createHttpServer(createApp(services)).requestTimeout).toBeGreaterThan(uploadTimeMs);
 });
 
 it('recovers after its database connections are terminated', async () => {

@@ -27,9 +27,9 @@ function assertMatchesSchema(method, url, response) {
 }
 
 /** Each method returns a supertest request whose response is checked against the route's schema. */
-export function createClient(token) {
+export function createClient(token, serverUrl = apiUrl) {
   function sendRequest(method, url, body) {
-    const request = supertest(apiUrl)[method](url);
+    const request = supertest(serverUrl)[method](url);
     return request
       .set(token ? { Authorization: `Bearer ${token}` } : {})
       .send(body)

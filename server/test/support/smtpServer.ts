@@ -3,8 +3,8 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** Starts a loopback SMTP listener for the current test, which collects parsed messages. */
-export async function startSmtpServer(options) {
+/** Starts a loopback SMTP listener that collects parsed messages, by default for the current test. */
+export async function startSmtpServer(options, registerCleanup = onTestFinished) {
   const messages = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -18,6 +18,6 @@ export async function startSmtpServer(options) {
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
+  registerCleanup(() => new Promise(resolve => smtpServer.close(resolve)));
   return { smtpUrl: `smtp://127.0.0.1:${listener.address().port}`, messages };
 }

@@ -1,0 +1,26 @@
+import { sendQueuedMail } from '../../src/notifications/mailQueue.js';
+import { mailer, ownerDatabase, services } from './testServer.js';
+
+/** Runs the mail job, and returns all mail that `email` has received so far. */
+export async function deliverMail(email) {
+  await sendQueuedMail(services);
+  return mailer.sentMails.filter(mail => mail.to === email);
+}
+
+/** Runs the mail job while the mail server fails for `email`. */
+export async function failDelivery(email) {
+  mailer.failingAddresses.add(email);
+  await sendQueuedMail(services);
+  mailer.failingAddresses.delete(email);
+}
+
+/** Moves the queue's timestamps back, which has the effect of `minutes` passing. */
+export async function advanceQueueTime(minutes) {
+  const subtractFrom = column =>
+    ownerDatabase.raw('?? - make_interval(mins => ?)', [column, minutes]);
+  await ownerDatabase('invitation_mails').update({
+    due_at: subtractFrom('due_at'),
+    sent_at: subtractFrom('sent_at'),
+  });
+  await ownerDatabase('users').update({ next_digest_at: subtractFrom('next_digest_at') });
+}
