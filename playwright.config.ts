@@ -15,7 +15,7 @@ const TEST_SERVERS: PlaywrightTestConfig['webServer'] = [
     name: 'API',
     command: 'node --import tsx dev/main.ts --temporary',
     cwd: 'server',
-    env: { HOST: '127.0.0.1', PORT: String(API_PORT) },
+    env: { HOST: '127.0.0.1', PORT: String(API_PORT), PREVIEW_PORT: String(PREVIEW_PORT) },
     url: `${API_URL}/health`,
     timeout: 300_000,
     // The API drops its temporary database on this signal.

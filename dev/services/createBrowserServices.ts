@@ -37,6 +37,7 @@ const downloadingFileSharer: FileSharer = {
 
 const browserOperatingSystem: OperatingSystem = {
   getAppVersion: () => '1.0.0 (preview)',
+  getDeviceModel: () => 'Preview phone',
   getLanguageTag: () => navigator.language,
   createUuid: () => crypto.randomUUID(),
   copyToClipboard: text => navigator.clipboard.writeText(text),

@@ -57,6 +57,14 @@ const CASES: ContractCase[] = [
     },
   ],
   [
+    'a request after signing out the other devices',
+    'success',
+    async ({ admin }) => {
+      await admin.call('signOutOtherDevices');
+      await admin.call('getCurrentUser');
+    },
+  ],
+  [
     'a profile change',
     'success',
     async ({ contractor, projectId }) => {

@@ -99,11 +99,38 @@ const CASES: ContractCase[] = [
   [
     'a new invitation of a removed member',
     'success',
+    async ({ admin, contractor, projectId }) => {
+      await admin.call('removeMember', { id: contractor.member.id });
+      await admin.call('saveMember', {
+        id: randomUUID(),
+        body: { projectId, inviteEmail: contractor.email, role: 'supervisor' },
+      });
+      await contractor.call('listProjects');
+    },
+  ],
+  [
+    'a role change of a removed member',
+    'member_removed',
     async ({ admin, contractor }) => {
       await admin.call('removeMember', { id: contractor.member.id });
       await contractor.changeRole('supervisor');
-      await contractor.call('listProjects');
     },
+  ],
+  [
+    'resending an open invitation',
+    'success',
+    async ({ admin, projectId }) => {
+      const { id } = await admin.call('saveMember', {
+        id: randomUUID(),
+        body: { projectId, inviteEmail: `${randomUUID()}@example.com`, role: 'contractor' },
+      });
+      await admin.call('resendInvitation', { id });
+    },
+  ],
+  [
+    'resending an accepted invitation',
+    'duplicate_member',
+    ({ admin, contractor }) => admin.call('resendInvitation', { id: contractor.member.id }),
   ],
 ];
 

@@ -1,5 +1,6 @@
 import type {
   Account,
+  ApiSchemas,
   Change,
   Drawing,
   Member,
@@ -39,6 +40,12 @@ interface SignInCode {
   failedAttemptCount: number;
 }
 
+interface PasskeyRow {
+  passkey: ApiSchemas['Passkey'];
+  userId: string;
+  credentialId: string;
+}
+
 export type EntityTables = { [Name in Entity]: Map<string, RowByEntity[Name]> };
 
 /** Rows are replaced and never mutated, so copying the maps takes a consistent snapshot. */
@@ -59,6 +66,9 @@ export function createServerState() {
     file: new Map<string, AttachmentRow>(),
     userIdByToken: new Map<string, string>(),
     signInCodeByEmail: new Map<string, SignInCode>(),
+    passkey: new Map<string, PasskeyRow>(),
+    /** The user id is empty for a sign-in challenge. */
+    userIdByChallengeId: new Map<string, string>(),
     /** In commit order. A cursor holds a nonce, which a restore from backup may have lost. */
     changeByNonce: new Map<string, { projectId: string; entity: Entity; id: string }>(),
     resultByIdempotencyKey: new Map<string, { requestText: string; result: unknown }>(),

@@ -12,6 +12,7 @@ export class FakeOperatingSystem implements OperatingSystem {
   hasOpenedAppSettings = false;
 
   getAppVersion = () => '1.0.0';
+  getDeviceModel = () => 'Pixel 9';
   getLanguageTag = () => this.languageTag;
   createUuid = (): string => randomUUID();
 

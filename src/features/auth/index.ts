@@ -1,10 +1,14 @@
 export { AccountFields } from './components/AccountFields';
 export { AccountRefreshEffect } from './components/AccountRefreshEffect';
 export { AccountSetupGate } from './components/AccountSetupGate';
+export { PasskeyOfferEffect } from './components/PasskeyOfferEffect';
 export { SessionProvider } from './components/SessionProvider';
 export { useAccount, useSession } from './hooks/sessionContext';
 export { useAccountForm } from './hooks/useAccountForm';
+export { useAccountUpdate } from './hooks/useAccountUpdate';
+export { usePasskeySupport } from './hooks/usePasskeySupport';
 export { useSignOut } from './hooks/useSignOut';
 export { CodeEntryScreen } from './screens/CodeEntryScreen';
+export { PasskeysScreen } from './screens/PasskeysScreen';
 export { ReauthenticationScreen } from './screens/ReauthenticationScreen';
 export { SignInScreen } from './screens/SignInScreen';

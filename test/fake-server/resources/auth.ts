@@ -61,4 +61,13 @@ export const authHandlers: Handlers = {
   signOut({ state, token }) {
     state.userIdByToken.delete(token);
   },
+
+  signOutOtherDevices({ state, userId, token }) {
+    for (const [storedToken, ownerId] of state.userIdByToken) {
+      if (ownerId === userId && storedToken !== token) state.userIdByToken.delete(storedToken);
+    }
+    for (const [id, row] of state.passkey) {
+      if (row.userId === userId) state.passkey.delete(id);
+    }
+  },
 };

@@ -5,11 +5,13 @@ import { changeHandlers } from './changes';
 import { drawingHandlers } from './drawings';
 import { logEntryHandlers } from './logEntries';
 import { memberHandlers } from './members';
+import { passkeyHandlers } from './passkeys';
 import { projectHandlers } from './projects';
 import { recordActionHandlers } from './recordActions';
 import { recordHandlers } from './records';
 import { teamAndProcessHandlers } from './teamsAndProcesses';
 import { userHandlers } from './users';
+import { workItemImportHandlers } from './workItemImport';
 import { workItemHandlers } from './workItems';
 
 export const HANDLERS: Handlers = {
@@ -20,10 +22,12 @@ export const HANDLERS: Handlers = {
   ...drawingHandlers,
   ...logEntryHandlers,
   ...memberHandlers,
+  ...passkeyHandlers,
   ...projectHandlers,
   ...recordActionHandlers,
   ...recordHandlers,
   ...teamAndProcessHandlers,
   ...userHandlers,
   ...workItemHandlers,
+  ...workItemImportHandlers,
 };

@@ -51,13 +51,21 @@ export const memberHandlers: Handlers = {
     const stored = state.member.get(id);
     if (stored && stored.inviteEmail !== inviteEmail)
       throw createFieldError('inviteEmail', 'cannot be changed');
+    if (stored?.status === 'removed') throw createApiError('member_removed');
 
     const identity = stored ?? { id, userId: null, displayName: '', organisation: '' };
-    const status = stored?.status === 'active' ? 'active' : 'invited';
+    const status = stored?.status ?? 'invited';
     return saveMembership(call, { ...identity, ...body, inviteEmail, status });
   },
 
   removeMember(call) {
     saveMembership(call, { ...requireRow(call, 'member', ['admin']), status: 'removed' });
+  },
+
+  resendInvitation(call) {
+    const { status, projectId } = requireRow(call, 'member', ['admin']);
+    if (status === 'active') throw createApiError('duplicate_member');
+    if (status === 'removed') throw createApiError('member_removed');
+    if (call.state.project.get(projectId)?.archived) throw createApiError('project_archived');
   },
 };

@@ -6,9 +6,11 @@ import { describeError } from '../../../shared/i18n/describeError';
 import { hasErrorCode } from '../../../shared/infrastructure/api/errors';
 import { useToast } from '../../../shared/ui';
 import { CODE_LENGTH, extractCodeDigits } from '../domain/signInCode';
+import { schedulePasskeyOffer } from '../infrastructure/passkeyOffer';
 import { requestSignInCode, verifySignInCode } from '../infrastructure/signInApi';
 import { useSession } from './sessionContext';
 import { useCountdown } from './useCountdown';
+import { usePasskeySupport } from './usePasskeySupport';
 import { type SignInRequestState, useSignInRequest } from './useSignInRequest';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -35,12 +37,15 @@ export function useCodeEntry(email: string): CodeEntry {
   const services = useServices();
   const toast = useToast();
   const { storeSession } = useSession();
+  const hasPasskeySupport = usePasskeySupport();
   const [code, setCode] = useState('');
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const resending = useSignInRequest(() => requestSignInCode(services, email));
   const verification = useSignInRequest(async (digits: string) => {
     try {
-      await storeSession(await verifySignInCode(services, { email, code: digits }));
+      const session = await verifySignInCode(services, { email, code: digits });
+      if (hasPasskeySupport) schedulePasskeyOffer(services.preferenceStorage, session.user.id);
+      await storeSession(session);
     } catch (error) {
       if (isCodeRefusal(error)) setCode('');
       throw error;

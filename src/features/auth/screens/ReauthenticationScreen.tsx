@@ -7,6 +7,7 @@ import { useServices } from '../../../shared/application/servicesContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { Banner, TextButton } from '../../../shared/ui';
 import { CodeForm } from '../components/CodeForm';
+import { PasskeySignInButton } from '../components/PasskeySignInButton';
 import { SendCodeButton } from '../components/SendCodeButton';
 import { StepHeading } from '../components/StepHeading';
 import { StepLayout } from '../components/StepLayout';
@@ -47,6 +48,7 @@ export function ReauthenticationScreen({
             request={request}
             onPress={() => request.sendRequest(undefined, () => setIsCodeSent(true))}
           />
+          <PasskeySignInButton />
           <TextButton label={t('auth.expired.keepWorking')} onPress={navigation.goBack} />
         </>
       )}

@@ -9,6 +9,7 @@ import { emailSchema } from '../../../shared/domain/fieldSchemas';
 import { hasErrorCode } from '../../../shared/infrastructure/api/errors';
 import type { SignInScreenProps } from '../../../shared/navigation/routes';
 import { Text, TextButton, TextField, useSchemaForm } from '../../../shared/ui';
+import { PasskeySignInButton } from '../components/PasskeySignInButton';
 import { SendCodeButton } from '../components/SendCodeButton';
 import { SignInLayout } from '../components/SignInLayout';
 import { useSignInRequest } from '../hooks/useSignInRequest';
@@ -60,6 +61,7 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
           onPress={() => navigation.navigate('CodeEntry', signInFormSchema.parse(form.values))}
         />
       )}
+      <PasskeySignInButton />
     </SignInLayout>
   );
 }

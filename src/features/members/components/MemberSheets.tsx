@@ -1,10 +1,10 @@
+import Send from 'lucide-react-native/icons/send';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../../shared/application/workspaceContext';
-import type { Member } from '../../../shared/domain/models';
 import {
   Button,
   ConfirmSheet,
@@ -14,12 +14,13 @@ import {
   useSheet,
   useWriteWithFeedback,
 } from '../../../shared/ui';
-import { getMemberName, getRemovalKind } from '../domain/memberRules';
+import { getMemberName, getRemovalKind, type LocalMember } from '../domain/memberRules';
+import { useInvitationResend } from '../hooks/useInvitationResend';
 import { createMemberRemoval } from '../infrastructure/memberWrites';
 import { RoleSheet } from './RoleSheet';
 
 interface MemberSheetsProps extends Omit<SheetControlProps, 'onHidden'> {
-  member: Member;
+  member: LocalMember;
   isLastAdmin: boolean;
 }
 
@@ -32,9 +33,11 @@ export function MemberSheets({
   const { t } = useTranslation();
   const { userId } = useWorkspace();
   const write = useWriteWithFeedback();
+  const resendInvitation = useInvitationResend(member.id);
   const roleSheet = useSheet();
   const removalSheet = useSheet();
   const name = getMemberName(member);
+  const canResend = member.status === 'invited' && !member.outboxState;
   const removalKey = `members.removal.${getRemovalKind(member, userId)}` as const;
 
   if (isLastAdmin) {
@@ -57,6 +60,9 @@ export function MemberSheets({
         title={member.displayName || t('members.invitation')}
         message={`${t(`common.roles.${member.role}`)} · ${member.inviteEmail}`}
         actions={[
+          ...(canResend
+            ? [{ icon: Send, label: t('members.invite.resend'), onPress: resendInvitation }]
+            : []),
           { icon: UserCog, label: t('members.role.change'), onPress: roleSheet.open },
           {
             icon: UserMinus,

@@ -58,6 +58,17 @@ describe('inviting', () => {
     expect(screen.getByText('This person is already on the project.')).toBeOnTheScreen();
   });
 
+  it('resends an invitation', async () => {
+    const fixture = createProjectFixture();
+    fixture.inviteMember('contractor', EMAIL);
+    await openMembersScreen(fixture);
+
+    await pressButton(new RegExp(EMAIL));
+    await pressButton('Resend invitation');
+
+    expect(screen.getByText('Invitation sent again')).toBeOnTheScreen();
+  });
+
   it('withdraws an invitation', async () => {
     const fixture = createProjectFixture();
     fixture.inviteMember('contractor', EMAIL);

@@ -17,6 +17,7 @@ import {
   Section,
   useSheet,
 } from '../../../shared/ui';
+import { DigestRow } from './DigestRow';
 
 interface PreferenceRowProps<Name extends keyof Preferences> {
   name: Name;
@@ -89,6 +90,7 @@ export function SettingsSection(): ReactElement {
             },
           ]}
         />
+        <DigestRow />
       </ListCard>
     </Section>
   );

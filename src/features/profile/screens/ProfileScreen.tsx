@@ -8,6 +8,7 @@ import { Screen, ScreenHeader, ScreenScrollView, SyncBanner, Text } from '../../
 import { AccountCard } from '../components/AccountCard';
 import { KeptSection } from '../components/KeptSection';
 import { ClockNotice, RestoreNotice } from '../components/ProfileNotices';
+import { SecuritySection } from '../components/SecuritySection';
 import { SettingsSection } from '../components/SettingsSection';
 import { SignOutButton } from '../components/SignOutButton';
 import { UploadSections } from '../components/UploadSections';
@@ -29,6 +30,7 @@ export function ProfileScreen(): ReactElement {
         <UploadSections />
         <KeptSection />
         <SettingsSection />
+        <SecuritySection />
         <SignOutButton />
         <Text selectable variant="secondary" className="text-center">
           {t('profile.version', { version: operatingSystem.getAppVersion() })}

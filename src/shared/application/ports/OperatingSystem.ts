@@ -1,5 +1,7 @@
 export interface OperatingSystem {
   getAppVersion(): string;
+  /** Returns the name of the phone's model, such as `iPhone 15`. */
+  getDeviceModel(): string;
   /** Returns the phone's preferred language as a BCP 47 tag, such as `zh-Hans-CN`. */
   getLanguageTag(): string;
   createUuid(): string;

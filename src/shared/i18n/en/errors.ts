@@ -23,10 +23,15 @@ export const errors = {
   invalid_transition: 'This record has moved on, so this can’t be done any more.',
   last_admin: 'A project needs an admin. Make someone else an admin first.',
   mail_unavailable: 'The e-mail couldn’t be sent. Try again in a moment.',
+  member_removed: 'This person was removed from the project. Invite them again to add them back.',
   name_in_use: 'Submitted records use this name, so it can only be archived.',
   not_found: 'This no longer exists, or you are no longer on the project.',
   override_comment_required:
     'A test item failed. Give a reason of at least 5 characters to approve it.',
+  passkey_invalid: 'The passkey couldn’t be confirmed. Try again.',
+  passkey_unknown:
+    'That passkey was removed from your account. Sign in with a code, then add a new one in Profile.',
+  passkeys_disabled: 'Passkeys aren’t set up on this server. Sign in with a code.',
   photo_required: 'A photo is required before concealed works can be approved.',
   project_archived: 'This project is archived, so nothing in it can change.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',

@@ -18,6 +18,8 @@ export const members = {
     emailHint: 'They join as soon as they sign in with this address.',
     submit: 'Send invitation',
     done: 'Invitation sent',
+    resend: 'Resend invitation',
+    resent: 'Invitation sent again',
   },
   role: {
     label: 'Role',

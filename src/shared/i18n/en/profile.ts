@@ -111,8 +111,21 @@ export const profile = {
     advice:
       'Kilopost goes by the server’s time. Turn on automatic date and time in the phone’s settings.',
   },
+  security: 'Security',
+  otherDevices: {
+    action: 'Sign out other devices',
+    hint: 'For a lost or replaced phone',
+    title: 'Sign out all other devices?',
+    message:
+      'This phone stays signed in. All your passkeys are removed too, because another phone may hold a copy.',
+    warningTitle: 'Lost a phone?',
+    warning: 'Change your e-mail password first, so that it can’t receive a new sign-in code.',
+    done: 'Other devices signed out',
+  },
   settings: {
     title: 'Settings',
+    digest: 'E-mail updates',
+    digestHint: 'When a record needs you or is decided',
     language: 'Language',
     appearance: 'Appearance',
     system: 'Same as phone',

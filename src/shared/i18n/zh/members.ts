@@ -20,6 +20,8 @@ export const members: Translations['members'] = {
     emailHint: '对方用该邮箱登录后即加入项目。',
     submit: '发送邀请',
     done: '邀请已发送',
+    resend: '重新发送邀请',
+    resent: '邀请已重新发送',
   },
   role: {
     label: '角色',

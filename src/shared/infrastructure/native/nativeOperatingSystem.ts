@@ -2,12 +2,13 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
-import { getBuildNumber, getVersion } from 'react-native-device-info';
+import { getBuildNumber, getModel, getVersion } from 'react-native-device-info';
 
 import type { OperatingSystem } from '../../application/ports/OperatingSystem';
 
 export const nativeOperatingSystem: OperatingSystem = {
   getAppVersion: () => `${getVersion()} (${getBuildNumber()})`,
+  getDeviceModel: getModel,
   getLanguageTag: () => getLocales()[0].languageTag,
   createUuid: randomUUID,
   copyToClipboard: async text => {
