@@ -46,7 +46,8 @@ export function useActionForm({ record, action, onSent }: ActionFormOptions): Ac
 
   /** A refusal needs no toast: the record's screen and the to-do list show it. */
   const announceOutcome = async (itemId: string): Promise<void> => {
-    await workspace.syncEngine.push();
+    const { syncEngine } = workspace;
+    await (action === 'reply' ? syncEngine.push() : syncEngine.pushItemsWithoutFiles());
     const item = findOutboxItem(workspace.database, itemId);
     const kind = getActionKind(record.type, action);
     if (!item)
