@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 200;
+export const MAX_NAME_LENGTH = 200;
 const MAX_LONG_TEXT_LENGTH = 5000;
 const MAX_MAGNITUDE = 1e15;
 const MIN_TIME_MS = Date.parse('1900-01-01T00:00:00.000Z');

@@ -6,9 +6,9 @@ export const stakeSchema = z
   .string()
   .regex(STAKE_PATTERN, { error: 'must have the form K12+340', abort: true });
 
-function getStakeMetres(stake: string): number {
-  const [kilometres, metres] = stake.slice(1).split('+');
-  return Number(kilometres) * 1000 + Number(metres);
+export function getStakeMeters(stake: string): number {
+  const [kilometers, meters] = stake.slice(1).split('+');
+  return Number(kilometers) * 1000 + Number(meters);
 }
 
 /** Returns an object check that reports on `toField` when its stake precedes that of `fromField`. */
@@ -17,7 +17,7 @@ export function createStakeOrderCheck<Field extends string>(
   toField: Field,
 ): z.core.$ZodCheck<Record<Field, string>> {
   return z.refine<Record<Field, string>>(
-    value => getStakeMetres(value[fromField]) <= getStakeMetres(value[toField]),
+    value => getStakeMeters(value[fromField]) <= getStakeMeters(value[toField]),
     { path: [toField], error: `must not be less than ${fromField}` },
   );
 }

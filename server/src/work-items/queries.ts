@@ -7,7 +7,9 @@ import type { Page, PageQuery } from '../http/pageSchemas.js';
 import { requireRole } from '../members/roles.js';
 import type { WorkItem, WorkItemInput } from './schemas.js';
 
-function selectWorkItems(transaction: Knex.Transaction): Knex.QueryBuilder<object, WorkItem[]> {
+export function selectWorkItems(
+  transaction: Knex.Transaction,
+): Knex.QueryBuilder<object, WorkItem[]> {
   return transaction<object>('work_items').select(
     'id',
     'project_id as projectId',

@@ -1,0 +1,116 @@
+import {
+  createCellError,
+  findCellErrorCode,
+  getCellText,
+  getExcerpt,
+  type Cell,
+  type CellValue,
+  type Sheet,
+} from './cells.js';
+import { readCsv } from './csv.js';
+import { createFileError } from './errors.js';
+import { findStakeColumns, isHeaderRow, readHeader, type Field, type Header } from './header.js';
+import { MAX_DATA_ROW_COUNT, MAX_HEADER_ROW_NUMBER } from './limits.js';
+import type { ImportError } from './schemas.js';
+import { readWorkbook } from './workbook.js';
+
+const ZIP_SIGNATURE = '504b0304';
+/** The container of an .xls file, and of an .xlsx file that has a password. */
+const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+
+/** The cells that are not empty. */
+export type Row = Partial<Record<Field, Cell>>;
+
+export interface Table {
+  sheetName: string;
+  rows: Row[];
+  ignoredHeaders: string[];
+  errors: ImportError[];
+}
+
+async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === COMPOUND_FILE_SIGNATURE) {
+    throw createFileError('legacy_workbook');
+  }
+  return signature === ZIP_SIGNATURE ? readWorkbook(bytes) : [readCsv(bytes)];
+}
+
+function readRow(
+  values: CellValue[],
+  rowNumber: number,
+  header: Header,
+  errors: ImportError[],
+): Row {
+  const row: Row = {};
+  for (const [field, columnIndex] of header.columnIndexByField) {
+    const cell = { text: getCellText(values[columnIndex]), rowNumber, columnIndex };
+    const errorCode = findCellErrorCode(cell.text, values[columnIndex]);
+    if (errorCode) {
+      errors.push(createCellError(errorCode, cell));
+      row[field] = { ...cell, text: getExcerpt(cell.text) };
+    } else if (cell.text !== '' && !isPlaceholder(cell.text)) {
+      row[field] = cell;
+    }
+  }
+  return row;
+}
+
+/** Sheets mark a cell that does not apply with a slash or a dash. */
+function isPlaceholder(text: string): boolean {
+  return /^[/／\p{Dash}]+$/u.test(text);
+}
+
+function getRowKey(row: Row): string {
+  return JSON.stringify(Object.entries(row).map(([field, cell]) => [field, cell.text]));
+}
+
+/** False for an empty row, and for a header that is repeated on each printed page. */
+function isDataRow(row: Row): boolean {
+  const texts = Object.values(row).map(cell => cell.text);
+  const isSubheader = !row.unit && !row.subunit && !row.item && findStakeColumns(texts) !== null;
+  return texts.length > 0 && !isSubheader && !isHeaderRow(texts);
+}
+
+function readSheetTable({ name, rows }: Sheet): Table | null {
+  const headerIndex = rows.slice(0, MAX_HEADER_ROW_NUMBER).findIndex(isHeaderRow);
+  if (headerIndex < 0) {
+    return null;
+  }
+  const header = readHeader(rows, headerIndex);
+  const { ignoredHeaders } = header;
+  const table: Table = { sheetName: name, rows: [], ignoredHeaders, errors: [] };
+  const titleKeys = new Set(
+    rows
+      .slice(0, headerIndex)
+      .map((values, index) => getRowKey(readRow(values, index + 1, header, []))),
+  );
+  for (let rowIndex = headerIndex + 1; rowIndex < rows.length; rowIndex++) {
+    const row = readRow(rows[rowIndex] ?? [], rowIndex + 1, header, table.errors);
+    if (isDataRow(row)) {
+      table.rows.push(row);
+    } else if (row.unit) {
+      // This is a repeated header, and the title rows repeat directly above it.
+      table.rows.length = table.rows.findLastIndex(other => !titleKeys.has(getRowKey(other))) + 1;
+    }
+    if (table.rows.length > MAX_DATA_ROW_COUNT) {
+      throw createFileError('too_many_rows');
+    }
+  }
+  return table;
+}
+
+/** Returns the one table of an XLSX or CSV file, or throws an InvalidFileError. */
+export async function readTable(bytes: Buffer): Promise<Table> {
+  const tables = (await readSheets(bytes)).flatMap(sheet => readSheetTable(sheet) ?? []);
+  const filledTables = tables.filter(({ rows }) => rows.length > 0);
+  const [table] = filledTables;
+  if (!table) {
+    throw createFileError(tables.length === 0 ? 'header_missing' : 'no_rows');
+  }
+  if (filledTables.length > 1) {
+    const sheetNames = filledTables.map(({ sheetName }) => sheetName);
+    throw createFileError('several_sheets', { value: getExcerpt(sheetNames.join(', ')) });
+  }
+  return table;
+}
