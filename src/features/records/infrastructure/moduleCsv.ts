@@ -6,7 +6,7 @@ import type { LocalDatabase } from '../../../shared/infrastructure/database/Loca
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
 import { findMemberByUserId } from '../../members';
 import { formatWorkItemPath, getWorkItemPaths } from '../../work-items';
-import { formatCsv } from '../domain/csv';
+import { formatCsv } from '../../../shared/domain/csv';
 import { getStatusLabel } from '../domain/recordLabels';
 import { listModuleSummaries, type ModuleQuery } from './recordListQueries';
 
@@ -47,8 +47,8 @@ export function createModuleCsv(database: LocalDatabase, query: ModuleQuery): st
       t('records.fields.workItem'),
       record => formatWorkItemPath(paths.get(record.workItemId) ?? []),
     ],
-    [t('records.fields.stakeFrom'), record => formatStake(record.fromMeters)],
-    [t('records.fields.stakeTo'), record => formatStake(record.toMeters)],
+    [t('records.fields.stakeFrom'), record => formatStake(record.fromMeters, record.alignment)],
+    [t('records.fields.stakeTo'), record => formatStake(record.toMeters, record.alignment)],
     [t('records.fields.occurredAt'), record => formatTimeCell(record.occurredAt)],
     ...typeColumns.filter(([, getCell]) => records.some(record => getCell(record) !== '')),
     [t('records.list.csv.author'), record => authors.get(record.createdBy)?.displayName ?? ''],

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createProjectFixture, createRecordContent } from '../../../../test';
 import '../../../shared/i18n/language';
-import { formatCsv } from '../domain/csv';
+import { formatCsv } from '../../../shared/domain/csv';
 import { getRecordFormValues } from '../domain/recordForm';
 import { getActionLabel } from '../domain/recordLabels';
 import { encodeSignature, hasEnoughInk, scaleToSignature } from '../domain/signaturePath';
@@ -76,7 +76,15 @@ describe('signatures', () => {
   it('hashes the trimmed text with FNV-1a over UTF-16 code units', () => {
     const text = { topic: ' 路基 ', method: 'Roll', qualityRequirements: '', safetyMeasures: '' };
 
-    expect(hashBriefingText(text)).toBe('54dcaf8d');
+    expect(hashBriefingText({ description: '', extra: text })).toBe('54dcaf8d');
+  });
+
+  it('covers the description of a briefing that has no method', () => {
+    const extra = { topic: 'Night work', method: '', qualityRequirements: '', safetyMeasures: '' };
+
+    expect(hashBriefingText({ description: 'Two lamps', extra })).not.toBe(
+      hashBriefingText({ description: 'One lamp', extra }),
+    );
   });
 
   it('scales a touch to the signature’s space and keeps it inside', () => {

@@ -9,7 +9,11 @@ import { formatWorkItemPath, formatWorkItemStakes } from '../domain/workItemText
 import type { WorkItemEntry } from '../domain/workItemTree';
 
 const INDENT_WIDTH = 14;
-const NAME_VARIANTS = { unit: 'cardTitle', subunit: 'rowTitle', item: 'bodyMedium' } as const;
+export const NAME_VARIANTS = {
+  unit: 'cardTitle',
+  subunit: 'rowTitle',
+  item: 'bodyMedium',
+} as const;
 
 interface WorkItemRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   entry: WorkItemEntry;

@@ -7,6 +7,10 @@ export function formatWorkItemPath(names: string[]): string {
 }
 
 /** Returns the range with its alignment, as drawings write it: `ZK50+233 – ZK53+000`. */
-export function formatWorkItemStakes({ alignment, stakeFrom, stakeTo }: WorkItem): string {
-  return formatStakeRange({ stakeFrom: alignment + stakeFrom, stakeTo: alignment + stakeTo });
+export function formatWorkItemStakes({
+  alignment,
+  stakeFrom,
+  stakeTo,
+}: Pick<WorkItem, 'alignment' | 'stakeFrom' | 'stakeTo'>): string {
+  return formatStakeRange({ stakeFrom, stakeTo }, alignment);
 }

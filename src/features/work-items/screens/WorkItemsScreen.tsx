@@ -1,3 +1,4 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import {
   Screen,
   ScreenHeader,
   SyncBanner,
+  TextButton,
 } from '../../../shared/ui';
 import { WorkItemTree } from '../components/WorkItemTree';
 import { useWorkItemBrowser } from '../hooks/useWorkItemBrowser';
@@ -21,7 +23,19 @@ export function WorkItemsScreen({ navigation }: MainScreenProps<'WorkItems'>): R
   const { t } = useTranslation();
   const project = useCurrentProject();
   const browser = useWorkItemBrowser({ shouldIncludeArchived: true });
-  const header = <ScreenHeader title={t('workItems.title')} subtitle={project.name} />;
+  const canImport = project.role === 'admin' && !project.archived;
+  const importAction: ButtonAction = {
+    icon: FileSpreadsheet,
+    label: t('workItemImport.open'),
+    onPress: () => navigation.navigate('WorkItemImport', { projectId: project.id }),
+  };
+  const header = (
+    <ScreenHeader title={t('workItems.title')} subtitle={project.name}>
+      {canImport && (
+        <TextButton {...importAction} label={t('workItemImport.openShort')} className="px-2" />
+      )}
+    </ScreenHeader>
+  );
   const addAction: ButtonAction = {
     icon: Plus,
     label: t('workItems.add.unit'),
@@ -51,6 +65,7 @@ export function WorkItemsScreen({ navigation }: MainScreenProps<'WorkItems'>): R
           title={t('workItems.empty.title')}
           hint={t('workItems.empty.hint')}
           action={project.archived ? undefined : addAction}
+          secondaryAction={canImport ? importAction : undefined}
         />
       ) : (
         <>

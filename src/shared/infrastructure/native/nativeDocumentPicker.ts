@@ -10,7 +10,11 @@ import {
 import type { DocumentPicker } from '../../application/ports/DocumentPicker';
 import { convertPathToUri, convertUriToPath, getParentPath, rethrowWriteError } from './fileSystem';
 
-const FILE_TYPES = { pdf: [types.pdf], spreadsheet: [types.xlsx, types.csv].flat() };
+/** An .xls file can be picked so that the import explains how to convert it. */
+const FILE_TYPES = {
+  pdf: [types.pdf],
+  spreadsheet: [types.xlsx, types.xls, types.csv, types.plainText].flat(),
+};
 const CANCELLATION_CODES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 const DEFAULT_FILE_NAME = 'document';
 

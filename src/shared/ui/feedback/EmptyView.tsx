@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, type ButtonAction, type ButtonVariant } from '../buttons/Button';
+import { TextButton } from '../buttons/TextButton';
 import type { IconSource } from '../primitives/Icon';
 import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
@@ -16,6 +17,7 @@ interface EmptyViewProps {
   title: string;
   hint: string;
   action?: ButtonAction & { variant?: ButtonVariant };
+  secondaryAction?: ButtonAction;
 }
 
 /** Fills the space of absent content: an empty list, no match, no permission or an error. */
@@ -25,6 +27,7 @@ export function EmptyView({
   title,
   hint,
   action,
+  secondaryAction,
 }: EmptyViewProps): ReactElement {
   const palette = usePalette();
   return (
@@ -42,6 +45,7 @@ export function EmptyView({
         {hint}
       </Text>
       {action && <Button {...action} className="mt-5 min-w-36" />}
+      {secondaryAction && <TextButton {...secondaryAction} className="mt-2" />}
     </View>
   );
 }
