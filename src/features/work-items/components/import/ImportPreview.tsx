@@ -20,7 +20,7 @@ import {
 } from '../../domain/importPreview';
 import type { WorkItemImport } from '../../hooks/useWorkItemImport';
 import { ImportNodeRow } from './ImportNodeRow';
-import { ImportSummary } from './ImportSummary';
+import { PreviewTotals } from './PreviewTotals';
 
 const FILTERS = ['all', 'adjusted'] as const;
 
@@ -48,7 +48,7 @@ export function ImportPreview({
         data={visibleNodes}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            <ImportSummary fileName={fileName} report={report} />
+            <PreviewTotals fileName={fileName} report={report} />
             {adjustedNodes.length > 0 && (
               <SegmentedControl
                 label={t('workItemImport.preview.filter')}

@@ -13,12 +13,12 @@ const COUNTERS = [
   { key: 'adjusted', color: 'amber' },
 ] as const;
 
-interface ImportSummaryProps {
+interface PreviewTotalsProps {
   fileName: string;
   report: ImportReport;
 }
 
-export function ImportSummary({ fileName, report }: ImportSummaryProps): ReactElement {
+export function PreviewTotals({ fileName, report }: PreviewTotalsProps): ReactElement {
   const { t, i18n } = useTranslation();
   const counts = countImportNodes(report.nodes);
   const hasNewNodes = counts.new > 0;
