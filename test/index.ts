@@ -6,6 +6,7 @@ export { flushUpdates } from './support/deviceControls';
 export { openTestWorkspace } from './support/openTestWorkspace';
 export {
   createActionRequest,
+  createPutRequest,
   createSubmitRequest,
   storeLocalPhoto,
 } from './support/outboxRequests';

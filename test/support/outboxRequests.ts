@@ -5,6 +5,9 @@ import type { Workspace } from '../../src/shared/infrastructure/openWorkspace';
 import {
   type ActionOperation,
   NEW_VERSION,
+  type PutOperation,
+  type ResourceByEntity,
+  type ResourceEntity,
   type SubmitOperation,
 } from '../../src/shared/infrastructure/outbox/operations';
 import type { OutboxRequest } from '../../src/shared/infrastructure/outbox/outboxStore';
@@ -26,6 +29,20 @@ export async function storeLocalPhoto(
   };
   await workspace.fileStore.writeBytes(workspace.attachmentStore.getPath(photo), bytes);
   return photo;
+}
+
+export function createPutRequest<Entity extends ResourceEntity>(
+  entity: Entity,
+  data: ResourceByEntity[Entity],
+  files?: AttachedFile[],
+): OutboxRequest {
+  const projectId = 'projectId' in data ? data.projectId : data.id;
+  return {
+    projectId,
+    entityId: data.id,
+    title: entity,
+    payload: { kind: 'put', entity, data, files } as PutOperation,
+  };
 }
 
 export function createSubmitRequest(

@@ -120,6 +120,19 @@ export async function listChanges(
   query: ChangeQuery,
 ): Promise<ChangePage> {
   const receivedCursor = decodeCursor(query.cursor);
+  // Projects are never deleted, so a cursor of one that does not exist predates a restore.
+  if (
+    receivedCursor &&
+    !(await selectValue(transaction, 'app.is_project_id_taken(?)', [projectId]))
+  ) {
+    return {
+      items: [],
+      nextCursor: '',
+      hasMore: false,
+      remainingCount: 0,
+      reset: 'server_restored',
+    };
+  }
   const role = await requireRole(transaction, projectId);
   const reset =
     receivedCursor && (await getResetReason(transaction, projectId, role, receivedCursor));

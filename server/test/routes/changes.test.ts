@@ -190,4 +190,13 @@ describe('resetting the feed', () => {
 
     expect(page).toEqual({ ...(await pullChanges(contractor)), reset: 'server_restored' });
   });
+
+  it('reports a restore for a project that the backup does not have', async () => {
+    const { contractor } = await createProjectFixture();
+    const cursor = await getLatestCursor(contractor);
+
+    const page = await pullChanges({ ...contractor, projectId: randomUUID() }, { cursor });
+
+    expect(page).toMatchObject({ items: [], hasMore: false, reset: 'server_restored' });
+  });
 });

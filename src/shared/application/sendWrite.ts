@@ -1,5 +1,5 @@
 import type { Workspace } from '../infrastructure/openWorkspace';
-import type { FailureCode } from '../infrastructure/outbox/operations';
+import { type FailureCode, getOperationFiles } from '../infrastructure/outbox/operations';
 import {
   deleteOutboxItem,
   findOutboxItem,
@@ -35,13 +35,16 @@ export async function sendWrite(
     states: ['failed'],
   });
   const itemId = workspace.enqueueWrite(request);
-  await waitAtMost(workspace.syncEngine.push(), FIRST_ATTEMPT_TIMEOUT_MS);
+  const { syncEngine } = workspace;
+  const hasFiles = getOperationFiles(request.payload).length > 0;
+  const push = hasFiles ? syncEngine.push() : syncEngine.pushItemsWithoutFiles();
+  await waitAtMost(push, FIRST_ATTEMPT_TIMEOUT_MS);
 
   const item = findOutboxItem(workspace.database, itemId);
   if (!item) return { status: 'confirmed' };
   if (item.state === 'pending') return { status: 'queued' };
   if (item.state !== 'failed') {
-    await waitAtMost(workspace.syncEngine.pull(), FIRST_ATTEMPT_TIMEOUT_MS);
+    await waitAtMost(syncEngine.pull(), FIRST_ATTEMPT_TIMEOUT_MS);
     return { status: 'conflict' };
   }
   if (failedItems.length === 0) {

@@ -35,6 +35,15 @@ function canReadChange(call: Call, role: Role, change: Change): boolean {
 
 export const changeHandlers: Handlers = {
   listChanges(call) {
+    if (call.query.cursor && !call.state.project.has(call.id)) {
+      return {
+        items: [],
+        nextCursor: '',
+        hasMore: false,
+        remainingCount: 0,
+        reset: 'server_restored',
+      };
+    }
     const role = requireRole(call, call.id);
     const reset = getResetReason(call, role);
     const startCursor = reset ? '' : (call.query.cursor ?? '');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSyncStatus } from '../../../shared/application/useSyncStatus';
+import { useUploadProgress } from '../../../shared/application/useUploadProgress';
 import { TransferProgress } from '../../attachments';
 import { useDrawingOutboxItem } from '../hooks/useDrawingOutboxItem';
 
@@ -20,8 +20,8 @@ export function DrawingUploadProgress({
 }: DrawingUploadProgressProps): ReactElement | null {
   const { t } = useTranslation();
   const item = useDrawingOutboxItem(drawingId);
-  const upload = useSyncStatus('upload');
-  if (!item || upload?.itemId !== item.id) return null;
+  const upload = useUploadProgress(item?.id);
+  if (!upload) return null;
   return (
     <View className={className}>
       <TransferProgress

@@ -1,4 +1,5 @@
 import { useSyncStatus } from '../../../shared/application/useSyncStatus';
+import { useUploadProgress } from '../../../shared/application/useUploadProgress';
 import type { OutboxItem } from '../../../shared/infrastructure/database/schema';
 import { describeIdleItem, describeProgress } from '../domain/labels';
 
@@ -9,9 +10,9 @@ interface ItemStatus {
 }
 
 export function useItemStatus(item: OutboxItem): ItemStatus {
-  const upload = useSyncStatus('upload');
+  const upload = useUploadProgress(item.id);
   const isSessionExpired = useSyncStatus('isSessionExpired');
-  return upload?.itemId === item.id
+  return upload
     ? { statusText: describeProgress(item, upload), uploadFraction: upload.fraction }
     : { statusText: describeIdleItem(item, isSessionExpired), uploadFraction: null };
 }

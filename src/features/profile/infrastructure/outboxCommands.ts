@@ -20,11 +20,7 @@ import { hasRepeatedServerErrors } from '../domain/outboxActions';
 export function stopSendingItem({ database, statusStore }: Workspace, itemId: string): OutboxItem {
   const item = findOutboxItem(database, itemId);
   if (item && item.state !== 'pending') return item;
-  if (
-    !item ||
-    !hasRepeatedServerErrors(item) ||
-    statusStore.getStatus().upload?.itemId === itemId
-  ) {
+  if (!item || !hasRepeatedServerErrors(item) || statusStore.findUpload(itemId)) {
     throw new UserFacingError(t('profile.item.beingSent'));
   }
   markRefused(database, item, 'failed', { code: 'internal_error' });

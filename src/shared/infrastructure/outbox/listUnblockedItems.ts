@@ -4,18 +4,29 @@ import type { LocalDatabase } from '../database/LocalDatabase';
 import { outboxTable, projectTable } from '../database/schema';
 import type { ScheduledItem } from './retrySchedule';
 
-interface PendingItem extends ScheduledItem {
-  /** The patrol or standby that a queued instruction was raised from. */
-  sourceRecordId: string | null;
+export interface PendingItem extends ScheduledItem {
+  /** An instruction's source or a first piece's briefing, which the server must have first. */
+  linkedRecordId: string | null;
+  hasFiles: boolean;
+  isArchived: boolean;
 }
 
 function listPendingItems(database: LocalDatabase): PendingItem[] {
   const { id, projectId, entity, entityId, attempts, nextAttemptAtMs, payload } = outboxTable;
-  const sourceRecordId = sql<
-    string | null
-  >`json_extract(${payload}, '$.content.extra.sourceRecordId')`;
   return database
-    .select({ id, projectId, entity, entityId, attempts, nextAttemptAtMs, sourceRecordId })
+    .select({
+      id,
+      projectId,
+      entity,
+      entityId,
+      attempts,
+      nextAttemptAtMs,
+      linkedRecordId: sql<string | null>`coalesce(
+        json_extract(${payload}, '$.content.extra.sourceRecordId'),
+        json_extract(${payload}, '$.content.extra.briefingRecordId'))`,
+      hasFiles: sql`json_extract(${payload}, '$.files[0]') is not null`.mapWith(Boolean),
+      isArchived: sql`json_extract(${payload}, '$.data.archived') is 1`.mapWith(Boolean),
+    })
     .from(outboxTable)
     .where(eq(outboxTable.state, 'pending'))
     .orderBy(asc(outboxTable.sequence))
@@ -46,15 +57,21 @@ function getQueueKey({ entity, entityId, projectId }: ScheduledItem): string {
 }
 
 /** Returns the pending items, oldest first, that depend on no other item in the outbox. */
-export function listUnblockedItems(database: LocalDatabase): ScheduledItem[] {
+export function listUnblockedItems(database: LocalDatabase): PendingItem[] {
   const uncreatedProjectIds = listUncreatedProjectIds(database);
   const occupiedKeys = new Set<string>();
+  const occupiedProjectIds = new Set<string>();
   return listPendingItems(database).filter(item => {
     const queueKey = getQueueKey(item);
-    const dependencyKeys = [queueKey, `project:${item.projectId}`, `record:${item.sourceRecordId}`];
-    const lacksProject = item.entity !== 'project' && uncreatedProjectIds.includes(item.projectId);
-    const isBlocked = lacksProject || dependencyKeys.some(key => occupiedKeys.has(key));
+    const dependencyKeys = [queueKey, `project:${item.projectId}`, `record:${item.linkedRecordId}`];
+    // An archived project would refuse the writes that were queued before its archiving.
+    const isBlockedByProject =
+      item.entity === 'project'
+        ? item.isArchived && occupiedProjectIds.has(item.projectId)
+        : uncreatedProjectIds.includes(item.projectId);
+    const isBlocked = isBlockedByProject || dependencyKeys.some(key => occupiedKeys.has(key));
     occupiedKeys.add(queueKey);
+    occupiedProjectIds.add(item.projectId);
     return !isBlocked;
   });
 }

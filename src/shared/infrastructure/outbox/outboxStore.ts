@@ -62,6 +62,22 @@ export function updateOutboxItem(
   database.update(outboxTable).set(fields).where(eq(outboxTable.id, id)).run();
 }
 
+export function markPulledChanges(database: LocalDatabase, entityIds: string[]): void {
+  database
+    .update(outboxTable)
+    .set({ hasPulledChange: true })
+    .where(inArray(outboxTable.entityId, entityIds))
+    .run();
+}
+
+export function markProjectPulled(database: LocalDatabase, projectId: string): void {
+  database
+    .update(outboxTable)
+    .set({ hasPulledChange: true })
+    .where(createCondition({ projectId }))
+    .run();
+}
+
 export function deleteOutboxItem(database: LocalDatabase, id: string): void {
   database.delete(outboxTable).where(eq(outboxTable.id, id)).run();
 }
@@ -79,6 +95,18 @@ function rebaseOperation(
   } as OutboxOperation;
 }
 
+/**
+ * An editor that opened on a queued write presumes the version after it. If that write has since met
+ * a conflict, the same version is somebody else's edit, which must not be overwritten.
+ */
+function isBasedOnQueuedWrite(operation: OutboxOperation): boolean {
+  return (
+    operation.kind === 'put' &&
+    'outboxState' in operation.data &&
+    operation.data.outboxState === 'pending'
+  );
+}
+
 /** Appends an item. It replaces the entity's failed items and sets its conflicting ones aside. */
 export function insertOutboxItem(
   database: LocalDatabase,
@@ -86,8 +114,11 @@ export function insertOutboxItem(
 ): void {
   const failedFilter: OutboxFilter = { entityId: item.entityId, states: ['failed'] };
   database.transaction(transaction => {
-    const [firstFailedItem] = listOutboxItems(transaction, failedFilter);
-    const payload = rebaseOperation(item.payload, firstFailedItem?.payload);
+    const [refusedItem] = listOutboxItems(transaction, {
+      entityId: item.entityId,
+      states: isBasedOnQueuedWrite(item.payload) ? ['failed', 'conflict'] : ['failed'],
+    });
+    const payload = rebaseOperation(item.payload, refusedItem?.payload);
     transaction.delete(outboxTable).where(createCondition(failedFilter)).run();
     keepConflictingItems(transaction, item.entityId);
     transaction

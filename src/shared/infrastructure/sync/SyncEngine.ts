@@ -1,28 +1,35 @@
 import type { DeviceEvents, Unsubscribe } from '../../application/ports/DeviceEvents';
-import { listUnblockedItems } from '../outbox/listUnblockedItems';
-import { clearRetryDelays, findOutboxItem } from '../outbox/outboxStore';
-import { getRemainingDelayMs, type ScheduledItem } from '../outbox/retrySchedule';
+import { clearRetryDelays } from '../outbox/outboxStore';
 import { createSerialRunner } from './createSerialRunner';
+import { OutboxWorker } from './OutboxWorker';
 import { pullProjects } from './pullProjects';
-import { pushOutboxItem } from './pushOutboxItem';
 import type { SyncContext } from './SyncContext';
 
 const POLL_INTERVAL_MS = 30_000;
 
 /** Decides when to push and pull. No method rejects: outcomes are in the outbox and the status. */
 export class SyncEngine {
-  /** Sends the items that are due, and pulls if the server answered any. */
-  readonly push = createSerialRunner(() => this.runPush());
   readonly pull = createSerialRunner(() => this.runPull());
 
   private readonly context: SyncContext;
+  private readonly mainWorker: OutboxWorker;
+  /** Sends writes without files, so that a decision never waits for a long upload. */
+  private readonly priorityWorker: OutboxWorker;
   private subscriptions: Unsubscribe[] = [];
   private pollTimer?: ReturnType<typeof setInterval>;
-  private retryTimer?: ReturnType<typeof setTimeout>;
   private isStopped = false;
 
   constructor(context: SyncContext) {
     this.context = context;
+    const callbacks = {
+      onItemsSent: () => void this.pull(),
+      onRetryDue: () => void this.push(),
+    };
+    this.mainWorker = new OutboxWorker(context, { ...callbacks, canSend: () => this.canSync() });
+    this.priorityWorker = new OutboxWorker(context, {
+      ...callbacks,
+      canSend: item => this.canSync() && !item.hasFiles,
+    });
   }
 
   start(deviceEvents: DeviceEvents): void {
@@ -40,8 +47,19 @@ export class SyncEngine {
     this.isStopped = true;
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     clearInterval(this.pollTimer);
-    clearTimeout(this.retryTimer);
+    this.mainWorker.cancelRetry();
+    this.priorityWorker.cancelRetry();
     this.context.api.close();
+  }
+
+  /** Sends the items that are due, and pulls if the server answered any. */
+  async push(): Promise<void> {
+    await this.pushItemsWithoutFiles();
+    await this.mainWorker.sendDueItems();
+  }
+
+  pushItemsWithoutFiles(): Promise<void> {
+    return this.priorityWorker.sendDueItems();
   }
 
   /** Pushes without waiting for any backoff. */
@@ -70,36 +88,6 @@ export class SyncEngine {
 
   private canSync(): boolean {
     return !this.isStopped && !this.context.statusStore.getStatus().isSessionExpired;
-  }
-
-  private listSendableItems(): (ScheduledItem & { delayMs: number })[] {
-    if (!this.canSync()) return [];
-    const { clock, database } = this.context;
-    const items = listUnblockedItems(database);
-    return items.map(item => ({ ...item, delayMs: getRemainingDelayMs(item, clock.getTimeMs()) }));
-  }
-
-  /** Returns whether an item was due. */
-  private async pushNextItem(): Promise<boolean> {
-    const dueItem = this.listSendableItems().find(({ delayMs }) => delayMs === 0);
-    const item = dueItem && findOutboxItem(this.context.database, dueItem.id);
-    if (item) await pushOutboxItem(this.context, item);
-    return Boolean(item);
-  }
-
-  private async runPush(): Promise<void> {
-    clearTimeout(this.retryTimer);
-    try {
-      let attemptCount = 0;
-      while (await this.pushNextItem()) attemptCount += 1;
-      if (attemptCount > 0 && !this.context.statusStore.getStatus().isOffline) void this.pull();
-
-      const delaysMs = this.listSendableItems().map(item => item.delayMs);
-      if (delaysMs.length > 0)
-        this.retryTimer = setTimeout(() => void this.push(), Math.min(...delaysMs));
-    } catch {
-      // The database refused a write. The item is unchanged, and the next poll sends it again.
-    }
   }
 
   private async runPull(): Promise<void> {

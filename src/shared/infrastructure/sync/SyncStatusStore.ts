@@ -1,7 +1,6 @@
 import type { Unsubscribe } from '../../application/ports/DeviceEvents';
 
 export interface UploadProgress {
-  itemId: string;
   /** The file being sent, from 1. It is 0 before the first file and when there is none. */
   fileNumber: number;
   fileCount: number;
@@ -17,18 +16,17 @@ export interface SyncStatus {
   /** True once the project list has been received since launch. */
   hasProjectList: boolean;
   pullError: Error | null;
-  upload: UploadProgress | null;
 }
 
 export class SyncStatusStore {
   private readonly listeners = new Set<() => void>();
+  private readonly uploadByItemId = new Map<string, UploadProgress>();
   private status: SyncStatus = {
     isOffline: false,
     isSessionExpired: false,
     isPulling: false,
     hasProjectList: false,
     pullError: null,
-    upload: null,
   };
 
   getStatus(): SyncStatus {
@@ -37,6 +35,17 @@ export class SyncStatusStore {
 
   updateStatus(fields: Partial<SyncStatus>): void {
     this.status = { ...this.status, ...fields };
+    this.listeners.forEach(listener => listener());
+  }
+
+  /** Returns null unless the outbox item is being sent. */
+  findUpload(itemId: string): UploadProgress | null {
+    return this.uploadByItemId.get(itemId) ?? null;
+  }
+
+  setUpload(itemId: string, progress: UploadProgress | null): void {
+    if (progress) this.uploadByItemId.set(itemId, progress);
+    else this.uploadByItemId.delete(itemId);
     this.listeners.forEach(listener => listener());
   }
 

@@ -7,12 +7,40 @@ import {
   logEntryTable,
   lostCopyTable,
   recordDocumentTable,
+  unverifiedWriteTable,
 } from '../database/schema';
 
 type CopyData = NonNullable<Change['data']>;
 
+type UnverifiedWrite = typeof unverifiedWriteTable.$inferSelect;
+
+const EVIDENCE_ENTITIES: Change['entity'][] = ['record', 'logEntry', 'drawing'];
+
+export function listUnverifiedWrites(
+  database: LocalDatabase,
+  projectId: string,
+): UnverifiedWrite[] {
+  return database
+    .select()
+    .from(unverifiedWriteTable)
+    .where(eq(unverifiedWriteTable.projectId, projectId))
+    .all();
+}
+
 /** Presumes the project's evidence lost. The resync then releases each copy that the server has. */
 export function retainCopiesAsLost(database: LocalDatabase, projectId: string): void {
+  const retainCopy = (entity: Change['entity'], copy: CopyData): void => {
+    database
+      .insert(lostCopyTable)
+      .values({ id: copy.id, projectId, entity, data: copy })
+      .onConflictDoNothing()
+      .run();
+  };
+  // These come first, because a pull may have replaced their server copies since the restore.
+  for (const write of listUnverifiedWrites(database, projectId)) {
+    if (EVIDENCE_ENTITIES.includes(write.entity)) retainCopy(write.entity, write.data);
+  }
+
   const { id, data } = recordDocumentTable;
   const records = database
     .select({
@@ -25,25 +53,16 @@ export function retainCopiesAsLost(database: LocalDatabase, projectId: string): 
     .where(eq(recordDocumentTable.projectId, projectId));
   database.insert(lostCopyTable).select(records).onConflictDoNothing().run();
 
-  const retainCopy = (entity: Change['entity'], copy: CopyData): void => {
-    database
-      .insert(lostCopyTable)
-      .values({ id: copy.id, projectId, entity, data: copy })
-      .onConflictDoNothing()
-      .run();
-  };
-  for (const entry of database
+  const entries = database
     .select()
     .from(logEntryTable)
-    .where(eq(logEntryTable.projectId, projectId))
-    .all())
-    retainCopy('logEntry', entry);
-  for (const drawing of database
+    .where(eq(logEntryTable.projectId, projectId));
+  for (const entry of entries.all()) retainCopy('logEntry', entry);
+  const drawings = database
     .select()
     .from(drawingTable)
-    .where(eq(drawingTable.projectId, projectId))
-    .all())
-    retainCopy('drawing', drawing);
+    .where(eq(drawingTable.projectId, projectId));
+  for (const drawing of drawings.all()) retainCopy('drawing', drawing);
 }
 
 function containsCopy(serverData: CopyData, copy: CopyData): boolean {
@@ -53,17 +72,22 @@ function containsCopy(serverData: CopyData, copy: CopyData): boolean {
   return !('version' in serverData && 'version' in copy) || serverData.version >= copy.version;
 }
 
-export function releaseLostCopies(database: LocalDatabase, changes: Change[]): void {
+/** Deletes the lost copies and unverified writes that `changes` prove to be on the server. */
+export function releaseVerifiedCopies(database: LocalDatabase, changes: Change[]): void {
   const serverDataById = new Map(changes.map(change => [change.id, change.data]));
-  const copies = database
-    .select()
-    .from(lostCopyTable)
-    .where(inArray(lostCopyTable.id, [...serverDataById.keys()]))
-    .all();
-  for (const copy of copies) {
-    const serverData = serverDataById.get(copy.id);
-    if (serverData && containsCopy(serverData, copy.data)) {
-      database.delete(lostCopyTable).where(eq(lostCopyTable.id, copy.id)).run();
+  for (const table of [lostCopyTable, unverifiedWriteTable]) {
+    const copies = database
+      .select({ id: table.id, entity: table.entity, data: table.data })
+      .from(table)
+      .where(inArray(table.id, [...serverDataById.keys()]))
+      .all();
+    for (const { id, entity, data } of copies) {
+      const serverData = serverDataById.get(id);
+      // Evidence cannot be deleted, so only a deletion of anything else follows from the copy.
+      const isVerified = serverData
+        ? containsCopy(serverData, data)
+        : !EVIDENCE_ENTITIES.includes(entity);
+      if (isVerified) database.delete(table).where(eq(table.id, id)).run();
     }
   }
 }

@@ -3,14 +3,17 @@ import { eq } from 'drizzle-orm';
 import type { ApiSchemas, Change, QualityRecord } from '../../domain/models';
 import { OPEN_STATUSES } from '../../domain/recordFields';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { type PullState, pullStateTable } from '../database/schema';
-import { releaseLostCopies, retainCopiesAsLost } from './lostCopies';
+import { type PullState, pullStateTable, unverifiedWriteTable } from '../database/schema';
+import { markPulledChanges, markProjectPulled } from '../outbox/outboxStore';
+import { listUnverifiedWrites, releaseVerifiedCopies, retainCopiesAsLost } from './lostCopies';
 import { applyChanges, deleteServerCopies } from './serverCopies';
 import type { SyncContext } from './SyncContext';
 
 const PAGE_SIZE = 250;
 /** SQLite blocks the JavaScript thread, so one transaction writes this many changes at most. */
 const BATCH_SIZE = 25;
+
+type ResetReason = NonNullable<ApiSchemas['ChangePage']['reset']>;
 
 interface RecordPage {
   items: QualityRecord[];
@@ -34,7 +37,11 @@ async function applyInBatches(database: LocalDatabase, changes: Change[]): Promi
     const batch = changes.slice(offset, offset + BATCH_SIZE);
     database.transaction(transaction => {
       applyChanges(transaction, batch);
-      releaseLostCopies(transaction, batch);
+      releaseVerifiedCopies(transaction, batch);
+      markPulledChanges(
+        transaction,
+        batch.map(change => change.id),
+      );
     });
   }
 }
@@ -59,10 +66,25 @@ export async function pullOpenRecords(
   } while (cursor !== null);
 }
 
+/** Deletes the cursor with the copies, so that an interrupted resync starts from the beginning. */
+function resetProject(database: LocalDatabase, projectId: string, reason: ResetReason): void {
+  database.transaction(transaction => {
+    if (reason === 'server_restored') retainCopiesAsLost(transaction, projectId);
+    deleteServerCopies(transaction, projectId);
+    for (const table of [pullStateTable, unverifiedWriteTable]) {
+      transaction.delete(table).where(eq(table.projectId, projectId)).run();
+    }
+    markProjectPulled(transaction, projectId);
+  });
+}
+
 /** Applies one page of the change feed and returns whether more follow. */
 async function pullChangePage(context: SyncContext, projectId: string): Promise<boolean> {
   const { api, database, serverClock } = context;
   const storedState = findPullState(database, projectId);
+  const listUnverifiedIds = (): string[] =>
+    listUnverifiedWrites(database, projectId).map(write => write.outboxItemId);
+  const expectedIds = listUnverifiedIds();
   const page = await api.sendRequest<ApiSchemas['ChangePage']>(
     'GET',
     `/projects/${projectId}/changes`,
@@ -71,13 +93,15 @@ async function pullChangePage(context: SyncContext, projectId: string): Promise<
     },
   );
 
-  if (page.reset) {
-    database.transaction(transaction => {
-      if (page.reset === 'server_restored') retainCopiesAsLost(transaction, projectId);
-      deleteServerCopies(transaction, projectId);
-    });
-  }
+  if (page.reset) resetProject(database, projectId, page.reset);
   await applyInBatches(database, page.items);
+
+  // The feed has ended without a write that was confirmed before this request. The server was
+  // restored from a backup that is newer than the cursor, which therefore still looks valid.
+  if (!page.hasMore && listUnverifiedIds().some(id => expectedIds.includes(id))) {
+    resetProject(database, projectId, 'server_restored');
+    return true;
+  }
 
   // The cursor is stored last: after an interruption the page is applied again, with the same result.
   const previousState = page.reset ? null : storedState;

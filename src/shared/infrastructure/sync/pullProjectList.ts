@@ -1,8 +1,14 @@
 import type { RoadProject } from '../../domain/models';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { projectTable } from '../database/schema';
-import { storeProject, unlistProjects } from './serverCopies';
+import { storeProject } from './serverCopies';
 import type { SyncContext } from './SyncContext';
+
+interface ProjectList {
+  projects: RoadProject[];
+  /** The projects that the phone lists and the server no longer does. */
+  removedIds: string[];
+}
 
 function getRevision(project: RoadProject): string {
   return `${project.version}:${project.role}`;
@@ -17,12 +23,12 @@ function getListedRevisions(database: LocalDatabase): Map<string, string> {
   return new Map(projects.map(project => [project.id, getRevision(project)]));
 }
 
-/** Stores the user's projects, hides those that are no longer theirs, and returns the list. */
+/** Stores the user's projects. */
 export async function pullProjectList({
   api,
   database,
   notifyDataChanged,
-}: SyncContext): Promise<RoadProject[]> {
+}: SyncContext): Promise<ProjectList> {
   const revisionsBefore = getListedRevisions(database);
   const { items: projects } = await api.sendRequest<{ items: RoadProject[] }>('GET', '/projects');
   const revisions = getListedRevisions(database);
@@ -36,12 +42,11 @@ export async function pullProjectList({
     id => isUnchangedByPush(id) && !projects.some(project => project.id === id),
   );
 
-  if (changedProjects.length > 0 || removedIds.length > 0) {
+  if (changedProjects.length > 0) {
     database.transaction(transaction => {
       changedProjects.forEach(project => storeProject(transaction, project));
-      unlistProjects(transaction, removedIds);
     });
     notifyDataChanged();
   }
-  return projects;
+  return { projects, removedIds };
 }

@@ -12,7 +12,10 @@ import {
   type RecordSummary,
   recordSummaryTable,
 } from '../database/schema';
+import { getSubmittedRecord } from './getSubmittedRecord';
 import { summarizeRecord } from './summarizeRecord';
+
+const APPROVED_RANGE_BUCKET_METERS = 50;
 
 function getStoredVersions(database: LocalDatabase, ids: string[]): Map<string, number> {
   const { id, version } = recordSummaryTable;
@@ -39,12 +42,17 @@ function storeBriefedWorkers(database: LocalDatabase, record: QualityRecord): vo
 
 /** Approval is final, so a range only grows. A briefing is not work on the road. */
 function extendApprovedRanges(database: LocalDatabase, summaries: RecordSummary[]): void {
-  const rows = summaries.filter(
-    ({ status, type }) =>
-      status === 'approved' && type !== 'briefing' && CONTRACTOR_TYPES.includes(type),
-  );
+  const rows = summaries
+    .filter(
+      ({ status, type }) =>
+        status === 'approved' && type !== 'briefing' && CONTRACTOR_TYPES.includes(type),
+    )
+    .map(summary => ({
+      ...summary,
+      bucketIndex: Math.floor(summary.fromMeters / APPROVED_RANGE_BUCKET_METERS),
+    }));
   if (rows.length === 0) return;
-  const { workItemId, fromMeters, toMeters } = approvedRangeTable;
+  const { workItemId, bucketIndex, fromMeters, toMeters } = approvedRangeTable;
   const set = {
     fromMeters: sql`min(${fromMeters}, excluded.from_meters)`,
     toMeters: sql`max(${toMeters}, excluded.to_meters)`,
@@ -52,7 +60,7 @@ function extendApprovedRanges(database: LocalDatabase, summaries: RecordSummary[
   database
     .insert(approvedRangeTable)
     .values(rows)
-    .onConflictDoUpdate({ target: workItemId, set })
+    .onConflictDoUpdate({ target: [workItemId, bucketIndex], set })
     .run();
 }
 
@@ -65,9 +73,11 @@ export function storeRecords(database: LocalDatabase, records: QualityRecord[]):
     database,
     records.map(record => record.id),
   );
-  const newRecords = records.filter(
-    record => record.status !== 'draft' && record.version >= (storedVersions.get(record.id) ?? 0),
-  );
+  const newRecords = records
+    .filter(
+      record => record.status !== 'draft' && record.version >= (storedVersions.get(record.id) ?? 0),
+    )
+    .map(getSubmittedRecord);
   if (newRecords.length === 0) return;
 
   const replacedIds = newRecords.map(record => record.id).filter(id => storedVersions.has(id));

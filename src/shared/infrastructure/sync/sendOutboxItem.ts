@@ -29,6 +29,11 @@ function getEntityPath(item: OutboxItem): string {
   return `${COLLECTION_PATHS[item.entity]}/${item.entityId}`;
 }
 
+/** Somebody else has changed the record's status, which the last request reports as a conflict. */
+function ignoreStatusChange(error: unknown): void {
+  if (!hasErrorCode(error, 'invalid_transition')) throw error;
+}
+
 /** Uploads the item's files, then sends the request that refers to them. */
 async function sendWithFiles(
   context: SyncContext,
@@ -39,12 +44,7 @@ async function sendWithFiles(
 ): Promise<object> {
   const sendRequest = (): Promise<object> =>
     context.api.sendRequest(method, path, { body, idempotencyKey: item.id });
-  try {
-    await uploadUnsentFiles(context, item);
-  } catch (error) {
-    // Somebody else has changed the record's status, which the request reports as a conflict.
-    if (!hasErrorCode(error, 'invalid_transition')) throw error;
-  }
+  await uploadUnsentFiles(context, item).catch(ignoreStatusChange);
   try {
     return await sendRequest();
   } catch (error) {
@@ -94,7 +94,9 @@ async function sendSubmission(
   const attachmentIds = files.map(file => file.id);
   for (const { id, isRemoved } of savedRecord.attachments) {
     if (isRemoved || attachmentIds.includes(id)) continue;
-    await api.sendRequest('DELETE', `/attachments/${id}`, { idempotencyKey: `${item.id}:${id}` });
+    await api
+      .sendRequest('DELETE', `/attachments/${id}`, { idempotencyKey: `${item.id}:${id}` })
+      .catch(ignoreStatusChange);
   }
 
   const body: ApiSchemas['ActionInput'] = {

@@ -1,4 +1,4 @@
-import { eq, inArray, lte } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 
 import type { Change, RoadProject } from '../../domain/models';
 import { getStakeMeters } from '../../domain/stakes';
@@ -65,9 +65,14 @@ export function applyChanges(database: LocalDatabase, changes: Change[]): void {
   }
 }
 
-export function hasResourceCopy(database: LocalDatabase, { entity, id }: ResourceChange): boolean {
-  const table = RESOURCE_TABLES[entity];
-  return database.select({ id: table.id }).from(table).where(eq(table.id, id)).get() !== undefined;
+export function findStoredVersion(
+  database: LocalDatabase,
+  entity: Exclude<Change['entity'], 'member' | 'drawing'>,
+  id: string,
+): number | null {
+  const table = entity === 'record' ? recordSummaryTable : RESOURCE_TABLES[entity];
+  const row = database.select({ version: table.version }).from(table).where(eq(table.id, id)).get();
+  return row?.version ?? null;
 }
 
 export function storeProject(database: LocalDatabase, project: RoadProject): void {
@@ -79,11 +84,11 @@ export function storeProject(database: LocalDatabase, project: RoadProject): voi
     .run();
 }
 
-export function unlistProjects(database: LocalDatabase, projectIds: string[]): void {
+export function unlistProject(database: LocalDatabase, projectId: string): void {
   database
     .update(projectTable)
     .set({ isListed: false })
-    .where(inArray(projectTable.id, projectIds))
+    .where(eq(projectTable.id, projectId))
     .run();
 }
 

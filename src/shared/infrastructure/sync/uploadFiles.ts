@@ -25,8 +25,10 @@ async function uploadFile(
   const fileIndex = files.indexOf(file);
   const reportProgress = (fileFraction: number): void => {
     const fraction = (fileIndex + fileFraction) / files.length;
-    statusStore.updateStatus({
-      upload: { itemId: item.id, fileNumber: fileIndex + 1, fileCount: files.length, fraction },
+    statusStore.setUpload(item.id, {
+      fileNumber: fileIndex + 1,
+      fileCount: files.length,
+      fraction,
     });
   };
 

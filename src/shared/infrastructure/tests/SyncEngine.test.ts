@@ -130,6 +130,16 @@ describe('the session', () => {
     });
   });
 
+  it('survives a connection that fails before any response, as on a TLS error', async () => {
+    const { network, workspace, submitRecord, listOutbox } = await createSyncFixture();
+    network.dropRequest(/./);
+
+    await submitRecord();
+
+    expect(workspace.statusStore.getStatus().isSessionExpired).toBe(false);
+    expect(listOutbox()).toMatchObject([{ state: 'pending' }]);
+  });
+
   it('pauses the outbox when it has expired', async () => {
     const { server, contractor, network, syncEngine, submitRecord, listOutbox } =
       await createSyncFixture();

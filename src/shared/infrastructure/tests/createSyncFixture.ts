@@ -10,23 +10,9 @@ import type { AttachedFile, Role } from '../../domain/models';
 import { writeDraft } from '../database/draftStore';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { recordSummaryTable } from '../database/schema';
-import type { PutOperation, ResourceByEntity, ResourceEntity } from '../outbox/operations';
 import { listOutboxItems, type OutboxRequest } from '../outbox/outboxStore';
 
 export type SyncFixture = Awaited<ReturnType<typeof createSyncFixture>>;
-
-export function createPutRequest<Entity extends ResourceEntity>(
-  entity: Entity,
-  data: ResourceByEntity[Entity],
-): OutboxRequest {
-  const projectId = 'projectId' in data ? data.projectId : data.id;
-  return {
-    projectId,
-    entityId: data.id,
-    title: entity,
-    payload: { kind: 'put', entity, data } as PutOperation,
-  };
-}
 
 export function listStoredRecords(database: LocalDatabase) {
   return database.select().from(recordSummaryTable).all();

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createActionRequest } from '../../../../test';
-import { memberTable } from '../database/schema';
+import { createActionRequest, createPutRequest } from '../../../../test';
+import { memberTable, workItemTable } from '../database/schema';
+import { NEW_VERSION } from '../outbox/operations';
 import type { OutboxRequest } from '../outbox/outboxStore';
 import {
-  createPutRequest,
   createSyncFixture,
   flushPromises,
   listStoredRecords,
@@ -109,6 +109,34 @@ describe('a repeated response that a pull has overtaken', () => {
     await syncEngine.pushNow();
 
     expect(listStoredRecords(database)).toMatchObject([{ status: 'approved' }]);
+  });
+
+  it('does not bring back a new work item that was deleted since', async () => {
+    const { server, admin, network, database, syncEngine, workItem, attemptWrite } =
+      await createSyncFixture('admin');
+    const id = randomUUID();
+    network.dropResponse(ANY_WRITE);
+    await attemptWrite(createPutRequest('workItem', { ...workItem, id, version: NEW_VERSION }));
+    server.callOperation(admin, 'deleteWorkItem', { id });
+    await syncEngine.pull();
+
+    await syncEngine.pushNow();
+
+    expect(database.select().from(workItemTable).all()).toHaveLength(2);
+  });
+
+  it('does not undo a role change after the process was killed during the first attempt', async () => {
+    const { network, contractor, getMember, changeRole, attemptWrite, restartWorkspace } =
+      await createSyncFixture('admin');
+    network.holdResponse(ANY_WRITE);
+    void attemptWrite(createPutRequest('member', { ...getMember(contractor), role: 'admin' }));
+    await flushPromises();
+    changeRole(contractor, 'supervisor');
+    const { database, syncEngine } = await restartWorkspace();
+
+    await syncEngine.pushNow();
+
+    expect(database.select().from(memberTable).all()).toContainEqual(getMember(contractor));
   });
 
   it('does not turn an active member back into an invitation', async () => {

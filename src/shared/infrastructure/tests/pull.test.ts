@@ -1,14 +1,14 @@
-import { createProjectFixture, storeLocalPhoto } from '../../../../test';
+import {
+  createProjectFixture,
+  createPutRequest,
+  createRecordContent,
+  storeLocalPhoto,
+} from '../../../../test';
 import { listDrafts } from '../database/draftStore';
 import { logEntryTable, lostCopyTable, projectTable, workItemTable } from '../database/schema';
 import { listOutboxItems } from '../outbox/outboxStore';
 import { findPullState } from '../sync/pullChanges';
-import {
-  createPutRequest,
-  createSyncFixture,
-  flushPromises,
-  listStoredRecords,
-} from './createSyncFixture';
+import { createSyncFixture, flushPromises, listStoredRecords } from './createSyncFixture';
 
 it('stores the open records of a new project before its history', async () => {
   const { server, network, database, syncEngine } = await createSyncFixture();
@@ -73,6 +73,22 @@ it('does not let a slow project list undo an edit that was confirmed meanwhile',
   expect(database.select().from(projectTable).all()).toMatchObject([{ name: 'West Ring Road' }]);
 });
 
+it('shows a returned record as it was submitted while its resubmission is incomplete', async () => {
+  const { server, contractor, database, syncEngine, workItem, addRecord, addAttachment } =
+    await createSyncFixture('supervisor');
+  const record = addRecord('concealedWork', { status: 'returned' });
+  const content = createRecordContent(workItem, 'concealedWork', { title: 'Not submitted' });
+  server.callOperation(contractor, 'saveRecord', {
+    id: record.id,
+    body: { ...content, version: record.version },
+  });
+  addAttachment(record);
+
+  await syncEngine.pull();
+
+  expect(listStoredRecords(database)).toMatchObject([{ title: record.title, attachmentCount: 0 }]);
+});
+
 describe('a pull that is interrupted after its first page', () => {
   async function interruptPull() {
     const fixture = await createSyncFixture();
@@ -119,6 +135,19 @@ describe('after a role change', () => {
     await syncEngine.pull();
 
     expect(database.select().from(logEntryTable).all()).toEqual([]);
+  });
+
+  it('restarts an interrupted resync although the role is changed back', async () => {
+    const { phone, database, syncEngine, contractor, changeRole } = await createSyncFixture();
+    changeRole(contractor, 'supervisor');
+    phone.sqlite.failingStatementPattern = /^insert into "work_items"/;
+    await syncEngine.pull();
+    phone.sqlite.failingStatementPattern = null;
+
+    changeRole(contractor, 'contractor');
+    await syncEngine.pull();
+
+    expect(database.select().from(workItemTable).all()).toHaveLength(2);
   });
 
   it('keeps drafts, refused submissions and their photos', async () => {
@@ -181,5 +210,44 @@ describe('after the server is restored from a backup', () => {
     expect(database.select().from(lostCopyTable).all()).toMatchObject([
       { data: { status: 'approved' } },
     ]);
+  });
+
+  it('retains a record that was uploaded after the phone’s last pull', async () => {
+    const { server, network, database, syncEngine, submitRecord } = await createSyncFixture();
+    const backup = server.createBackup();
+    network.dropRequest(/^GET/, Infinity);
+    const { recordId } = await submitRecord();
+    await flushPromises();
+
+    server.restoreBackup(backup);
+    network.clearFaults();
+    await syncEngine.pull();
+
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ id: recordId }]);
+    expect(listStoredRecords(database)).toEqual([]);
+  });
+
+  it('retains the records of a project that the backup does not have', async () => {
+    const { server, database, syncEngine } = await createSyncFixture();
+    const backup = server.createBackup();
+    const record = createProjectFixture({ server, code: 'NEW' }).addRecord('patrol');
+    await syncEngine.pull();
+
+    server.restoreBackup(backup);
+    await syncEngine.pull();
+
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ data: record }]);
+  });
+
+  it('repeats the steps of a submission that the server lost with their idempotency keys', async () => {
+    const { server, network, syncEngine, submitRecord, listRecords } = await createSyncFixture();
+    const backup = server.createBackup();
+    network.dropResponse(/submit$/);
+    const { files } = await submitRecord({ photoCount: 2 });
+
+    server.restoreBackup(backup);
+    await syncEngine.pushNow();
+
+    expect(listRecords()).toMatchObject([{ serialNo: 'CW-0001', attachments: files }]);
   });
 });

@@ -1,6 +1,7 @@
 import {
   createActionRequest,
   createProjectFixture,
+  createPutRequest,
   createRecordContent,
   createSubmitRequest,
   storeLocalPhoto,
@@ -8,7 +9,7 @@ import {
 import { sendWrite } from '../../application/sendWrite';
 import { applyQueuedWrites } from '../outbox/applyQueuedWrites';
 import { requeueFailedItems } from '../outbox/outboxStore';
-import { createPutRequest, createSyncFixture, type SyncFixture } from './createSyncFixture';
+import { createSyncFixture, type SyncFixture } from './createSyncFixture';
 
 it.each<[string, string, string, (network: SyncFixture['network']) => void]>([
   [

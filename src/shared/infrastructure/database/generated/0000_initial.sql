@@ -36,6 +36,7 @@ CREATE TABLE `outbox` (
 	`last_error` text,
 	`saved_version` integer,
 	`uploaded_file_ids` text DEFAULT '[]' NOT NULL,
+	`has_pulled_change` integer DEFAULT false NOT NULL,
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
@@ -48,11 +49,21 @@ CREATE TABLE `pull_states` (
 	`completed_at` text
 );
 --> statement-breakpoint
+CREATE TABLE `unverified_writes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`entity` text NOT NULL,
+	`data` text NOT NULL,
+	`outbox_item_id` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `approved_ranges` (
-	`work_item_id` text PRIMARY KEY NOT NULL,
+	`work_item_id` text NOT NULL,
+	`bucket_index` integer NOT NULL,
 	`project_id` text NOT NULL,
 	`from_meters` integer NOT NULL,
-	`to_meters` integer NOT NULL
+	`to_meters` integer NOT NULL,
+	PRIMARY KEY(`work_item_id`, `bucket_index`)
 );
 --> statement-breakpoint
 CREATE TABLE `briefed_workers` (
@@ -88,6 +99,7 @@ CREATE TABLE `record_summaries` (
 	`title` text NOT NULL,
 	`search_text` text NOT NULL,
 	`work_item_id` text NOT NULL,
+	`alignment` text NOT NULL,
 	`from_meters` integer NOT NULL,
 	`to_meters` integer NOT NULL,
 	`occurred_at` text NOT NULL,
@@ -109,11 +121,11 @@ CREATE TABLE `record_summaries` (
 	`signature_count` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `record_summaries_by_type` ON `record_summaries` (`project_id`,`type`,`occurred_at`,`search_text`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_type` ON `record_summaries` (`project_id`,`type`,`occurred_at`,`search_text`,`status`,`work_item_id`,`created_by`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_status` ON `record_summaries` (`project_id`,`status`,`type`,`return_count`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_work_item` ON `record_summaries` (`work_item_id`,`status`,`type`);--> statement-breakpoint
-CREATE INDEX `record_summaries_by_process` ON `record_summaries` (`project_id`,`type`,`process_key`,`team_key`,`status`,`status_changed_at`);--> statement-breakpoint
-CREATE INDEX `record_summaries_by_status_time` ON `record_summaries` (`project_id`,`status`,`status_changed_at`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_process` ON `record_summaries` (`project_id`,`type`,`process_key`,`team_key`,`status`,`status_changed_at`,`signature_count`,`attachment_count`);--> statement-breakpoint
+CREATE INDEX `record_summaries_by_status_time` ON `record_summaries` (`project_id`,`status`,`status_changed_at`,`type`,`return_count`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_stake` ON `record_summaries` (`project_id`,`from_meters`,`to_meters`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_time` ON `record_summaries` (`project_id`,`occurred_at`,`search_text`);--> statement-breakpoint
 CREATE INDEX `record_summaries_by_source` ON `record_summaries` (`source_record_id`);--> statement-breakpoint
@@ -196,7 +208,9 @@ CREATE TABLE `work_items` (
 );
 --> statement-breakpoint
 CREATE INDEX `work_items_by_stake` ON `work_items` (`project_id`,`alignment`,`from_meters`,`to_meters`);--> statement-breakpoint
-CREATE INDEX `work_items_by_parent` ON `work_items` (`project_id`,`parent_id`);--> statement-breakpoint
+CREATE INDEX `work_items_by_parent` ON `work_items` (`project_id`,`parent_id`,`id`,`level`,`alignment`);--> statement-breakpoint
+CREATE INDEX `work_items_by_code` ON `work_items` (`project_id`,`code`,`from_meters`,`name`,`parent_id`);--> statement-breakpoint
+CREATE INDEX `archived_work_items` ON `work_items` (`project_id`) WHERE archived = 1;--> statement-breakpoint
 CREATE TABLE `work_processes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -37,7 +37,18 @@ export const outboxTable = sqliteTable('outbox', {
   /** The record's version once a submission's content is on the server. */
   savedVersion: integer(),
   uploadedFileIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  /** True once a pull has delivered the entity, which may then be newer than the item's response. */
+  hasPulledChange: integer({ mode: 'boolean' }).notNull().default(false),
   createdAt: text().notNull(),
+});
+
+/** Responses to this phone's writes that the change feed has not delivered yet. */
+export const unverifiedWriteTable = sqliteTable('unverified_writes', {
+  id: text().primaryKey(),
+  projectId: text().notNull(),
+  entity: text().$type<Change['entity']>().notNull(),
+  data: text({ mode: 'json' }).$type<NonNullable<Change['data']>>().notNull(),
+  outboxItemId: text().notNull(),
 });
 
 export const pullStateTable = sqliteTable('pull_states', {
