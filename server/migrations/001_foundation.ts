@@ -44,20 +44,28 @@ export async function up(knex: Knex): Promise<void> {
     return E' \t\n\x0b\f\r\u00a0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006'
       || E'\u2007\u2008\u2009\u200a\u2028\u2029\u202f\u205f\u3000\ufeff';
 
-    create function app.trim_text(value text) returns text language sql immutable
-    return btrim(coalesce(value, ''), app.get_whitespace());
+    -- Functions that a write calls are PL/pgSQL, which keeps its plans for the connection's life.
+    -- An SQL function in a constraint, or one with a query, is planned again by every statement.
+    create function app.trim_text(value text) returns text language plpgsql immutable as $$
+    begin
+      return btrim(coalesce(value, ''), app.get_whitespace());
+    end $$;
 
     -- ICU makes the case mapping independent of the database's locale.
-    create function app.get_name_key(value text) returns text language sql immutable
-    return lower(translate(value, app.get_whitespace(), '') collate "und-x-icu");
+    create function app.get_name_key(value text) returns text language plpgsql immutable as $$
+    begin
+      return lower(translate(value, app.get_whitespace(), '') collate "und-x-icu");
+    end $$;
 
     create function app.format_timestamp(value timestamptz) returns text language sql stable
     return to_char(value at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
     create domain app.stake as text check (value ~ '^K[0-9]{1,4}\+[0-9]{3}$');
 
-    create function app.get_stake_metres(stake text) returns integer language sql immutable
-    return split_part(substr(stake, 2), '+', 1)::integer * 1000 + split_part(stake, '+', 2)::integer;
+    create function app.get_stake_meters(stake text) returns integer language plpgsql immutable as $$
+    begin
+      return split_part(substr(stake, 2), '+', 1)::integer * 1000 + split_part(stake, '+', 2)::integer;
+    end $$;
 
     create function app.increment_version() returns trigger language plpgsql as $$
     begin
@@ -68,7 +76,7 @@ export async function up(knex: Knex): Promise<void> {
 
     grant execute on function
       app.raise_error, app.raise_field_error, app.get_user_id, app.get_whitespace, app.trim_text,
-      app.get_name_key, app.format_timestamp, app.get_stake_metres
+      app.get_name_key, app.format_timestamp, app.get_stake_meters
     to kilopost_app;
   `);
 }

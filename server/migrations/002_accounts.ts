@@ -63,8 +63,12 @@ export async function up(knex: Knex): Promise<void> {
     create policy access_own on idempotency_keys using (user_id = app.get_user_id());
 
     -- The name that is stored beside what the current user signs.
-    create function app.get_user_name() returns text language sql stable
-    return (select coalesce(nullif(display_name, ''), email) from users where id = app.get_user_id());
+    create function app.get_user_name() returns text language plpgsql stable as $$
+    begin
+      return (
+        select coalesce(nullif(display_name, ''), email) from public.users where id = app.get_user_id()
+      );
+    end $$;
 
     create function app.can_create_projects() returns boolean
     language sql stable security definer set search_path = '' as $$
@@ -74,11 +78,15 @@ export async function up(knex: Knex): Promise<void> {
       );
     $$;
 
+    -- The functions on sign-in codes match nothing in a signed-in user's transaction, in which they
+    -- would let that user store a code for another address and verify it.
+
     -- A new code replaces the address's earlier one.
     create function app.store_sign_in_code(user_email text, new_code_hash text, user_language text)
     returns void language sql security definer set search_path = '' as $$
       insert into public.sign_in_codes (email, code_hash, language, expires_at)
-      values (user_email, new_code_hash, user_language, now() + interval '10 minutes')
+      select user_email, new_code_hash, user_language, now() + interval '10 minutes'
+      where app.get_user_id() is null
       on conflict (email) do update set
         code_hash = excluded.code_hash,
         language = excluded.language,
@@ -106,7 +114,8 @@ export async function up(knex: Knex): Promise<void> {
     declare
       stored public.sign_in_codes;
     begin
-      select * into stored from public.sign_in_codes where email = user_email for update;
+      select * into stored from public.sign_in_codes
+      where email = user_email and app.get_user_id() is null for update;
       if not found then
         return 'invalid';
       elsif stored.expires_at <= now() or stored.failed_attempt_count >= 5 then

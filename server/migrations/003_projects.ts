@@ -15,7 +15,7 @@ export async function up(knex: Knex): Promise<void> {
       created_at timestamptz(3) not null default now(),
       updated_at timestamptz(3) not null default now(),
       version integer not null default 1,
-      check (app.get_stake_metres(start_stake) <= app.get_stake_metres(end_stake))
+      check (app.get_stake_meters(start_stake) <= app.get_stake_meters(end_stake))
     );
     create unique index projects_code_key on projects (lower(code collate "und-x-icu"));
 

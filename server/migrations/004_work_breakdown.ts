@@ -20,7 +20,7 @@ export async function up(knex: Knex): Promise<void> {
       unique (project_id, id),
       constraint work_items_parent_fkey
         foreign key (project_id, parent_id) references work_items (project_id, id),
-      check (app.get_stake_metres(stake_from) <= app.get_stake_metres(stake_to))
+      check (app.get_stake_meters(stake_from) <= app.get_stake_meters(stake_to))
     );
     create index on work_items (project_id, sequence_number);
     create index on work_items (parent_id);

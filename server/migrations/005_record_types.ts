@@ -51,11 +51,13 @@ export async function up(knex: Knex): Promise<void> {
     create policy select_all on record_transitions for select using (true);
 
     create function app.can_create_record(target_project_id uuid, record_type text) returns boolean
-    language sql stable
-    return exists (
-      select from public.record_types
-      where type = record_type and creator_role = app.get_role(target_project_id)
-    );
+    language plpgsql stable as $$
+    begin
+      return exists (
+        select from public.record_types
+        where type = record_type and creator_role = app.get_role(target_project_id)
+      );
+    end $$;
     grant execute on function app.can_create_record to kilopost_app;
   `);
 }

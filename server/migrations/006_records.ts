@@ -39,7 +39,7 @@ export async function up(knex: Knex): Promise<void> {
       unique (project_id, id),
       unique (project_id, serial_no),
       check ((status = 'draft') = (serial_no is null)),
-      check (app.get_stake_metres(stake_from) <= app.get_stake_metres(stake_to)),
+      check (app.get_stake_meters(stake_from) <= app.get_stake_meters(stake_to)),
       constraint quality_records_work_item_fkey
         foreign key (project_id, work_item_id) references work_items (project_id, id),
       constraint quality_records_briefing_fkey

@@ -18,7 +18,10 @@ export async function up(knex: Knex): Promise<void> {
     end $$;
 
     create function app.build_snapshot(target quality_records, attachment_ids uuid[]) returns jsonb
-    language sql stable set search_path = '' as $$
+    language plpgsql stable set search_path = '' as $$
+    declare
+      content_snapshot jsonb;
+    begin
       select jsonb_build_object(
         'title', target.title,
         'description', target.description,
@@ -37,12 +40,13 @@ export async function up(knex: Knex): Promise<void> {
           select jsonb_build_object('id', id, 'caption', caption)
           from public.attachments where id = any (attachment_ids) order by sort_index
         )
-      )
+      ) into content_snapshot
       from public.work_items as item
       left join public.work_items as parent on parent.id = item.parent_id
       left join public.work_items as grandparent on grandparent.id = parent.parent_id
       where item.id = target.work_item_id;
-    $$;
+      return content_snapshot;
+    end $$;
 
     -- The only way to change a status, assign a serial number or add a timeline row.
     -- It judges in the API's order: visibility, role, version, rules.

@@ -1,7 +1,7 @@
 import { createServer, type RequestListener, type Server } from 'node:http';
 import compression from 'compression';
 import express, { type Express, type NextFunction, type Request, type Response } from 'express';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 import onHeaders from 'on-headers';
 import { createErrorHandler, MAX_JSON_BYTES } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
@@ -17,6 +17,17 @@ const INACTIVITY_TIMEOUT_MS = 120_000;
 // Longer than the 60 s for which load balancers commonly reuse an idle connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
+// The API serves no pages. Helmet's defaults for them would take an empty pull past 1 KB.
+const HELMET_OPTIONS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+};
+
 export function setCommonHeaders(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader('Cache-Control', 'no-store');
   // Read when the response starts, so that a slow upload does not look like clock skew.
@@ -31,16 +42,19 @@ function rejectUnknownRoute(request: Request): never {
 export function createApp(services: Services): Express {
   const app = express();
   app.disable('etag');
-  app.use(createRequestLogger(services.logger), setCommonHeaders, helmet(), compression());
+  app.use(
+    createRequestLogger(services.logger),
+    setCommonHeaders,
+    helmet(HELMET_OPTIONS),
+    compression(),
+  );
   app.use(
     express.json({
       limit: MAX_JSON_BYTES,
       verify: (request, _response, rawBody) => retainRawBody(request, rawBody),
     }),
   );
-  for (const routes of Object.values(routesByResource)) {
-    app.use(createRouter(routes, services));
-  }
+  app.use(createRouter(Object.values(routesByResource).flat(), services));
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(services.logger));
   return app;

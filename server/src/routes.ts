@@ -15,7 +15,7 @@ import { workItemRoutes } from './work-items/routes.js';
 import { workProcessRoutes } from './work-processes/routes.js';
 import { workTeamRoutes } from './work-teams/routes.js';
 
-/** Every route of the API. Each entry becomes one router and one OpenAPI tag. */
+/** Every route of the API. Each entry becomes one OpenAPI tag. */
 export const routesByResource: Record<string, Route[]> = {
   health: healthRoutes,
   auth: authRoutes,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema, timestampSchema } from '../http/fieldSchemas.js';
 
 const attachmentKindSchema = z.enum(['photo', 'pdf']);
-export const photoSizeSchema = z.enum(['thumbnail', 'preview']);
+const photoSizeSchema = z.enum(['thumbnail', 'preview']);
 
 export const captionSchema = createTextSchema(1000);
 

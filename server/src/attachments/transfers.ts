@@ -1,9 +1,10 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createFieldError } from '../http/errors.js';
 import type { Download, UploadContext } from '../http/fileRoute.js';
 import type { FileStorage } from '../storage/fileStorage.js';
 import { receiveFile } from './fileValidation.js';
-import { writeReducedPhoto } from './photos.js';
+import { createReducedPhotos } from './photos.js';
 import {
   authorizeUpload,
   findAttachment,
@@ -11,12 +12,7 @@ import {
   lockAttachmentId,
   type FileMetadata,
 } from './queries.js';
-import {
-  photoSizeSchema,
-  type Attachment,
-  type AttachmentFields,
-  type PhotoSize,
-} from './schemas.js';
+import type { Attachment, AttachmentFields, PhotoSize } from './schemas.js';
 
 /** Keys derive from the content, so no upload can overwrite a stored file with other bytes. */
 function getStorageKey(sha256: string, size?: PhotoSize): string {
@@ -52,9 +48,9 @@ export async function storeAttachment(
   return fileStorage.withTemporaryDirectory(async directory => {
     const originalPath = path.join(directory, 'original');
     const metadata = await receiveFile(file, originalPath, fields);
-    const reducedSizes = fields.kind === 'photo' ? photoSizeSchema.options : [];
-    for (const size of reducedSizes) {
-      await writeReducedPhoto(originalPath, path.join(directory, size), size);
+    const reducedPhotos = fields.kind === 'photo' ? await createReducedPhotos(originalPath) : [];
+    for (const [size, bytes] of reducedPhotos) {
+      await writeFile(path.join(directory, size), bytes);
     }
 
     return runTransaction(async ({ transaction }) => {
@@ -67,7 +63,7 @@ export async function storeAttachment(
 
       // After the insert and before commit: a refusal stores no file, and no row lacks its file.
       await fileStorage.storeFile(originalPath, getStorageKey(metadata.sha256));
-      for (const size of reducedSizes) {
+      for (const [size] of reducedPhotos) {
         await fileStorage.storeFile(
           path.join(directory, size),
           getStorageKey(metadata.sha256, size),

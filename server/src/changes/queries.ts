@@ -4,7 +4,7 @@ import { findDrawings } from '../drawings/queries.js';
 import { createNotFoundError } from '../http/errors.js';
 import { findLogEntries } from '../log-entries/queries.js';
 import { findMembers } from '../members/queries.js';
-import { requireRole } from '../members/roles.js';
+import { findRole } from '../members/roles.js';
 import type { Role } from '../members/schemas.js';
 import { findRecords } from '../records/queries.js';
 import { findWorkItems } from '../work-items/queries.js';
@@ -114,26 +114,31 @@ async function loadChanges(transaction: Knex.Transaction, rows: ChangeRow[]): Pr
   });
 }
 
+/**
+ * Projects are never deleted, so a cursor of one that does not exist predates a restore. Any other
+ * request by a non-member throws 404.
+ */
+async function getLostProjectPage(
+  transaction: Knex.Transaction,
+  projectId: string,
+  cursor: ChangeCursor | null,
+): Promise<ChangePage> {
+  if (!cursor || (await selectValue(transaction, 'app.is_project_id_taken(?)', [projectId]))) {
+    throw createNotFoundError('project', projectId);
+  }
+  return { items: [], nextCursor: '', hasMore: false, remainingCount: 0, reset: 'server_restored' };
+}
+
 export async function listChanges(
   transaction: Knex.Transaction,
   projectId: string,
   query: ChangeQuery,
 ): Promise<ChangePage> {
   const receivedCursor = decodeCursor(query.cursor);
-  // Projects are never deleted, so a cursor of one that does not exist predates a restore.
-  if (
-    receivedCursor &&
-    !(await selectValue(transaction, 'app.is_project_id_taken(?)', [projectId]))
-  ) {
-    return {
-      items: [],
-      nextCursor: '',
-      hasMore: false,
-      remainingCount: 0,
-      reset: 'server_restored',
-    };
+  const role = await findRole(transaction, projectId);
+  if (role === null) {
+    return getLostProjectPage(transaction, projectId, receivedCursor);
   }
-  const role = await requireRole(transaction, projectId);
   const reset =
     receivedCursor && (await getResetReason(transaction, projectId, role, receivedCursor));
   const startCursor = reset ? null : receivedCursor;

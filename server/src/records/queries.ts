@@ -7,7 +7,7 @@ import { requireRole } from '../members/roles.js';
 import type { QualityRecord, RecordListQuery } from './schemas.js';
 
 // Subqueries, not joins: PostgreSQL evaluates them only for the rows that remain after LIMIT.
-const RECORD_COLUMNS = `
+export const RECORD_COLUMNS = `
   id,
   project_id as "projectId",
   type,
@@ -65,7 +65,10 @@ export async function findRecords(
 }
 
 export async function getRecord(transaction: Knex.Transaction, id: string): Promise<QualityRecord> {
-  return requireRow(await findRecords(transaction, [id]), 'record', id);
+  // Every write ends with this query, and planning takes longer than running it. With a name it is
+  // a prepared statement, which each connection plans once.
+  const records = await selectRecords(transaction).where({ id }).options({ name: 'get_record' });
+  return requireRow(records, 'record', id);
 }
 
 export async function listRecords(
