@@ -1,19 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
+import { buildPdfBytes, createImage, PHOTO_BYTES } from '../../dev/requests/sampleFiles.js';
 
-export function createImage(width = 64, height = 48, background = 'gray') {
-  return sharp({ create: { width, height, channels: 3, background } });
-}
-
-export const PHOTO_BYTES = await createImage().jpeg().toBuffer();
-
-/** Returns `sizeBytes` bytes with a PDF's header and trailer. */
-export function buildPdfBytes(sizeBytes = 5000) {
-  const bytes = Buffer.alloc(sizeBytes, ' ');
-  bytes.write('%PDF-1.7\n');
-  bytes.write('%%EOF\n', sizeBytes - 6);
-  return bytes;
-}
+export { buildPdfBytes, createImage, PHOTO_BYTES };
 
 export function postAttachment(user, fields, bytes = PHOTO_BYTES) {
   return user
