@@ -14,7 +14,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{src,migrations,dev,scripts}/**/*.ts'],
+    files: ['{src,migrations,dev,scripts,bench}/**/*.ts'],
     extends: [typescriptEslint.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
