@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Member } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
@@ -11,11 +11,15 @@ export function listMembers(database: LocalDatabase, projectId: string): LocalMe
   const serverCopies = database
     .select()
     .from(memberTable)
-    .where(and(eq(memberTable.projectId, projectId), ne(memberTable.status, 'removed')))
+    .where(eq(memberTable.projectId, projectId))
     .all();
-  return applyQueuedWrites(database, { entity: 'member', projectId }, serverCopies).sort(
-    (first, second) => getMemberName(first).localeCompare(getMemberName(second)),
+  // Removal is final, so a queued role change must not bring a member back.
+  const removedIds = new Set(
+    serverCopies.filter(({ status }) => status === 'removed').map(({ id }) => id),
   );
+  return applyQueuedWrites(database, { entity: 'member', projectId }, serverCopies)
+    .filter(({ id }) => !removedIds.has(id))
+    .sort((first, second) => getMemberName(first).localeCompare(getMemberName(second)));
 }
 
 /** Returns the user's active membership, or else a removed one, as the server has it. */

@@ -11,6 +11,7 @@ import {
   typeInto,
 } from '../../../../test';
 import { findMemberByUserId, listMembers } from '../infrastructure/memberQueries';
+import { createMemberRequest } from '../infrastructure/memberWrites';
 
 const EMAIL = 'lin.hao@example.com';
 
@@ -163,6 +164,21 @@ describe('member queries', () => {
       'Anna Zhou',
       'Chen Jing',
     ]);
+  });
+
+  it('does not list a removed member whose delayed role change was refused', async () => {
+    const { server, admin, contractor, projectId, getMember, removeMember } =
+      createProjectFixture();
+    const workspace = await openTestWorkspace(createPhone(server, admin));
+    const roleChange = createMemberRequest({ ...getMember(contractor), role: 'supervisor' });
+    removeMember(contractor);
+
+    workspace.enqueueWrite(roleChange);
+    await workspace.syncEngine.syncNow();
+
+    expect(listMembers(workspace.database, projectId).map(member => member.userId)).not.toContain(
+      contractor.id,
+    );
   });
 
   it('still finds a removed member by user id', async () => {
