@@ -4,8 +4,9 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { ProjectGate } from '../../features/projects';
 import type { MainStackParams } from '../../shared/navigation/routes';
+import { BackgroundEffects } from './BackgroundEffects';
+import { MAIN_SCREENS } from './mainScreens';
 import { mainNavigationRef } from './navigationRef';
-import { BackgroundEffects, MAIN_SCREENS } from './screens';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<MainStackParams>();

@@ -11,9 +11,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTodoTabBadge, HomeScreen, TodoScreen } from '../../features/project-home';
+import { DrawingsScreen } from '../../features/drawings';
+import { ProfileScreen } from '../../features/profile';
+import { RouteScreen } from '../../features/stake-map';
 import type { ProjectTabParams } from '../../shared/navigation/routes';
 import { type IconSource, usePalette } from '../../shared/ui';
-import { findScreen } from './findScreen';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -31,6 +34,7 @@ export function ProjectTabs(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const todoBadge = useTodoTabBadge();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -43,27 +47,27 @@ export function ProjectTabs(): ReactElement {
     >
       <Tabs.Screen
         name="Home"
-        component={findScreen('Home')}
+        component={HomeScreen}
         options={createTabOptions(t('common.tabs.home'), House)}
       />
       <Tabs.Screen
         name="Todo"
-        component={findScreen('Todo')}
-        options={createTabOptions(t('common.tabs.todo'), ListTodo)}
+        component={TodoScreen}
+        options={{ ...createTabOptions(t('common.tabs.todo'), ListTodo), ...todoBadge }}
       />
       <Tabs.Screen
         name="Route"
-        component={findScreen('Route')}
+        component={RouteScreen}
         options={createTabOptions(t('common.tabs.route'), Route)}
       />
       <Tabs.Screen
         name="Drawings"
-        component={findScreen('Drawings')}
+        component={DrawingsScreen}
         options={createTabOptions(t('common.tabs.drawings'), DraftingCompass)}
       />
       <Tabs.Screen
         name="ProfileTab"
-        component={findScreen('Profile')}
+        component={ProfileScreen}
         options={createTabOptions(t('common.tabs.profile'), UserRound)}
       />
     </Tabs.Navigator>

@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { CodeEntryScreen, SignInScreen } from '../../features/auth';
 import type { SignInStackParams } from '../../shared/navigation/routes';
-import { findScreen } from './findScreen';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<SignInStackParams>();
@@ -13,8 +13,8 @@ export function SignInNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="SignIn" component={findScreen('SignIn')} />
-        <Stack.Screen name="CodeEntry" component={findScreen('CodeEntry')} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
