@@ -1,4 +1,4 @@
-export { formatLogDay, formatLogMonth } from './domain/logDates';
+export { formatLogDay, formatLogMonth, getLocalDate } from './domain/logDates';
 export { formatEventTime, type LogEvent } from './domain/logEvents';
 export { LOG_TEXT_KEYS } from './domain/logForm';
 export { formatConditions } from './domain/weather';

@@ -21,8 +21,12 @@ export function AlertsEffect(): null {
   );
 
   useEffect(() => {
-    if (alerts) void synchronizer.updateAlerts(alerts);
-  }, [alerts, synchronizer]);
+    if (!alerts) return undefined;
+    const updateAlerts = (): void => void synchronizer.updateAlerts(alerts);
+    updateAlerts();
+    // The user may have granted the permission in the system's settings.
+    return services.deviceEvents.onForegroundChange(updateAlerts);
+  }, [alerts, services, synchronizer]);
 
   useEffect(() => () => void synchronizer.cancelAlertsIfSignedOut(), [synchronizer]);
 

@@ -7,7 +7,7 @@ const MAX_FUTURE_ALERT_COUNT = 40;
 /** How many alerts are remembered besides those that still apply. */
 const MAX_HISTORY_LENGTH = 200;
 
-/** The due time of every alert that was handed to the system, by key, oldest first. */
+/** The due time of every alert that was scheduled or skipped, by key, oldest first. */
 type AlertHistory = Map<string, number>;
 
 /** Makes the system's alerts match one user's planned alerts. Its operations run in order. */
@@ -48,14 +48,12 @@ export class AlertSynchronizer {
     ];
     await this.cancelOtherAlerts(alerts);
     const history = this.pruneHistory(alerts, nowMs);
-    const newAlerts = alerts.filter(
-      ({ key, dueAtMs, shouldSkipWhenLate }) =>
-        !history.has(key) && !(shouldSkipWhenLate && dueAtMs <= nowMs),
-    );
+    const newAlerts = alerts.filter(alert => !history.has(alert.key));
     if (newAlerts.length === 0 || !(await this.obtainPermission())) return;
 
     for (const alert of newAlerts) {
-      await this.scheduleAlert(alert);
+      const isSkipped = alert.shouldSkipWhenLate && alert.dueAtMs <= nowMs;
+      if (!isSkipped) await this.scheduleAlert(alert);
       this.writeHistory(history.set(alert.key, alert.dueAtMs));
     }
   }

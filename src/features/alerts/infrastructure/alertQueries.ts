@@ -21,7 +21,7 @@ export interface PlannedAlert {
   body: string;
   /** In server time. */
   dueAtMs: number;
-  /** True for an alert that is of no use when it is first planned after `dueAtMs`. */
+  /** When the alert is first planned after `dueAtMs`, it counts as reported without being shown. */
   shouldSkipWhenLate?: boolean;
   /** The parameters of the screen that a press opens. */
   params: { projectId: string; recordId: string } | { itemId: string };
@@ -93,7 +93,7 @@ function listUploadAlerts(database: LocalDatabase): PlannedAlert[] {
     .all();
   const pendingItems = items.filter(item => item.state === 'pending');
   const offlineItem = pendingItems.find(item => item.lastError?.code === 'network');
-  const failingItem = pendingItems.find(
+  const failingItems = pendingItems.filter(
     item => item.lastError?.code !== 'network' && item.attempts >= MIN_FAILED_ATTEMPT_COUNT,
   );
   // A set-up form shows its own refusal on the field.
@@ -102,7 +102,9 @@ function listUploadAlerts(database: LocalDatabase): PlannedAlert[] {
     .filter(item => ['record', 'logEntry', 'drawing'].includes(item.entity))
     .map(item => createUploadAlert('refused', item, UPLOAD_REMINDER_DELAY_MS));
 
-  if (failingItem) alerts.push(createUploadAlert('failing', failingItem, 0));
+  failingItems.forEach((item, index) => {
+    alerts.push({ ...createUploadAlert('failing', item, 0), shouldSkipWhenLate: index > 0 });
+  });
   if (offlineItem) {
     // It asks the user to open the app, which is open whenever alerts are planned.
     alerts.push({

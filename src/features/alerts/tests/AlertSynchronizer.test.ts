@@ -134,6 +134,16 @@ describe('uploads', () => {
     expect(await updateAlerts()).toMatchObject([{ showAtMs: phone.clock.getTimeMs() + HOUR_MS }]);
   });
 
+  it('shows one alert when several uploads keep failing', async () => {
+    const { submitRecord, updateAlerts } = await openAlerts();
+    phone.network.respondWithError(/PUT/, 'internal_error', Infinity);
+
+    await submitRecord(4);
+    await submitRecord(4);
+
+    expect(await updateAlerts()).toHaveLength(1);
+  });
+
   it('reminds of a refused record', async () => {
     const { submitRecord, updateAlerts } = await openAlerts();
     phone.network.respondWithError(/PUT/, 'forbidden');

@@ -37,7 +37,7 @@ export interface CaptionedPhoto {
   /** `Photo 2` */
   label: string;
   caption: string;
-  takenAtText: string;
+  addedAtText: string;
 }
 
 export interface PhotoBlock {

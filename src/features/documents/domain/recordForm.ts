@@ -11,6 +11,7 @@ import type {
 } from '../../../shared/domain/models';
 import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
 import type { OutboxState } from '../../../shared/infrastructure/outbox/operations';
+import { formatAddedTime } from '../../attachments';
 import {
   type DetailRow,
   getActionLabel,
@@ -113,7 +114,7 @@ function listPhotoBlocks({ files, record }: PrintableRecord): PhotoBlock[] {
         id: photo.id,
         label: t('attachments.photoNumber', { number: allPhotos.indexOf(photo) + 1 }),
         caption: photo.caption,
-        takenAtText: formatFullDateTime(photo.takenAt),
+        addedAtText: formatAddedTime(photo),
       })),
   }));
 }

@@ -3,8 +3,8 @@ import type { FileReference } from '../../../shared/infrastructure/files/Attachm
 import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
 import { classifyError } from '../../../shared/infrastructure/outbox/failures';
 
-/** About 300 dots per inch at the printed size. */
-const PRINT_OPTIONS = { maxDimension: 900, quality: 0.6 };
+/** About 270 dots per inch at the printed size. */
+const PRINT_OPTIONS = { maxDimension: 800, quality: 0.55 };
 
 /**
  * Returns a function that reads a reduced, upright copy of a photo, or null when the photo cannot be

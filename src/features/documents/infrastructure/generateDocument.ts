@@ -2,7 +2,7 @@ import type { Services } from '../../../shared/application/ports/Services';
 import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
 import type { CaptionedPhoto, DocumentContent, Form } from '../domain/documentModel';
 import { createPhotoReader } from './createPhotoReader';
-import { renderPdf } from './pdf/renderPdf';
+import type * as PdfRenderer from './pdf/renderPdf';
 
 /** The photos of one form that the PDF has a placeholder for. */
 export interface MissingPhotos {
@@ -21,6 +21,12 @@ interface GenerationOptions {
   signal?: AbortSignal;
   /** Receives a fraction from 0 to 1. */
   onProgress?: (fraction: number) => void;
+}
+
+/** pdf-lib and fontkit unpack large tables when they load, which must not delay the app's launch. */
+function loadPdfRenderer(): typeof PdfRenderer {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- React Native's inline require
+  return require('./pdf/renderPdf') as typeof PdfRenderer;
 }
 
 function listFormPhotos({ blocks }: Form): CaptionedPhoto[] {
@@ -48,8 +54,8 @@ export async function generateDocument(
   const { forms, name, project, title } = content;
   const readPhoto = createPhotoReader(workspace, services);
   const missingIds = new Set<string>();
-  // One step for each form and each photo, and one for saving.
-  const stepCount = forms.length + forms.flatMap(listFormPhotos).length + 1;
+  // One step for each form and each photo, one for starting and one for saving.
+  const stepCount = forms.length + forms.flatMap(listFormPhotos).length + 2;
   let completedStepCount = 0;
 
   const completeStep = async (): Promise<void> => {
@@ -60,7 +66,8 @@ export async function generateDocument(
     onProgress?.(completedStepCount / stepCount);
   };
 
-  const bytes = await renderPdf(content, {
+  await completeStep();
+  const bytes = await loadPdfRenderer().renderPdf(content, {
     fileStore: services.fileStore,
     generatedAtMs: workspace.serverClock.getTimeMs(),
     onFormDrawn: completeStep,

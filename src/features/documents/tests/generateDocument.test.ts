@@ -1,4 +1,4 @@
-import { createProjectFixture } from '../../../../test';
+import { createJpegBytes, createProjectFixture } from '../../../../test';
 import { generateDocument } from '../infrastructure/generateDocument';
 import { readDocument } from './documentSamples';
 
@@ -14,6 +14,27 @@ it('does not read the Chinese font for Latin text', async () => {
   await generateDocument(workspace, phone, content);
 
   expect(readBundledFont).not.toHaveBeenCalledWith('NotoSansSC-Regular.ttf');
+});
+
+it('embeds the encoder’s reduced, upright copy of a photo, and not the original', async () => {
+  const fixture = createProjectFixture();
+  const { id: recordId, attachments } = fixture.addRecord('patrol', { photoCount: 1 });
+  const { phone, workspace, content } = await readDocument(fixture, { recordId });
+  const originalBytes = createJpegBytes(2_000_000);
+  await phone.fileStore.writeBytes(
+    workspace.attachmentStore.getPath(attachments[0]!),
+    originalBytes,
+  );
+  const reducedBytes = createJpegBytes(1_000);
+  jest
+    .spyOn(phone.jpegEncoder, 'encodeJpeg')
+    .mockResolvedValue(phone.fileStore.createTemporaryFile(reducedBytes));
+
+  const { path } = await generateDocument(workspace, phone, content);
+
+  const pdfBytes = Buffer.from(await phone.fileStore.readBytes(path));
+  expect(pdfBytes.includes(Buffer.from(reducedBytes))).toBe(true);
+  expect(pdfBytes.length).toBeLessThan(originalBytes.length);
 });
 
 it('stops downloading after the first network failure', async () => {

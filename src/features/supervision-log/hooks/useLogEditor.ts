@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FormikProps } from 'formik';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../shared/application/servicesContext';
 import { type DraftAutosave, useDraftAutosave } from '../../../shared/application/useDraftAutosave';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { formatFullDate } from '../../../shared/i18n/dateFormats';
 import { UserFacingError } from '../../../shared/i18n/describeError';
 import { deleteDraft } from '../../../shared/infrastructure/database/draftStore';
 import { NEW_VERSION } from '../../../shared/infrastructure/outbox/operations';
@@ -79,11 +80,16 @@ export function useLogEditor(day: LogDay, state: OwnEntryState): LogEditorState 
     },
   });
 
+  // Profile names a draft by its `title` once the editor no longer opens it.
+  const values = useMemo(
+    () => ({ ...form.values, title: formatFullDate(day.date) }),
+    [day.date, form.values],
+  );
   const autosave = useDraftAutosave({
     kind: 'logEntry',
     id: draftId,
     projectId: day.projectId,
-    values: form.values,
+    values,
     baseVersion: state.entry?.version ?? null,
   });
 

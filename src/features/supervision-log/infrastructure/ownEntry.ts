@@ -76,7 +76,7 @@ export function getLatestValues({
   const refusedWrite = refusedWrites.at(-1);
   return {
     ...getLogFields(refusedWrite?.entry ?? entry),
-    base: entry && !refusedWrite ? getLogFields(entry) : null,
+    base: entry && !refusedWrite?.isConflict ? getLogFields(entry) : null,
   };
 }
 

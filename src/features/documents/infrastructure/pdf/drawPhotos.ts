@@ -16,11 +16,11 @@ export type PhotoLoader = (photo: CaptionedPhoto) => Promise<Uint8Array | null>;
 
 function layOutCaption(
   { fonts }: PageFlow,
-  { label, caption, takenAtText }: CaptionedPhoto,
+  { label, caption, addedAtText }: CaptionedPhoto,
 ): TextLayout {
   const spans: Span[] = [
     { text: label, font: 'strong' },
-    { text: `  ${takenAtText}`, tone: 'muted' },
+    { text: `  ${addedAtText}`, tone: 'muted' },
   ];
   if (caption) spans.push({ text: `\n${caption.replace(/\s+/g, ' ')}` });
   return layOutText(fonts, spans, IMAGE_WIDTH);
