@@ -1,5 +1,6 @@
 const METERS_PER_KILOMETER = 1_000;
 const STAKE_PATTERN = /^K(\d{1,4})\+(\d{3})$/;
+const ALIGNED_STAKE_PATTERN = /^(?:([A-Z]*)K)?(\d+\+\d+)$/;
 const INCOMPLETE_STAKE_PATTERN = /^K(\d{1,4})(?:\+(\d{0,2}))?$/;
 
 /** No prefix, and the left (`Z`) and right (`Y`) carriageways. Any other alignment is a ramp. */
@@ -8,6 +9,11 @@ export const MAIN_ALIGNMENTS = ['', 'Z', 'Y'];
 export interface StakeRange {
   stakeFrom: string;
   stakeTo: string;
+}
+
+export interface AlignedStake {
+  alignment: string;
+  meters: number;
 }
 
 /** Converts full-width characters and lower case and removes white space. No digit changes. */
@@ -21,6 +27,13 @@ export function parseStake(text: string): number | null {
   return match ? Number(match[1]) * METERS_PER_KILOMETER + Number(match[2]) : null;
 }
 
+/** Reads a stake as it is typed into a search: `K7+380`, `7+380` or `AK0+120`. */
+export function parseAlignedStake(text: string): AlignedStake | null {
+  const [, alignment = '', digits] = ALIGNED_STAKE_PATTERN.exec(normalizeStakeText(text)) ?? [];
+  const meters = digits ? parseStake(`K${digits}`) : null;
+  return meters === null ? null : { alignment, meters };
+}
+
 /** Returns the distance in meters of a stored stake, which is always valid. */
 export function getStakeMeters(stake: string): number {
   const meters = parseStake(stake);
@@ -28,15 +41,17 @@ export function getStakeMeters(stake: string): number {
   return meters;
 }
 
-export function formatStake(meters: number): string {
+export function formatStake(meters: number, alignment = ''): string {
   const kilometers = Math.floor(meters / METERS_PER_KILOMETER);
-  return `K${kilometers}+${String(meters % METERS_PER_KILOMETER).padStart(3, '0')}`;
+  return `${alignment}K${kilometers}+${String(meters % METERS_PER_KILOMETER).padStart(3, '0')}`;
 }
 
 /** Returns one stake for a point and both for a range. A draft may lack either. */
-export function formatStakeRange({ stakeFrom, stakeTo }: StakeRange): string {
-  if (!stakeFrom || !stakeTo || stakeFrom === stakeTo) return stakeFrom || stakeTo;
-  return `${stakeFrom} – ${stakeTo}`;
+export function formatStakeRange({ stakeFrom, stakeTo }: StakeRange, alignment = ''): string {
+  return [...new Set([stakeFrom, stakeTo])]
+    .filter(stake => stake !== '')
+    .map(stake => alignment + stake)
+    .join(' – ');
 }
 
 /** Returns the stake that text with too few meter digits probably means: `K12+050` for `K12+50`. */

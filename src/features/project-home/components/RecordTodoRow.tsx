@@ -28,11 +28,10 @@ function describeTask(
       </Text>
     );
   }
-  const time =
-    item.group === 'issued' && record.dueAt
-      ? t('supervision.due', { day: formatRelativeDay(record.dueAt, nowMs) })
-      : t('home.todo.waiting', { duration: formatElapsedTime(record.statusChangedAt, nowMs) });
-  return `${t(`home.todo.actions.${item.group}`)} · ${time}`;
+  if (item.group === 'issued' && record.dueAt)
+    return t('supervision.due', { day: formatRelativeDay(record.dueAt, nowMs) });
+  const duration = formatElapsedTime(record.statusChangedAt, nowMs);
+  return `${t(`home.todo.actions.${item.group}`)} · ${t('home.todo.waiting', { duration })}`;
 }
 
 /** Reads its own record, so that a long to-do list loads only the rows on screen. */
@@ -50,7 +49,7 @@ export function RecordTodoRow({ item, nowMs }: { item: RecordTodo; nowMs: number
         isOverdue(record, nowMs) ? (
           <OverdueChip />
         ) : (
-          <Text variant="mono">{formatStake(record.fromMeters)}</Text>
+          <Text variant="mono">{formatStake(record.fromMeters, record.alignment)}</Text>
         )
       }
     />

@@ -97,7 +97,7 @@ export function RecordCard({
   const pathEnds = entry.workItemPath.filter(
     (_name, index, path) => index === 0 || index === path.length - 1,
   );
-  const stakeText = formatStakeRange(entry);
+  const stakeText = formatStakeRange(entry, entry.alignment);
   return (
     <Card onPress={onPress} className="gap-1.5">
       <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

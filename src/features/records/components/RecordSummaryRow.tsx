@@ -21,7 +21,7 @@ export function RecordSummaryRow({
       subtitle={
         <>
           <Text variant="mono">{record.serialNo}</Text> ·{' '}
-          <Text variant="mono">{formatStake(record.fromMeters)}</Text>
+          <Text variant="mono">{formatStake(record.fromMeters, record.alignment)}</Text>
         </>
       }
       trailing={

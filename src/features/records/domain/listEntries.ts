@@ -12,6 +12,7 @@ type SummaryKey =
   | 'status'
   | 'serialNo'
   | 'title'
+  | 'alignment'
   | 'occurredAt'
   | 'dueAt'
   | 'requestedFor'
@@ -98,6 +99,7 @@ export function createLocalEntry(
     type,
     title,
     workItemId,
+    alignment: '',
     stakeFrom,
     stakeTo,
     dueAt,

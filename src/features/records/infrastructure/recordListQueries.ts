@@ -12,7 +12,7 @@ import {
   listOutboxItems,
   UNSETTLED_STATES,
 } from '../../../shared/infrastructure/outbox/outboxStore';
-import { getWorkItemPaths, selectSubtreeIds } from '../../work-items';
+import { findWorkItem, getWorkItemPaths, selectSubtreeIds } from '../../work-items';
 import {
   createLocalEntry,
   createServerEntry,
@@ -103,7 +103,10 @@ export function listLocalEntries(database: LocalDatabase, projectId: string): Re
       ...createLocalEntry(id, values, values.files, findRecordSummary(database, id)),
       hasDraft: true,
     }));
-  return [...draftEntries, ...queuedEntries];
+  return [...draftEntries, ...queuedEntries].map(entry => ({
+    ...entry,
+    alignment: findWorkItem(database, entry.workItemId ?? '')?.alignment ?? '',
+  }));
 }
 
 function addWorkItemPaths(database: LocalDatabase, entries: RecordListEntry[]): RecordListEntry[] {

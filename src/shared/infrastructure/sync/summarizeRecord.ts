@@ -6,6 +6,7 @@ import type { RecordSummary } from '../database/schema';
 
 export function summarizeRecord(record: QualityRecord): RecordSummary {
   const lastAction = record.actions.at(-1);
+  const lastSnapshot = record.actions.flatMap(action => action.snapshot ?? []).at(-1);
   const attachments = record.attachments.filter(attachment => !attachment.isRemoved);
   const processName = getProcessName(record);
   const teamName = getTeamName(record);
@@ -18,6 +19,7 @@ export function summarizeRecord(record: QualityRecord): RecordSummary {
     title: record.title,
     searchText: `${record.title}\n${record.serialNo ?? ''}`.toLowerCase(),
     workItemId: record.workItemId,
+    alignment: lastSnapshot?.alignment ?? '',
     fromMeters: getStakeMeters(record.stakeFrom),
     toMeters: getStakeMeters(record.stakeTo),
     occurredAt: record.type === 'standby' ? record.extra.startAt : record.occurredAt,

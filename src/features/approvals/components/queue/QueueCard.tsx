@@ -41,7 +41,7 @@ export function QueueCard({ entry, nowMs }: { entry: QueueEntry; nowMs: number }
             {entry.title}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            <Text variant="mono">{formatStake(entry.fromMeters)}</Text>
+            <Text variant="mono">{formatStake(entry.fromMeters, entry.alignment)}</Text>
             {entry.submitterName !== '' && ` · ${entry.submitterName}`}
           </Text>
         </View>

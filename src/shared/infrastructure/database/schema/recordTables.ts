@@ -22,6 +22,8 @@ export const recordSummaryTable = sqliteTable(
     /** The title and serial number in lower case, since SQLite folds the case of ASCII only. */
     searchText: text().notNull(),
     workItemId: text().notNull(),
+    /** The work item's at the latest submission, as the record's own screen shows it. */
+    alignment: text().notNull(),
     fromMeters: integer().notNull(),
     toMeters: integer().notNull(),
     occurredAt: text().notNull(),
@@ -50,6 +52,9 @@ export const recordSummaryTable = sqliteTable(
       table.type,
       table.occurredAt,
       table.searchText,
+      table.status,
+      table.workItemId,
+      table.createdBy,
     ),
     index('record_summaries_by_status').on(
       table.projectId,
@@ -65,11 +70,15 @@ export const recordSummaryTable = sqliteTable(
       table.teamKey,
       table.status,
       table.statusChangedAt,
+      table.signatureCount,
+      table.attachmentCount,
     ),
     index('record_summaries_by_status_time').on(
       table.projectId,
       table.status,
       table.statusChangedAt,
+      table.type,
+      table.returnCount,
     ),
     index('record_summaries_by_stake').on(table.projectId, table.fromMeters, table.toMeters),
     index('record_summaries_by_time').on(table.projectId, table.occurredAt, table.searchText),
@@ -105,12 +114,18 @@ export const briefedWorkerTable = sqliteTable(
   ],
 );
 
-/** From the first to the last stake of each work item's approved work, for the route's strips. */
-export const approvedRangeTable = sqliteTable('approved_ranges', {
-  workItemId: text().primaryKey(),
-  projectId: text().notNull(),
-  fromMeters: integer().notNull(),
-  toMeters: integer().notNull(),
-});
+/** Each work item's approved work, for the route's strips. Ranges that start close together merge. */
+export const approvedRangeTable = sqliteTable(
+  'approved_ranges',
+  {
+    workItemId: text().notNull(),
+    /** The interval of the road in which the merged ranges start. */
+    bucketIndex: integer().notNull(),
+    projectId: text().notNull(),
+    fromMeters: integer().notNull(),
+    toMeters: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.workItemId, table.bucketIndex] })],
+);
 
 export type RecordSummary = typeof recordSummaryTable.$inferSelect;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type {
@@ -67,7 +68,23 @@ export const workItemTable = sqliteTable(
       table.fromMeters,
       table.toMeters,
     ),
-    index('work_items_by_parent').on(table.projectId, table.parentId),
+    index('work_items_by_parent').on(
+      table.projectId,
+      table.parentId,
+      table.id,
+      table.level,
+      table.alignment,
+    ),
+    index('work_items_by_code').on(
+      table.projectId,
+      table.code,
+      table.fromMeters,
+      table.name,
+      table.parentId,
+    ),
+    index('archived_work_items')
+      .on(table.projectId)
+      .where(sql`archived = 1`),
   ],
 );
 
