@@ -28,7 +28,7 @@ function getSortKey({ code, stakeFrom, name }: WorkItem): string {
 }
 
 /** Sorts by code, start stake and name, with `Pier 2` before `Pier 10`. */
-export function sortWorkItems(workItems: LocalWorkItem[]): LocalWorkItem[] {
+export function sortWorkItems<Item extends WorkItem>(workItems: Item[]): Item[] {
   return workItems
     .map(workItem => ({ workItem, key: getSortKey(workItem) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))

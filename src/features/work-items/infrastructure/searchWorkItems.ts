@@ -1,11 +1,12 @@
-import { and, eq, gte, inArray, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { matchesSearch } from '../../../shared/domain/names';
-import { parseStake } from '../../../shared/domain/stakes';
+import { MAIN_ALIGNMENTS, parseAlignedStake } from '../../../shared/domain/stakes';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { workItemTable } from '../../../shared/infrastructure/database/schema';
 import { applyQueuedWrites } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
 import { createFlatEntry, type WorkItemEntry } from '../domain/workItemTree';
+import { selectArchivedIds } from './selectSubtreeIds';
 import { listWithAncestors } from './workItemQueries';
 
 export const MAX_MATCH_COUNT = 50;
@@ -23,9 +24,15 @@ function createWordCondition(
   projectId: string,
   word: string,
 ): SQL | undefined {
-  const { id, code, fromMeters, level, name, parentId, toMeters } = workItemTable;
-  const meters = parseStake(word);
-  if (meters !== null) return and(lte(fromMeters, meters), gte(toMeters, meters));
+  const { id, alignment, code, fromMeters, name, parentId, toMeters } = workItemTable;
+  const stake = parseAlignedStake(word);
+  if (stake) {
+    return and(
+      inArray(alignment, stake.alignment === '' ? MAIN_ALIGNMENTS : [stake.alignment]),
+      lte(fromMeters, stake.meters),
+      gte(toMeters, stake.meters),
+    );
+  }
 
   const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
   const hasMatchingName = sql`${name} like ${pattern} escape '\\'`;
@@ -37,22 +44,36 @@ function createWordCondition(
         .from(workItemTable)
         .where(and(eq(workItemTable.projectId, projectId), ...conditions)),
     );
+  const isInUnit = hasParentWhere(isNull(parentId));
   const isInMatchingUnit = hasParentWhere(isNull(parentId), hasMatchingName);
   return or(
     hasMatchingName,
     sql`${code} like ${pattern} escape '\\'`,
-    hasParentWhere(ne(level, 'item'), or(hasMatchingName, isInMatchingUnit)),
+    isInMatchingUnit,
+    hasParentWhere(isInUnit, or(hasMatchingName, isInMatchingUnit)),
   );
 }
 
-/** Returns the first nodes that match every word. At a stake, the shortest ranges come first. */
+function splitWords(searchText: string): string[] {
+  return searchText.trim().split(/\s+/, MAX_WORD_COUNT);
+}
+
+/** Matches the work items that match every word of `searchText`. */
+export function createSearchCondition(
+  database: LocalDatabase,
+  projectId: string,
+  searchText: string,
+): SQL | undefined {
+  return and(...splitWords(searchText).map(word => createWordCondition(database, projectId, word)));
+}
+
+/** Returns the first matches. At a stake, the shortest ranges come first. */
 export function searchWorkItems(
   database: LocalDatabase,
   { projectId, shouldIncludeArchived, searchText }: SearchFilter,
 ): WorkItemEntry[] {
-  const words = searchText.trim().split(/\s+/, MAX_WORD_COUNT);
   const { code, fromMeters, name, toMeters } = workItemTable;
-  const order = words.some(word => parseStake(word) !== null)
+  const order = splitWords(searchText).some(word => parseAlignedStake(word) !== null)
     ? [sql`${toMeters} - ${fromMeters}`, code, name]
     : [code, fromMeters, name];
   const serverMatches = database
@@ -61,8 +82,10 @@ export function searchWorkItems(
     .where(
       and(
         eq(workItemTable.projectId, projectId),
-        shouldIncludeArchived ? undefined : eq(workItemTable.archived, false),
-        ...words.map(word => createWordCondition(database, projectId, word)),
+        createSearchCondition(database, projectId, searchText),
+        shouldIncludeArchived
+          ? undefined
+          : notInArray(workItemTable.id, selectArchivedIds(projectId)),
       ),
     )
     .orderBy(...order)

@@ -121,6 +121,24 @@ describe('search', () => {
     expect(searchNames(searchText)).toEqual(expectedNames);
   });
 
+  it.each([
+    ['AK0+120', ['Ramp fill']],
+    ['K0+120', []],
+  ])('tells a ramp from the main line at %s', async (searchText, expectedNames) => {
+    const fixture = createTreeFixture();
+    fixture.addWorkItem({
+      name: 'Ramp fill',
+      level: 'item',
+      parentId: fixture.unit.id,
+      alignment: 'A',
+      stakeFrom: 'K0+000',
+      stakeTo: 'K0+300',
+    });
+    const { searchNames } = await openQueries(fixture);
+
+    expect(searchNames(searchText)).toEqual(expectedNames);
+  });
+
   it('leaves out the children of an archived node', async () => {
     const fixture = createTreeFixture();
     archiveDeck(fixture);
