@@ -1,6 +1,7 @@
 import Milestone from 'lucide-react-native/icons/milestone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
@@ -16,7 +17,8 @@ import {
 } from '../../../shared/ui';
 import { RecordSummaryRow } from '../../records';
 import type { SearchQuery } from '../domain/searchQuery';
-import { searchRecords } from '../infrastructure/searchQueries';
+import { searchProject } from '../infrastructure/searchQueries';
+import { WorkItemMatches } from './WorkItemMatches';
 
 const PAGE_SIZE = 40;
 
@@ -52,27 +54,32 @@ export function SearchResults(props: SearchResultsProps): ReactElement {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLocalQuery(
     ['search', projectId, searchQuery, limit],
-    database => searchRecords(database, projectId, searchQuery, limit),
+    database => searchProject(database, projectId, searchQuery, limit),
     { shouldKeepPreviousData: true },
   );
   const heading =
     searchQuery.kind === 'stake'
       ? t('search.recordsAtStake', {
-          stake: searchQuery.alignment + formatStake(searchQuery.meters),
+          stake: formatStake(searchQuery.meters, searchQuery.alignment),
         })
       : t('search.records');
 
   return (
     <QueryView query={query}>
-      {records =>
-        records.length === 0 ? (
+      {({ records, workItems }) =>
+        records.length + workItems.length === 0 ? (
           <NoResultsView {...props} />
         ) : (
           <ScreenList
             data={records}
             hasGaps={false}
             keyExtractor={record => record.id}
-            ListHeaderComponent={<Section title={heading} />}
+            ListHeaderComponent={
+              <View className="gap-3">
+                {workItems.length > 0 && <WorkItemMatches entries={workItems} />}
+                {records.length > 0 && <Section title={heading} />}
+              </View>
+            }
             onEndReached={() => records.length === limit && setLimit(limit + PAGE_SIZE)}
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === records.length - 1}>

@@ -1,18 +1,15 @@
-import { normalizeStakeText, parseStake } from '../../../shared/domain/stakes';
+import { type AlignedStake, parseAlignedStake } from '../../../shared/domain/stakes';
 
-const STAKE_QUERY_PATTERN = /^(?:([A-Z]*)K)?(\d+\+\d+)$/;
 const SERIAL_QUERY_PATTERN = /^([a-z]{2})[- ]?(\d+)$/;
 const SERIAL_DIGIT_COUNT = 4;
 
 export type SearchQuery =
-  | { kind: 'stake'; meters: number; alignment: string }
-  | { kind: 'text'; words: string[]; serialNo: string | null };
+  ({ kind: 'stake' } & AlignedStake) | { kind: 'text'; words: string[]; serialNo: string | null };
 
 /** Reads `k7+380` or `7+380` as a stake. Text such as `fp13` also matches the serial `FP-0013`. */
 export function parseSearchText(searchText: string): SearchQuery | null {
-  const [, alignment = '', digits] = STAKE_QUERY_PATTERN.exec(normalizeStakeText(searchText)) ?? [];
-  const meters = digits ? parseStake(`K${digits}`) : null;
-  if (meters !== null) return { kind: 'stake', meters, alignment };
+  const stake = parseAlignedStake(searchText);
+  if (stake) return { kind: 'stake', ...stake };
 
   const text = searchText.trim().toLowerCase();
   if (text === '') return null;

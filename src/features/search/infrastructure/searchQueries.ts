@@ -7,7 +7,14 @@ import {
   recordSummaryTable,
   workItemTable,
 } from '../../../shared/infrastructure/database/schema';
+import { searchWorkItems, type WorkItemEntry } from '../../work-items';
 import type { SearchQuery } from '../domain/searchQuery';
+
+interface SearchMatches {
+  records: RecordSummary[];
+  /** None for a stake, whose work items the route lists. */
+  workItems: WorkItemEntry[];
+}
 
 /** `instr` has no wildcards, so `%` and `_` match themselves. */
 function createContainsCondition(text: string): SQL {
@@ -30,18 +37,21 @@ function createMatchCondition(database: LocalDatabase, query: SearchQuery): SQL 
   return and(lte(fromMeters, query.meters), gte(toMeters, query.meters), exists(workItem));
 }
 
-/** Returns the latest `limit` matches. */
-export function searchRecords(
+/** Of the matching records, returns the latest `limit`. */
+export function searchProject(
   database: LocalDatabase,
   projectId: string,
   query: SearchQuery,
   limit: number,
-): RecordSummary[] {
-  return database
+): SearchMatches {
+  const records = database
     .select()
     .from(recordSummaryTable)
     .where(and(eq(recordSummaryTable.projectId, projectId), createMatchCondition(database, query)))
     .orderBy(desc(recordSummaryTable.occurredAt))
     .limit(limit)
     .all();
+  if (query.kind === 'stake') return { records, workItems: [] };
+  const filter = { projectId, shouldIncludeArchived: false, searchText: query.words.join(' ') };
+  return { records, workItems: searchWorkItems(database, filter) };
 }

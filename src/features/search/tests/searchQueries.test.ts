@@ -1,6 +1,6 @@
 import { createPhone, createProjectFixture, openTestWorkspace } from '../../../../test';
 import { parseSearchText } from '../domain/searchQuery';
-import { searchRecords } from '../infrastructure/searchQueries';
+import { searchProject } from '../infrastructure/searchQueries';
 
 async function searchTitles(searchText: string) {
   const fixture = createProjectFixture();
@@ -24,7 +24,7 @@ async function searchTitles(searchText: string) {
     stakeTo: 'K7+380',
   });
   const { database } = await openTestWorkspace(createPhone(fixture.server, fixture.admin));
-  return searchRecords(database, fixture.projectId, parseSearchText(searchText)!, 10).map(
+  return searchProject(database, fixture.projectId, parseSearchText(searchText)!, 10).records.map(
     record => record.title,
   );
 }
