@@ -1,6 +1,8 @@
+import { formatStake } from '../../src/shared/domain/stakes';
 import { test } from '../support/fixtures';
 import { openProject } from '../support/homeNavigation';
-import { createEmptyProjectFixture } from '../support/projectFixture';
+import { createEmptyProjectFixture, createProjectFixture } from '../support/projectFixture';
+import { createSubmittedRecord } from '../support/recordBuilders';
 
 test('the route and a work item', async ({ openPhone, t, captureScreen }) => {
   const phone = await openPhone('contractor@example.com');
@@ -64,6 +66,28 @@ test('search', async ({ openPhone, t, captureScreen }) => {
     await phone.expectText(expectedText);
     await captureScreen(phone, `search--${state}`);
   }
+});
+
+test('a route with 60 units', async ({ openPhone, t, captureScreen }) => {
+  const fixture = await createProjectFixture();
+  const { admin, project, supervisor } = fixture;
+  for (let number = 1; number < 60; number += 1) {
+    await admin.saveResource('work-items', {
+      projectId: project.id,
+      level: 'unit',
+      name: `Culvert ${number}`,
+      stakeFrom: formatStake(number * 80),
+      stakeTo: formatStake(number * 80),
+    });
+  }
+  await createSubmittedRecord(fixture, { type: 'qualityCheck', title: 'Lift 3 compaction' });
+  const phone = await openPhone(supervisor.email);
+  await openProject(phone, project.name);
+  await phone.tapTab(t('common.tabs.route'));
+  await phone.expectText(t('stakeMap.allUnits'));
+  await captureScreen(phone, 'route--many-units');
+  await phone.tapButton(t('stakeMap.showAllUnits', { count: 60 }));
+  await captureScreen(phone, 'route--all-units');
 });
 
 test('a project without work items', async ({ openPhone, t, captureScreen }) => {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../shared/ui';
+import { getSteppedFraction } from '../domain/routeCursor';
 import { formatLineStake, type RouteLine } from '../domain/routeLines';
-import { CELL_COUNT, getFraction } from '../domain/stripSegments';
+import { getFraction } from '../domain/stripSegments';
 import { DragArea, type DragHandlers } from './DragArea';
 
 /** Within this fraction of an end, the handle would cover that end's stake. */
@@ -34,7 +35,7 @@ export function CursorRuler({ line, meters, ...dragHandlers }: CursorRulerProps)
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           dragHandlers.onDrop(
-            fraction + (nativeEvent.actionName === 'increment' ? 1 : -1) / CELL_COUNT,
+            getSteppedFraction(meters, nativeEvent.actionName === 'increment' ? 1 : -1, line),
           )
         }
         className="min-h-touch justify-center"

@@ -15,7 +15,8 @@ import {
   useSchemaForm,
   useSheet,
 } from '../../../shared/ui';
-import type { RouteCursor, RouteLine } from '../domain/routeLines';
+import { getExactCursor, type RouteCursor } from '../domain/routeCursor';
+import type { RouteLine } from '../domain/routeLines';
 
 const formSchema = z.object({ stake: stakeSchema });
 
@@ -31,7 +32,7 @@ export function GoToStakeButton({ line, onCursorChange }: GoToStakeButtonProps):
     initialValues: { stake: '' },
     schema: formSchema,
     onSubmit: ({ stake }) => {
-      onCursorChange({ meters: getStakeMeters(stake), toleranceMeters: 0 });
+      onCursorChange(getExactCursor(getStakeMeters(stake)));
       sheet.close();
     },
   });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import type { RoadProject } from '../../../shared/domain/models';
 import { Text } from '../../../shared/ui';
-import { getMainLine } from '../infrastructure/routeQueries';
-import { getLineSegments } from '../infrastructure/stripQueries';
+import { getMainLine } from '../domain/routeLines';
+import { useLineSegments } from '../hooks/useLineSegments';
 import { Strip } from './Strip';
 
 interface ProjectStripProps {
@@ -16,10 +15,7 @@ interface ProjectStripProps {
 
 /** The whole main line as one small strip. */
 export function ProjectStrip({ project, isOnSummary = false }: ProjectStripProps): ReactElement {
-  const line = getMainLine(project);
-  const { data: segments = [] } = useLocalQuery(['lineSegments', line], database =>
-    getLineSegments(database, line),
-  );
+  const segments = useLineSegments(getMainLine(project));
   const color = isOnSummary ? 'on-summary-muted' : 'muted-foreground';
   return (
     <View className="gap-1">

@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Text, TextButton, usePalette } from '../../../shared/ui';
-import { getDraggedCursor, type RouteCursor, type RouteLine } from '../domain/routeLines';
+import { getDraggedCursor, type RouteCursor } from '../domain/routeCursor';
+import { type RouteLine, type RouteUnit, selectNearestUnits } from '../domain/routeLines';
 import { getFraction, STRIP_STATES } from '../domain/stripSegments';
 import { CursorRuler } from './CursorRuler';
 import type { DragHandlers } from './DragArea';
+import { OverviewLane } from './OverviewLane';
 import { STATE_COLORS } from './Strip';
 import { UnitLane } from './UnitLane';
 
-const COLLAPSED_UNIT_COUNT = 4;
+/** More units than this collapse to an overview and the few that are nearest to the cursor. */
+const MAX_UNCOLLAPSED_UNIT_COUNT = 6;
+const NEAREST_UNIT_COUNT = 4;
 
 interface RouteChartProps {
   line: RouteLine;
-  units: { id: string; name: string }[];
+  units: RouteUnit[];
   cursor: RouteCursor;
   onCursorChange: (cursor: RouteCursor) => void;
 }
@@ -45,6 +49,11 @@ export function RouteChart({ line, units, cursor, onCursorChange }: RouteChartPr
   // Only the cursor follows the finger. The lists below are read once, when it lifts.
   const [draggedMeters, setDraggedMeters] = useState<number | null>(null);
   const meters = draggedMeters ?? cursor.meters;
+  const canCollapse = units.length > MAX_UNCOLLAPSED_UNIT_COUNT;
+  const visibleUnits =
+    canCollapse && !isExpanded
+      ? selectNearestUnits(units, cursor.meters, NEAREST_UNIT_COUNT)
+      : units;
   const dragHandlers = useMemo<DragHandlers>(
     () => ({
       onDrag: fraction => setDraggedMeters(getDraggedCursor(fraction, line).meters),
@@ -60,7 +69,8 @@ export function RouteChart({ line, units, cursor, onCursorChange }: RouteChartPr
     <Card className="gap-1.5">
       <View className="-mt-2">
         <CursorRuler line={line} meters={meters} {...dragHandlers} />
-        {(isExpanded ? units : units.slice(0, COLLAPSED_UNIT_COUNT)).map(({ id, name }) => (
+        {canCollapse && <OverviewLane line={line} {...dragHandlers} />}
+        {visibleUnits.map(({ id, name }) => (
           <UnitLane key={id} line={line} unitId={id} name={name} {...dragHandlers} />
         ))}
         <View
@@ -69,7 +79,7 @@ export function RouteChart({ line, units, cursor, onCursorChange }: RouteChartPr
         />
       </View>
       <Legend />
-      {units.length > COLLAPSED_UNIT_COUNT && (
+      {canCollapse && (
         <TextButton
           label={
             isExpanded

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,32 +14,45 @@ import {
   SyncBanner,
   useSheet,
 } from '../../../shared/ui';
-import { formatLineStake, type RouteCursor } from '../domain/routeLines';
+import { getRecordLocation } from '../domain/routeCursor';
+import { formatLineStake, getLineKey } from '../domain/routeLines';
+import { type RoutePosition, useRoutePosition } from '../hooks/useRoutePosition';
 import type { RouteLayout } from '../infrastructure/routeQueries';
 import { GoToStakeButton } from './GoToStakeButton';
 import { NewRecordMenu } from './NewRecordMenu';
 import { RouteChart } from './RouteChart';
 import { StakeContentsView } from './StakeContentsView';
 
+function LinePills({
+  lines,
+  line,
+  selectLine,
+}: Pick<RoutePosition, 'lines' | 'line' | 'selectLine'>): ReactElement {
+  const { t } = useTranslation();
+  const interchangeCount = new Set(lines.flatMap(({ ramp }) => ramp?.unitId ?? [])).size;
+  const rampLabelKey = interchangeCount > 1 ? 'stakeMap.rampOfUnit' : 'stakeMap.ramp';
+  return (
+    <PillRow>
+      {lines.map(option => (
+        <Pill
+          key={getLineKey(option)}
+          label={option.ramp ? t(rampLabelKey, option.ramp) : t('stakeMap.mainLine')}
+          isSelected={option === line}
+          onPress={() => selectLine(option)}
+        />
+      ))}
+    </PillRow>
+  );
+}
+
 export function RouteView({ layout }: { layout: RouteLayout }): ReactElement {
   const { t } = useTranslation();
   const { archived, endStake, role, startStake } = useCurrentProject();
   const refresh = useRefresh();
   const menu = useSheet();
-  const [lineIndex, setLineIndex] = useState(0);
-  const [cursor, setCursor] = useState<RouteCursor>({
-    meters: layout.initialMeters,
-    toleranceMeters: 0,
-  });
-  const lines = [layout.mainLine, ...layout.ramps];
-  const line = lines[lineIndex] ?? layout.mainLine;
-  const units = line.ramp
-    ? [{ id: line.ramp.unitId, name: line.ramp.unitName }]
-    : layout.mainLineUnits;
-  const interchangeCount = new Set(layout.ramps.map(({ ramp }) => ramp?.unitId)).size;
-  const rampLabelKey = interchangeCount > 1 ? 'stakeMap.rampOfUnit' : 'stakeMap.ramp';
+  const { lines, line, units, cursor, contents, selectLine, setCursor } = useRoutePosition(layout);
   const kilometers = getLengthKilometers({ stakeFrom: startStake, stakeTo: endStake });
-  const stake = formatStake(cursor.meters);
+  const { meters, workItemId } = getRecordLocation(cursor, contents?.workItems ?? []);
 
   return (
     <>
@@ -53,32 +66,18 @@ export function RouteView({ layout }: { layout: RouteLayout }): ReactElement {
         </View>
       </ScreenHeader>
       <SyncBanner />
-      {lines.length > 1 && (
-        <PillRow>
-          {lines.map(({ ramp, fromMeters }, index) => (
-            <Pill
-              key={index}
-              label={ramp ? t(rampLabelKey, ramp) : t('stakeMap.mainLine')}
-              isSelected={lines[index] === line}
-              onPress={() => {
-                setLineIndex(index);
-                setCursor({ meters: ramp ? fromMeters : layout.initialMeters, toleranceMeters: 0 });
-              }}
-            />
-          ))}
-        </PillRow>
-      )}
+      {lines.length > 1 && <LinePills lines={lines} line={line} selectLine={selectLine} />}
       <ScreenScrollView onRefresh={refresh} hasFloatingButton>
         <RouteChart line={line} units={units} cursor={cursor} onCursorChange={setCursor} />
-        <StakeContentsView line={line} cursor={cursor} />
+        {contents && <StakeContentsView line={line} cursor={cursor} contents={contents} />}
       </ScreenScrollView>
       {role !== 'admin' && !archived && (
         <FloatingButton label={t('stakeMap.stake.newRecord')} onPress={menu.open} />
       )}
       <NewRecordMenu
         sheet={menu}
-        title={t('stakeMap.stake.newRecordTitle', { stake: formatLineStake(line, cursor.meters) })}
-        preset={{ stakeFrom: stake, stakeTo: stake }}
+        title={t('stakeMap.stake.newRecordTitle', { stake: formatLineStake(line, meters) })}
+        preset={{ workItemId, stakeFrom: formatStake(meters), stakeTo: formatStake(meters) }}
       />
     </>
   );

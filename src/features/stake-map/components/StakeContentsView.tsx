@@ -3,39 +3,31 @@ import Milestone from 'lucide-react-native/icons/milestone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useNow } from '../../../shared/application/useNow';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
 import { IconTile, ListCard, ListRow, PagedListCard, Section } from '../../../shared/ui';
 import { RecordSummaryRow } from '../../records';
-import {
-  formatLineStake,
-  getCursorRange,
-  type RouteCursor,
-  type RouteLine,
-} from '../domain/routeLines';
-import { getStakeContents } from '../infrastructure/stakeQueries';
+import type { RouteCursor } from '../domain/routeCursor';
+import { formatLineStake, type RouteLine } from '../domain/routeLines';
+import type { StakeContents } from '../infrastructure/stakeQueries';
 import { WorkItemProgressRow } from './WorkItemProgressRow';
+
+interface StakeContentsViewProps {
+  line: RouteLine;
+  cursor: RouteCursor;
+  contents: StakeContents;
+}
 
 /** What lies under the cursor: open records, work items and earlier records. */
 export function StakeContentsView({
   line,
   cursor,
-}: {
-  line: RouteLine;
-  cursor: RouteCursor;
-}): ReactElement | null {
+  contents,
+}: StakeContentsViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNow();
-  const { data } = useLocalQuery(
-    ['stakeContents', line, cursor],
-    database => getStakeContents(database, line, getCursorRange(cursor)),
-    { shouldKeepPreviousData: true },
-  );
-  if (!data) return null;
-
-  const { openRecords, settledRecords, workItems } = data;
+  const { openRecords, settledRecords, workItems } = contents;
   const stake = formatLineStake(line, cursor.meters);
   const renderRecord = (record: RecordSummary): ReactElement => (
     <RecordSummaryRow key={record.id} record={record} nowMs={nowMs} />
@@ -50,14 +42,19 @@ export function StakeContentsView({
         </Section>
       )}
       <Section
-        title={t(cursor.toleranceMeters === 0 ? 'stakeMap.stake.at' : 'stakeMap.stake.near', {
-          stake,
-        })}
+        title={t(
+          cursor.fromMeters === cursor.toMeters ? 'stakeMap.stake.at' : 'stakeMap.stake.near',
+          {
+            stake,
+          },
+        )}
       >
         {workItems.length > 0 ? (
           <PagedListCard
             items={workItems}
-            renderItem={workItem => <WorkItemProgressRow key={workItem.id} workItem={workItem} />}
+            renderItem={workItem => (
+              <WorkItemProgressRow key={workItem.id} hasUnitName workItem={workItem} />
+            )}
           />
         ) : (
           <ListCard>

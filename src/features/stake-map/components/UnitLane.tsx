@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
-import { formatStake } from '../../../shared/domain/stakes';
 import { Icon, Text, Touchable } from '../../../shared/ui';
 import type { RouteLine } from '../domain/routeLines';
-import { getSegmentRange, type StripSegment } from '../domain/stripSegments';
 import { useWorkItemOpening } from '../hooks/useWorkItemOpening';
 import { getUnitStrip } from '../infrastructure/stripQueries';
-import { DragArea, type DragHandlers } from './DragArea';
-import { Strip } from './Strip';
+import type { DragHandlers } from './DragArea';
+import { LaneStrip } from './LaneStrip';
 
 interface UnitLaneProps extends DragHandlers {
   line: RouteLine;
@@ -32,15 +30,6 @@ export const UnitLane = memo(function UnitLane({
   );
   const { segments = [], approvedCount = 0, itemCount = 0 } = data ?? {};
 
-  const describeSegment = (segment: StripSegment): string[] => {
-    const { fromMeters, toMeters } = getSegmentRange(segment, line);
-    return segment.state
-      ? [
-          `${t(`stakeMap.states.${segment.state}`)} ${formatStake(fromMeters)} – ${formatStake(toMeters)}`,
-        ]
-      : [];
-  };
-
   return (
     <View>
       <Touchable
@@ -59,16 +48,7 @@ export const UnitLane = memo(function UnitLane({
         )}
         <Icon icon={ChevronRight} size={14} color="muted-foreground" />
       </Touchable>
-      <DragArea {...dragHandlers}>
-        <View
-          accessible
-          role="img"
-          aria-label={[name, ...segments.flatMap(describeSegment)].join(', ')}
-          className="pb-2.5 pt-1"
-        >
-          <Strip segments={segments} className="h-4" />
-        </View>
-      </DragArea>
+      <LaneStrip line={line} name={name} segments={segments} {...dragHandlers} />
     </View>
   );
 });

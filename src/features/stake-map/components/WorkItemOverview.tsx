@@ -27,7 +27,7 @@ export function WorkItemOverview({ page }: { page: WorkItemPage }): ReactElement
   const navigation = useNavigation();
   const refresh = useRefresh();
   const nowMs = useNow();
-  const { approvedCount, children, nextStep, steps, workItem } = page;
+  const { ancestors, approvedCount, children, nextStep, steps, workItem } = page;
   return (
     <>
       <ScreenScrollView onRefresh={refresh}>
@@ -66,6 +66,15 @@ export function WorkItemOverview({ page }: { page: WorkItemPage }): ReactElement
               items={children}
               renderItem={child => <WorkItemProgressRow key={child.id} workItem={child} />}
             />
+          </Section>
+        )}
+        {ancestors.length > 0 && (
+          <Section title={t('stakeMap.page.partOf')}>
+            <ListCard>
+              {ancestors.map(ancestor => (
+                <WorkItemProgressRow key={ancestor.id} workItem={ancestor} />
+              ))}
+            </ListCard>
           </Section>
         )}
       </ScreenScrollView>

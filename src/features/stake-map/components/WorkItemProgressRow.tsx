@@ -7,6 +7,7 @@ import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import type { WorkItem } from '../../../shared/domain/models';
 import { IconTile, ListRow } from '../../../shared/ui';
 import { RECORD_STATUS_STYLES } from '../../records';
+import { getWorkItemPaths } from '../../work-items';
 import { getWorkItemProgress, type WorkItemProgress } from '../domain/workItemProgress';
 import { useWorkItemOpening } from '../hooks/useWorkItemOpening';
 import { listRecordCounts } from '../infrastructure/stakeQueries';
@@ -21,20 +22,35 @@ function describeProgress(progress: WorkItemProgress | null, t: TFunction): stri
   });
 }
 
-export function WorkItemProgressRow({ workItem }: { workItem: WorkItem }): ReactElement {
+interface WorkItemProgressRowProps {
+  workItem: WorkItem;
+  /** For a list that mixes units, whose items may have the same name. */
+  hasUnitName?: boolean;
+}
+
+export function WorkItemProgressRow({
+  workItem,
+  hasUnitName = false,
+}: WorkItemProgressRowProps): ReactElement {
   const { t } = useTranslation();
   const openWorkItem = useWorkItemOpening();
-  const { data: progress } = useLocalQuery(['workItemProgress', workItem.id], database =>
-    getWorkItemProgress(listRecordCounts(database, workItem)),
-  );
+  const { id, name, parentId } = workItem;
+  const { data } = useLocalQuery(['workItemProgress', id, parentId, hasUnitName], database => ({
+    progress: getWorkItemProgress(listRecordCounts(database, workItem)),
+    unitName:
+      hasUnitName && parentId
+        ? getWorkItemPaths(database, [parentId]).get(parentId)?.[0]
+        : undefined,
+  }));
+  const style = data?.progress ? RECORD_STATUS_STYLES[data.progress.status] : NOT_STARTED_STYLE;
   return (
     <ListRow
-      leading={
-        <IconTile {...(progress ? RECORD_STATUS_STYLES[progress.status] : NOT_STARTED_STYLE)} />
+      leading={<IconTile {...style} />}
+      title={name}
+      subtitle={
+        data && [describeProgress(data.progress, t), data.unitName].filter(Boolean).join(' · ')
       }
-      title={workItem.name}
-      subtitle={progress !== undefined && describeProgress(progress, t)}
-      onPress={() => openWorkItem(workItem.id)}
+      onPress={() => openWorkItem(id)}
     />
   );
 }

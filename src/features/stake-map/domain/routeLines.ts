@@ -1,7 +1,6 @@
-import { formatStake } from '../../../shared/domain/stakes';
-import { CELL_COUNT, getLengthMeters, type MeterRange } from './stripSegments';
-
-const DRAG_STEP_METERS = 10;
+import type { RoadProject } from '../../../shared/domain/models';
+import { formatStake, getStakeMeters } from '../../../shared/domain/stakes';
+import { getLengthMeters, type MeterRange } from './stripSegments';
 
 /** The main line, or one ramp, whose stakes count from its own zero. */
 export interface RouteLine extends MeterRange {
@@ -9,29 +8,44 @@ export interface RouteLine extends MeterRange {
   ramp: { alignment: string; unitId: string; unitName: string } | null;
 }
 
-export interface RouteCursor {
-  meters: number;
-  /** 0 for a typed stake. A finger cannot hit a point structure, so a drag also matches nearby. */
-  toleranceMeters: number;
+export interface RouteUnit extends MeterRange {
+  id: string;
+  name: string;
 }
 
-export function getDraggedCursor(fraction: number, line: MeterRange): RouteCursor {
-  const exactMeters = line.fromMeters + fraction * getLengthMeters(line);
-  const roundedMeters = Math.round(exactMeters / DRAG_STEP_METERS) * DRAG_STEP_METERS;
+export function getMainLine(project: RoadProject): RouteLine {
   return {
-    meters: Math.min(Math.max(roundedMeters, line.fromMeters), line.toMeters),
-    toleranceMeters: Math.max(
-      Math.ceil(getLengthMeters(line) / CELL_COUNT / 2),
-      DRAG_STEP_METERS / 2,
-    ),
+    projectId: project.id,
+    ramp: null,
+    fromMeters: getStakeMeters(project.startStake),
+    toMeters: getStakeMeters(project.endStake),
   };
 }
 
-export function getCursorRange({ meters, toleranceMeters }: RouteCursor): MeterRange {
-  return { fromMeters: meters - toleranceMeters, toMeters: meters + toleranceMeters };
+/** Identifies a line while a pull adds or removes others. */
+export function getLineKey({ ramp }: RouteLine): string {
+  return ramp ? `${ramp.unitId}:${ramp.alignment}` : 'main';
 }
 
 /** `K7+380` on the main line and `AK0+120` on ramp A. */
 export function formatLineStake({ ramp }: RouteLine, meters: number): string {
-  return (ramp?.alignment ?? '') + formatStake(meters);
+  return formatStake(meters, ramp?.alignment);
+}
+
+/** Keeps the order of `units`. Of equally near ones the shortest win, as a bridge over the subgrade. */
+export function selectNearestUnits(
+  units: RouteUnit[],
+  meters: number,
+  unitCount: number,
+): RouteUnit[] {
+  const getDistance = (unit: RouteUnit): number =>
+    Math.max(unit.fromMeters - meters, meters - unit.toMeters, 0);
+  const nearestUnits = [...units]
+    .sort(
+      (first, second) =>
+        getDistance(first) - getDistance(second) ||
+        getLengthMeters(first) - getLengthMeters(second),
+    )
+    .slice(0, unitCount);
+  return units.filter(unit => nearestUnits.includes(unit));
 }

@@ -19,7 +19,13 @@ export interface MeterRange {
   toMeters: number;
 }
 
-export interface StateRange extends MeterRange {
+/** Both ends are inclusive, and may lie beyond the strip. */
+export interface CellRange {
+  firstCellIndex: number;
+  lastCellIndex: number;
+}
+
+export interface StateRange extends CellRange {
   state: StripState;
 }
 
@@ -44,20 +50,20 @@ export function getFraction(meters: number, bounds: MeterRange): number {
   return Math.min(Math.max((meters - bounds.fromMeters) / getLengthMeters(bounds), 0), 1);
 }
 
-function getCellIndex(meters: number, bounds: MeterRange): number {
-  return Math.min(Math.floor(getFraction(meters, bounds) * CELL_COUNT), CELL_COUNT - 1);
+function clampCellIndex(cellIndex: number): number {
+  return Math.min(Math.max(cellIndex, 0), CELL_COUNT - 1);
+}
+
+export function getCellIndex(fraction: number): number {
+  return clampCellIndex(Math.floor(fraction * CELL_COUNT));
 }
 
 /** Gives each cell the most urgent state that touches it, and joins equal neighbors. */
-export function createStripSegments(ranges: StateRange[], bounds: MeterRange): StripSegment[] {
+export function createStripSegments(ranges: StateRange[]): StripSegment[] {
   const urgencies = new Array<number>(CELL_COUNT).fill(-1);
-  for (const { fromMeters, toMeters, state } of ranges) {
-    if (toMeters < bounds.fromMeters || fromMeters > bounds.toMeters) continue;
-    for (
-      let index = getCellIndex(fromMeters, bounds);
-      index <= getCellIndex(toMeters, bounds);
-      index += 1
-    ) {
+  for (const { firstCellIndex, lastCellIndex, state } of ranges) {
+    const lastIndex = clampCellIndex(lastCellIndex);
+    for (let index = clampCellIndex(firstCellIndex); index <= lastIndex; index += 1) {
       urgencies[index] = Math.max(urgencies[index] ?? -1, STRIP_STATES.indexOf(state));
     }
   }
@@ -73,7 +79,7 @@ export function createStripSegments(ranges: StateRange[], bounds: MeterRange): S
 }
 
 export function getSegmentRange(
-  { firstCellIndex, cellCount }: StripSegment,
+  { firstCellIndex, cellCount }: Omit<StripSegment, 'state'>,
   bounds: MeterRange,
 ): MeterRange {
   const getMeters = (cellIndex: number): number =>

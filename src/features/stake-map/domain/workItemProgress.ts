@@ -1,5 +1,5 @@
 import type { RecordStatus, RecordType } from '../../../shared/domain/models';
-import { CONTRACTOR_TYPES } from '../../../shared/domain/recordFields';
+import { CONTRACTOR_TYPES, OPEN_STATUSES } from '../../../shared/domain/recordFields';
 
 export interface RecordCount {
   type: RecordType;
@@ -8,7 +8,7 @@ export interface RecordCount {
 }
 
 /** Most urgent first. */
-export const STEP_STATUSES = ['returned', 'submitted', 'approved', 'rejected'] as const;
+const STEP_STATUSES = ['returned', 'submitted', 'approved', 'rejected'] as const;
 
 export type StepStatus = (typeof STEP_STATUSES)[number];
 
@@ -32,7 +32,7 @@ export function getStepStatus(counts: RecordCount[], type: RecordType): StepStat
 
 /** Returns the most urgent status and the furthest step that has it, or null before any work. */
 export function getWorkItemProgress(counts: RecordCount[]): WorkItemProgress | null {
-  if (sumRecordCounts(counts, 'instruction', ['issued', 'replied']) > 0)
+  if (sumRecordCounts(counts, 'instruction', OPEN_STATUSES) > 0)
     return { type: 'instruction', status: 'issued' };
   for (const status of STEP_STATUSES) {
     const type = CONTRACTOR_TYPES.findLast(

@@ -15,7 +15,7 @@ import { QueryBuilder, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { MAIN_ALIGNMENTS } from '../../../shared/domain/stakes';
 import { workItemTable } from '../../../shared/infrastructure/database/schema';
-import { selectSubtreeIds } from '../../work-items';
+import { selectArchivedIds, selectSubtreeIds } from '../../work-items';
 import type { RouteLine } from '../domain/routeLines';
 import type { MeterRange } from '../domain/stripSegments';
 
@@ -56,8 +56,8 @@ export function createOverlapCondition(
 }
 
 /** Matches the work items in use that have no children: the pieces of the road itself. */
-export function createLeafCondition(): SQL | undefined {
-  const { archived, id, level, projectId } = workItemTable;
+export function createLeafCondition(projectId: string): SQL | undefined {
+  const { id, level } = workItemTable;
   const hasNoChildren = sql`not exists (select 1 from ${workItemTable} child where child.project_id = ${projectId} and child.parent_id = ${id})`;
-  return and(eq(archived, false), or(eq(level, 'item'), hasNoChildren));
+  return and(notInArray(id, selectArchivedIds(projectId)), or(eq(level, 'item'), hasNoChildren));
 }

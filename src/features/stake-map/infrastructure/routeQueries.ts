@@ -1,35 +1,58 @@
-import { and, count, desc, eq, inArray, isNull, max, min, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  max,
+  min,
+  not,
+  notInArray,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { RoadProject, WorkItem } from '../../../shared/domain/models';
+import type { RoadProject } from '../../../shared/domain/models';
 import { OPEN_STATUSES } from '../../../shared/domain/recordFields';
-import { getStakeMeters, MAIN_ALIGNMENTS } from '../../../shared/domain/stakes';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { recordSummaryTable, workItemTable } from '../../../shared/infrastructure/database/schema';
-import { sortWorkItems } from '../../work-items';
-import type { RouteLine } from '../domain/routeLines';
+import { selectArchivedIds, sortWorkItems } from '../../work-items';
+import { getMainLine, type RouteLine, type RouteUnit } from '../domain/routeLines';
+import { createAbandonedCondition } from './abandonedCondition';
 import { createLeafCondition, createLineCondition, createRampCondition } from './lineConditions';
 
 export interface RouteLayout {
   mainLine: RouteLine;
-  mainLineUnits: Pick<WorkItem, 'id' | 'name'>[];
+  /** Leaves out a unit that lies wholly on ramps. */
+  mainLineUnits: RouteUnit[];
   ramps: RouteLine[];
   itemCount: number;
   /** Where the cursor starts: at the open record with the latest action. */
   initialMeters: number;
 }
 
-export function getMainLine(project: RoadProject): RouteLine {
-  return {
-    projectId: project.id,
-    ramp: null,
-    fromMeters: getStakeMeters(project.startStake),
-    toMeters: getStakeMeters(project.endStake),
-  };
+function listMainLineUnits(database: LocalDatabase, projectId: string): RouteUnit[] {
+  const { id, parentId } = workItemTable;
+  const selectParentOrUnitIds = (condition: SQL | undefined): SQLWrapper =>
+    database
+      .selectDistinct({ id: sql`coalesce(${parentId}, ${id})` })
+      .from(workItemTable)
+      .where(condition);
+  const parentIds = selectParentOrUnitIds(
+    and(
+      eq(workItemTable.projectId, projectId),
+      sql`not ${createRampCondition()}`,
+      createLeafCondition(projectId),
+    ),
+  );
+  const unitIds = selectParentOrUnitIds(inArray(id, parentIds));
+  return sortWorkItems(database.select().from(workItemTable).where(inArray(id, unitIds)).all());
 }
 
 function listRamps(database: LocalDatabase, projectId: string): RouteLine[] {
-  const { alignment, archived, fromMeters, id, parentId, toMeters } = workItemTable;
+  const { alignment, fromMeters, id, parentId, toMeters } = workItemTable;
   const parent = alias(workItemTable, 'parent');
   const unit = alias(workItemTable, 'unit');
   return database
@@ -43,7 +66,13 @@ function listRamps(database: LocalDatabase, projectId: string): RouteLine[] {
     .from(workItemTable)
     .leftJoin(parent, eq(parent.id, parentId))
     .innerJoin(unit, eq(unit.id, sql`coalesce(${parent.parentId}, ${parentId}, ${id})`))
-    .where(and(eq(workItemTable.projectId, projectId), createRampCondition(), eq(archived, false)))
+    .where(
+      and(
+        eq(workItemTable.projectId, projectId),
+        createRampCondition(),
+        notInArray(id, selectArchivedIds(projectId)),
+      ),
+    )
     .groupBy(alignment, unit.id)
     .orderBy(unit.name, alignment)
     .all()
@@ -64,6 +93,7 @@ function findLatestOpenMeters(database: LocalDatabase, line: RouteLine): number 
       and(
         eq(projectId, line.projectId),
         inArray(status, OPEN_STATUSES),
+        not(createAbandonedCondition(line.projectId)),
         createLineCondition(workItemId, line),
       ),
     )
@@ -73,23 +103,15 @@ function findLatestOpenMeters(database: LocalDatabase, line: RouteLine): number 
 }
 
 export function getRouteLayout(database: LocalDatabase, project: RoadProject): RouteLayout {
-  const isInProject = eq(workItemTable.projectId, project.id);
   const mainLine = getMainLine(project);
-  const units = database
-    .select()
-    .from(workItemTable)
-    .where(and(isInProject, isNull(workItemTable.parentId)))
-    .all();
   const leaves = database
     .select({ itemCount: count() })
     .from(workItemTable)
-    .where(and(isInProject, createLeafCondition()))
+    .where(and(eq(workItemTable.projectId, project.id), createLeafCondition(project.id)))
     .get();
   return {
     mainLine,
-    mainLineUnits: sortWorkItems(
-      units.filter(unit => !unit.archived && MAIN_ALIGNMENTS.includes(unit.alignment)),
-    ),
+    mainLineUnits: listMainLineUnits(database, project.id),
     ramps: listRamps(database, project.id),
     itemCount: leaves?.itemCount ?? 0,
     initialMeters: findLatestOpenMeters(database, mainLine) ?? mainLine.fromMeters,

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
 
 import type { WorkItem } from '../../../shared/domain/models';
 import { OPEN_STATUSES } from '../../../shared/domain/recordFields';
@@ -13,12 +13,13 @@ import { selectSubtreeIds, sortWorkItems } from '../../work-items';
 import type { RouteLine } from '../domain/routeLines';
 import type { MeterRange } from '../domain/stripSegments';
 import type { RecordCount } from '../domain/workItemProgress';
+import { createAbandonedCondition } from './abandonedCondition';
 import { createLeafCondition, createLineCondition, createOverlapCondition } from './lineConditions';
 
 const MAX_SETTLED_RECORD_COUNT = 5;
 
 export interface StakeContents {
-  workItems: WorkItem[];
+  workItems: (WorkItem & MeterRange)[];
   openRecords: RecordSummary[];
   /** The latest few that need no further action. */
   settledRecords: RecordSummary[];
@@ -34,7 +35,7 @@ export function listRecordCounts(database: LocalDatabase, workItem: WorkItem): R
   return database
     .select({ type, status, recordCount: count() })
     .from(recordSummaryTable)
-    .where(createSubtreeCondition(workItem))
+    .where(and(createSubtreeCondition(workItem), not(createAbandonedCondition(workItem.projectId))))
     .groupBy(status, type)
     .all();
 }
@@ -43,14 +44,14 @@ function listWorkItemsInRange(
   database: LocalDatabase,
   line: RouteLine,
   range: MeterRange,
-): WorkItem[] {
+): StakeContents['workItems'] {
   const { alignment, id, projectId } = workItemTable;
   const isOnLine = line.ramp ? createLineCondition(id, line) : inArray(alignment, MAIN_ALIGNMENTS);
   const condition = and(
     eq(projectId, line.projectId),
     isOnLine,
     createOverlapCondition(workItemTable, range),
-    createLeafCondition(),
+    createLeafCondition(line.projectId),
   );
   return sortWorkItems(database.select().from(workItemTable).where(condition).all());
 }
@@ -61,8 +62,9 @@ export function getStakeContents(
   range: MeterRange,
 ): StakeContents {
   const { id, projectId, status, statusChangedAt, workItemId } = recordSummaryTable;
+  const isOpen = sql`${inArray(status, OPEN_STATUSES)} and not ${createAbandonedCondition(line.projectId)}`;
   const matches = database
-    .select({ id, status })
+    .select({ id, isOpen: isOpen.mapWith(Boolean) })
     .from(recordSummaryTable)
     .where(
       and(
@@ -88,9 +90,9 @@ export function getStakeContents(
 
   return {
     workItems: listWorkItemsInRange(database, line, range),
-    openRecords: listSummaries(matches.filter(row => OPEN_STATUSES.includes(row.status))),
+    openRecords: listSummaries(matches.filter(row => row.isOpen)),
     settledRecords: listSummaries(
-      matches.filter(row => !OPEN_STATUSES.includes(row.status)).slice(0, MAX_SETTLED_RECORD_COUNT),
+      matches.filter(row => !row.isOpen).slice(0, MAX_SETTLED_RECORD_COUNT),
     ),
   };
 }

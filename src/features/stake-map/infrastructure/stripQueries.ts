@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, max, min, type SQL, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { OPEN_STATUSES } from '../../../shared/domain/recordFields';
@@ -12,89 +12,103 @@ import { selectSubtreeIds } from '../../work-items';
 import type { RouteLine } from '../domain/routeLines';
 import {
   CELL_COUNT,
+  type CellRange,
   createStripSegments,
   getLengthMeters,
   getOpenState,
+  type MeterRange,
   type StateRange,
   type StripSegment,
-  type StripState,
 } from '../domain/stripSegments';
-import { createLeafCondition, createLineCondition } from './lineConditions';
+import { createAbandonedCondition } from './abandonedCondition';
+import { createLeafCondition, createLineCondition, createOverlapCondition } from './lineConditions';
 
-type RangeTable = typeof approvedRangeTable | typeof recordSummaryTable | typeof workItemTable;
-
-export interface UnitStrip {
+interface UnitStrip {
   segments: StripSegment[];
   itemCount: number;
   /** The work items that have approved work. */
   approvedCount: number;
 }
 
-/** Returns one range per starting cell, so the result is small however many rows match. */
-function listRanges(
-  database: LocalDatabase,
+/** Selected as distinct values, these keep a result small however many rows match. */
+function selectCellRange(
+  table: Record<keyof MeterRange, SQLiteColumn>,
   line: RouteLine,
-  table: RangeTable,
-  state: StripState,
-  condition: SQL | undefined,
-): StateRange[] {
-  const cellIndex = sql`cast((${table.fromMeters} - ${line.fromMeters}) * ${CELL_COUNT} / ${getLengthMeters(line)} as integer)`;
-  return database
-    .select({
-      fromMeters: min(table.fromMeters).mapWith(Number),
-      toMeters: max(table.toMeters).mapWith(Number),
-    })
-    .from(table)
-    .where(condition)
-    .groupBy(cellIndex)
-    .all()
-    .map(range => ({ ...range, state }));
+): Record<keyof CellRange, SQL<number>> {
+  const selectCellIndex = (meters: SQLiteColumn): SQL<number> =>
+    sql<number>`cast((${meters} - ${line.fromMeters}) * ${CELL_COUNT} / ${getLengthMeters(line)} as integer)`;
+  return {
+    firstCellIndex: selectCellIndex(table.fromMeters),
+    lastCellIndex: selectCellIndex(table.toMeters),
+  };
 }
 
 function listRecordRanges(database: LocalDatabase, line: RouteLine, unitId?: string): StateRange[] {
-  const createScope = (table: Record<'projectId' | 'workItemId', SQLiteColumn>): SQL | undefined =>
+  const createScope = (
+    table: typeof approvedRangeTable | typeof recordSummaryTable,
+  ): SQL | undefined =>
     and(
       unitId
         ? inArray(table.workItemId, selectSubtreeIds(line.projectId, unitId))
         : eq(table.projectId, line.projectId),
       createLineCondition(table.workItemId, line),
+      // As a negation, this keeps SQLite off the index of stakes, which would match every record.
+      sql`not (${table.toMeters} < ${line.fromMeters} or ${table.fromMeters} > ${line.toMeters})`,
     );
-  return [
-    ...listRanges(database, line, approvedRangeTable, 'approved', createScope(approvedRangeTable)),
-    ...OPEN_STATUSES.flatMap(status =>
-      listRanges(
-        database,
-        line,
-        recordSummaryTable,
-        getOpenState(status),
-        and(createScope(recordSummaryTable), eq(recordSummaryTable.status, status)),
+  const { status } = recordSummaryTable;
+  const approvedRanges = database
+    .selectDistinct(selectCellRange(approvedRangeTable, line))
+    .from(approvedRangeTable)
+    .where(createScope(approvedRangeTable))
+    .all();
+  const openRanges = database
+    .selectDistinct({ ...selectCellRange(recordSummaryTable, line), status })
+    .from(recordSummaryTable)
+    .where(
+      and(
+        createScope(recordSummaryTable),
+        inArray(status, OPEN_STATUSES),
+        not(createAbandonedCondition(line.projectId)),
       ),
-    ),
+    )
+    .all();
+  return [
+    ...approvedRanges.map<StateRange>(range => ({ ...range, state: 'approved' })),
+    ...openRanges.map(range => ({ ...range, state: getOpenState(range.status) })),
   ];
 }
 
 export function getLineSegments(database: LocalDatabase, line: RouteLine): StripSegment[] {
-  return createStripSegments(
-    [{ ...line, state: 'notStarted' }, ...listRecordRanges(database, line)],
-    line,
-  );
+  return createStripSegments([
+    { firstCellIndex: 0, lastCellIndex: CELL_COUNT - 1, state: 'notStarted' },
+    ...listRecordRanges(database, line),
+  ]);
 }
 
 export function getUnitStrip(database: LocalDatabase, line: RouteLine, unitId: string): UnitStrip {
   const isUnitLeaf = and(
     inArray(workItemTable.id, selectSubtreeIds(line.projectId, unitId)),
     createLineCondition(workItemTable.id, line),
-    createLeafCondition(),
+    createLeafCondition(line.projectId),
   );
-  const ranges = [
-    ...listRanges(database, line, workItemTable, 'notStarted', isUnitLeaf),
-    ...listRecordRanges(database, line, unitId),
-  ];
+  const itemRanges = database
+    .selectDistinct(selectCellRange(workItemTable, line))
+    .from(workItemTable)
+    .where(and(isUnitLeaf, createOverlapCondition(workItemTable, line)))
+    .all()
+    .map<StateRange>(range => ({ ...range, state: 'notStarted' }));
   const counts = database
-    .select({ itemCount: count(), approvedCount: count(approvedRangeTable.workItemId) })
+    .select({
+      itemCount: countDistinct(workItemTable.id),
+      approvedCount: countDistinct(approvedRangeTable.workItemId),
+    })
     .from(workItemTable)
     .leftJoin(approvedRangeTable, eq(approvedRangeTable.workItemId, workItemTable.id))
     .where(isUnitLeaf)
     .get();
-  return { segments: createStripSegments(ranges, line), itemCount: 0, approvedCount: 0, ...counts };
+  const segments = createStripSegments([
+    ...itemRanges,
+    ...listRecordRanges(database, line, unitId),
+  ]);
+  return { segments, itemCount: 0, approvedCount: 0, ...counts };
 }

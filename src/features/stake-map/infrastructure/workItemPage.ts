@@ -8,7 +8,7 @@ import {
   workItemTable,
 } from '../../../shared/infrastructure/database/schema';
 import { createAwaitingCondition } from '../../records';
-import { findWorkItem, getWorkItemPaths, sortWorkItems } from '../../work-items';
+import { listWithAncestors, sortWorkItems } from '../../work-items';
 import type { RecordCount } from '../domain/workItemProgress';
 import { createSubtreeCondition, listRecordCounts } from './stakeQueries';
 import { listWorkItemSteps, type WorkItemStep } from './workItemSteps';
@@ -20,8 +20,10 @@ export type NextStep =
   | { kind: 'document' | 'edit' };
 
 export interface WorkItemPage {
+  /** Is archived also when one of its ancestors is. */
   workItem: WorkItem;
-  ancestorNames: string[];
+  /** From the unit down to the parent. */
+  ancestors: WorkItem[];
   children: WorkItem[];
   counts: RecordCount[];
   approvedCount: number;
@@ -72,9 +74,12 @@ export function getWorkItemPage(
   userId: string,
   workItemId: string,
 ): WorkItemPage | null {
-  const workItem = findWorkItem(database, workItemId);
-  if (!workItem) return null;
+  const [node] = listWithAncestors(database, [workItemId]);
+  if (!node) return null;
 
+  const { ancestors } = node;
+  const archived = [node.workItem, ...ancestors].some(workItem => workItem.archived);
+  const workItem = { ...node.workItem, archived };
   const counts = listRecordCounts(database, workItem);
   const steps = listWorkItemSteps(database, workItem, counts);
   const approvedCount = counts
@@ -89,7 +94,7 @@ export function getWorkItemPage(
     counts,
     approvedCount,
     steps,
-    ancestorNames: getWorkItemPaths(database, [workItemId]).get(workItemId)?.slice(0, -1) ?? [],
+    ancestors,
     children: sortWorkItems(database.select().from(workItemTable).where(isChild).all()),
     nextStep:
       findNextStep(database, project, userId, workItem, steps) ??

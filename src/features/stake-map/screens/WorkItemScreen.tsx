@@ -7,7 +7,7 @@ import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { EmptyView, QueryView, Screen, ScreenHeader, SyncBanner, Text } from '../../../shared/ui';
-import { formatWorkItemPath, formatWorkItemStakes } from '../../work-items';
+import { formatWorkItemStakes } from '../../work-items';
 import { WorkItemOverview } from '../components/WorkItemOverview';
 import { getWorkItemPage } from '../infrastructure/workItemPage';
 
@@ -19,7 +19,8 @@ export function WorkItemScreen({ route }: MainScreenProps<'WorkItem'>): ReactEle
   const query = useLocalQuery(['workItemPage', project, workItemId], database =>
     getWorkItemPage(database, project, userId, workItemId),
   );
-  const { workItem, ancestorNames = [] } = query.data ?? {};
+  const workItem = query.data?.workItem;
+  const unit = query.data?.ancestors[0];
 
   return (
     <Screen>
@@ -29,7 +30,7 @@ export function WorkItemScreen({ route }: MainScreenProps<'WorkItem'>): ReactEle
           workItem && (
             <>
               <Text variant="mono">{formatWorkItemStakes(workItem)}</Text>
-              {ancestorNames.length > 0 && ` · ${formatWorkItemPath(ancestorNames)}`}
+              {unit && ` · ${unit.name}`}
             </>
           )
         }

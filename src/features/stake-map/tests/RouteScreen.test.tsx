@@ -44,3 +44,20 @@ it('starts a record at the stake', async () => {
 
   expect(screen.getByLabelText('From stake')).toHaveDisplayValue('K2+380');
 });
+
+it('starts a record on the only work item at the stake', async () => {
+  await goToStake('K2+380');
+
+  await pressButton('New here');
+  await pressButton('Quality check');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(/Pier caps/);
+});
+
+it("tells a screen reader each state of a unit's strip", async () => {
+  await goToStake('K2+380');
+
+  expect(
+    screen.getByLabelText(/^River Bridge, .*In review from K2\+083 to K2\+500/),
+  ).toBeOnTheScreen();
+});

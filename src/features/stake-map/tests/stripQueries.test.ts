@@ -99,3 +99,41 @@ it("keeps a ramp's records off the main line", async () => {
   expect(getLineSegments(database, mainLine).map(segment => segment.state)).toEqual(['notStarted']);
   expect(getLineSegments(database, ramps[0]!).map(segment => segment.state)).toContain('inReview');
 });
+
+it('leaves the road between two approved ranges uncolored', async () => {
+  fixture.addRecord('qualityCheck', { status: 'approved', stakeFrom: 'K2+000', stakeTo: 'K2+050' });
+  fixture.addRecord('qualityCheck', { status: 'approved', stakeFrom: 'K3+950', stakeTo: 'K4+000' });
+
+  expect(await listUnitStates()).toEqual(['approved', 'approved']);
+});
+
+it('does not color a returned record whose author has left', async () => {
+  fixture.addRecord('qualityCheck', { status: 'returned' });
+  fixture.removeMember(fixture.contractor);
+
+  expect(await listUnitStates()).toEqual([]);
+});
+
+it('gives a unit that lies wholly on ramps no lane on the main line', async () => {
+  const interchange = fixture.addWorkItem({ name: 'Interchange', level: 'unit', parentId: null });
+  fixture.addWorkItem({
+    name: 'Ramp fill',
+    level: 'item',
+    parentId: interchange.id,
+    alignment: 'A',
+  });
+
+  expect((await openRoute()).mainLineUnits.map(unit => unit.name)).toEqual(['River Bridge']);
+});
+
+it('leaves out the items of an archived unit', async () => {
+  const unit = fixture.addWorkItem({
+    name: 'Old bridge',
+    level: 'unit',
+    parentId: null,
+    archived: true,
+  });
+  fixture.addWorkItem({ name: 'Old ramp', level: 'item', parentId: unit.id, alignment: 'A' });
+
+  expect(await openRoute()).toMatchObject({ itemCount: 1, ramps: [] });
+});

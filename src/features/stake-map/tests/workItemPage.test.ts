@@ -77,3 +77,15 @@ it("includes the records of a unit's descendants", async () => {
 
   expect((await readPage(fixture.admin, fixture.unit.id)).steps[1]?.status).toBe('submitted');
 });
+
+it('offers no new record below an archived unit', async () => {
+  const unit = fixture.addWorkItem({
+    name: 'Old bridge',
+    level: 'unit',
+    parentId: null,
+    archived: true,
+  });
+  const deck = fixture.addWorkItem({ name: 'Deck', level: 'item', parentId: unit.id });
+
+  expect((await readPage(fixture.contractor, deck.id)).nextStep).toBeNull();
+});

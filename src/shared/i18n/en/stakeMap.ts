@@ -8,6 +8,8 @@ export const stakeMap = {
   cursor: 'Stake cursor',
   approvedShare: '{{approvedCount}} of {{itemCount}}',
   laneLabel: '{{name}}: {{approvedCount}} of {{itemCount}} work items have approved work',
+  segmentLabel: '{{state}} from {{stakeFrom}} to {{stakeTo}}',
+  allUnits: 'All units',
   showAllUnits: 'Show all {{count}} units',
   showFewerUnits: 'Show fewer units',
   states: {
@@ -65,12 +67,13 @@ export const stakeMap = {
     supervision: 'Supervision',
     supervisionOpen: '{{count}} open',
     parts: 'Parts · {{count}}',
+    partOf: 'Part of',
     document: 'QC document',
     documentHint_one: '{{count}} approved record in one PDF',
     documentHint_other: '{{count}} approved records in one PDF',
     next: {
       issued: 'Reply to {{serialNo}}',
-      returned: 'Fix {{serialNo}}',
+      returned: 'Correct {{serialNo}}',
       submitted: 'Review {{serialNo}}',
       replied: 'Verify the reply to {{serialNo}}',
       draft: 'Continue your draft',

@@ -10,6 +10,8 @@ export const stakeMap: Translations['stakeMap'] = {
   cursor: '桩号游标',
   approvedShare: '{{approvedCount}} / {{itemCount}}',
   laneLabel: '{{name}}：{{itemCount}} 个工程部位中 {{approvedCount}} 个已有获批记录',
+  segmentLabel: '{{stakeFrom}} 至 {{stakeTo}} {{state}}',
+  allUnits: '全部单位工程',
   showAllUnits: '显示全部 {{count}} 个单位工程',
   showFewerUnits: '收起单位工程',
   states: {
@@ -67,6 +69,7 @@ export const stakeMap: Translations['stakeMap'] = {
     supervision: '监理记录',
     supervisionOpen: '{{count}} 条未闭合',
     parts: '下级工程 · {{count}}',
+    partOf: '所属工程',
     document: '质检资料',
     documentHint_one: '{{count}} 条已批准记录汇编为一份 PDF',
     documentHint_other: '{{count}} 条已批准记录汇编为一份 PDF',
