@@ -14,7 +14,7 @@ export const TODO_GROUPS = [
   'log',
 ] as const;
 
-export type TodoGroup = (typeof TODO_GROUPS)[number];
+type TodoGroup = (typeof TODO_GROUPS)[number];
 
 export interface RecordTodo {
   group: Exclude<TodoGroup, 'refused' | 'log'>;
@@ -42,7 +42,10 @@ export function sortByUrgency(records: AwaitingRecord[], nowMs: number): Awaitin
     const deadline = (status === 'issued' && dueAt) || (status === 'submitted' && requestedFor);
     return deadline ? Math.min(Date.parse(deadline), horizonMs) : horizonMs;
   };
-  return [...records].sort((first, second) => getSortKey(first) - getSortKey(second));
+  return records
+    .map(record => ({ record, key: getSortKey(record) }))
+    .sort((first, second) => first.key - second.key)
+    .map(({ record }) => record);
 }
 
 export function countModuleItems(items: TodoItem[], module: ModuleKey): number {

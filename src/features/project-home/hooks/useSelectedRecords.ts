@@ -5,7 +5,7 @@ import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { getRecordListEntries, type RecordListEntry } from '../../records';
 import {
-  countSelectedRecords,
+  countSelections,
   listSelectedRecords,
   type RecordSelection,
 } from '../infrastructure/summaryQueries';
@@ -27,7 +27,7 @@ export function useSelectedRecords(selection: RecordSelection, nowMs: number): S
         database,
         listSelectedRecords(database, projectId, selection, nowMs, limit),
       ),
-      totalCount: countSelectedRecords(database, projectId, selection, nowMs),
+      totalCount: countSelections(database, projectId, nowMs)[selection],
     }),
     { shouldKeepPreviousData: true },
   );

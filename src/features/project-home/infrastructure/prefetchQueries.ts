@@ -1,10 +1,13 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
+import type { StoredAttachment } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
-import { recordSummaryTable } from '../../../shared/infrastructure/database/schema';
+import {
+  recordDocumentTable,
+  recordSummaryTable,
+} from '../../../shared/infrastructure/database/schema';
 import { listAwaitingRecords } from '../../approvals';
 import { listProjects } from '../../projects';
-import { findRecordDocument } from '../../records';
 
 const MAX_RECORD_COUNT_PER_KIND = 30;
 
@@ -25,17 +28,32 @@ function listLatestSamples(database: LocalDatabase, projectId: string): { id: st
     .all();
 }
 
+/** Extracts the attachments in SQL, because the rest of a document is many times larger. */
+function getAttachmentsByRecordId(
+  database: LocalDatabase,
+  recordIds: string[],
+): Map<string, StoredAttachment[]> {
+  const { id, data } = recordDocumentTable;
+  const rows = database
+    .select({ id, json: sql<string>`json_extract(${data}, '$.attachments')` })
+    .from(recordDocumentTable)
+    .where(inArray(id, recordIds))
+    .all();
+  return new Map(rows.map(row => [row.id, JSON.parse(row.json) as StoredAttachment[]]));
+}
+
 /** Returns the photos that the user is likely to need offline: those of to-dos and approved samples. */
 export function listPrefetchPhotoIds(database: LocalDatabase, userId: string): string[] {
   const projects = listProjects(database).filter(project => !project.archived);
-  const records = [
+  const recordIds = [
     ...projects.flatMap(project =>
       listAwaitingRecords(database, project, userId).slice(0, MAX_RECORD_COUNT_PER_KIND),
     ),
     ...projects.flatMap(project => listLatestSamples(database, project.id)),
-  ];
-  return records
-    .flatMap(({ id }) => findRecordDocument(database, id)?.attachments ?? [])
+  ].map(record => record.id);
+  const attachmentsByRecordId = getAttachmentsByRecordId(database, recordIds);
+  return recordIds
+    .flatMap(recordId => attachmentsByRecordId.get(recordId) ?? [])
     .filter(attachment => attachment.kind === 'photo' && !attachment.isRemoved)
     .map(photo => photo.id);
 }

@@ -16,45 +16,63 @@ export interface SummaryFigures {
   passedFirstTimePercentage: number | null;
 }
 
-/** A selection is the union of disjoint conditions, each of which is one range of an index. */
-function createConditions(
+/** Disjoint sets of records, each of which is one range of an index. */
+type Outcome =
+  'approvedFirstTime' | 'approvedAfterReturn' | 'resubmitted' | 'returned' | 'rejected' | 'overdue';
+
+const OUTCOMES_BY_SELECTION: Record<RecordSelection, Outcome[]> = {
+  approved: ['approvedFirstTime', 'approvedAfterReturn'],
+  overdue: ['overdue'],
+  passedFirstTime: ['approvedFirstTime'],
+  notPassedFirstTime: ['approvedAfterReturn', 'resubmitted', 'returned', 'rejected'],
+};
+
+function createOutcomeCondition(
   projectId: string,
-  selection: RecordSelection,
+  outcome: Outcome,
   nowMs: number,
-): (SQL | undefined)[] {
+): SQL | undefined {
   const { dueAt, returnCount, status, type } = recordSummaryTable;
-  const isInProject = eq(recordSummaryTable.projectId, projectId);
-  const isSubmission = and(isInProject, inArray(type, CONTRACTOR_TYPES));
-  switch (selection) {
-    case 'approved':
-      return [and(isSubmission, eq(status, 'approved'))];
-    case 'overdue':
-      return [and(isInProject, eq(status, 'issued'), lt(dueAt, new Date(nowMs).toISOString()))];
-    case 'passedFirstTime':
-      return [and(isSubmission, eq(status, 'approved'), eq(returnCount, 0))];
-    case 'notPassedFirstTime':
-      return [
-        and(
-          isSubmission,
-          inArray(status, ['submitted', 'returned', 'approved']),
-          gt(returnCount, 0),
-        ),
-        and(isSubmission, eq(status, 'rejected')),
-      ];
-  }
+  const conditions: Record<Outcome, SQL[]> = {
+    approvedFirstTime: [eq(status, 'approved'), eq(returnCount, 0)],
+    approvedAfterReturn: [eq(status, 'approved'), gt(returnCount, 0)],
+    resubmitted: [eq(status, 'submitted'), gt(returnCount, 0)],
+    returned: [eq(status, 'returned')],
+    rejected: [eq(status, 'rejected')],
+    overdue: [eq(status, 'issued'), lt(dueAt, new Date(nowMs).toISOString())],
+  };
+  return and(
+    eq(recordSummaryTable.projectId, projectId),
+    inArray(type, outcome === 'overdue' ? ['instruction'] : CONTRACTOR_TYPES),
+    ...conditions[outcome],
+  );
 }
 
-export function countSelectedRecords(
+/** Returns the size of every selection. Each record is counted once, although selections overlap. */
+export function countSelections(
   database: LocalDatabase,
   projectId: string,
-  selection: RecordSelection,
   nowMs: number,
-): number {
-  return createConditions(projectId, selection, nowMs)
-    .flatMap(condition =>
-      database.select({ rowCount: count() }).from(recordSummaryTable).where(condition).all(),
-    )
-    .reduce((total, { rowCount }) => total + rowCount, 0);
+): Record<RecordSelection, number> {
+  const countOutcome = (outcome: Outcome): number =>
+    database
+      .select({ rowCount: count() })
+      .from(recordSummaryTable)
+      .where(createOutcomeCondition(projectId, outcome, nowMs))
+      .get()?.rowCount ?? 0;
+  const outcomes = [...new Set(Object.values(OUTCOMES_BY_SELECTION).flat())];
+  const countsByOutcome = new Map(outcomes.map(outcome => [outcome, countOutcome(outcome)]));
+  const sumCounts = (selection: RecordSelection): number =>
+    OUTCOMES_BY_SELECTION[selection].reduce(
+      (total, outcome) => total + (countsByOutcome.get(outcome) ?? 0),
+      0,
+    );
+  return {
+    approved: sumCounts('approved'),
+    overdue: sumCounts('overdue'),
+    passedFirstTime: sumCounts('passedFirstTime'),
+    notPassedFirstTime: sumCounts('notPassedFirstTime'),
+  };
 }
 
 /** Returns the records behind a figure, with the latest action first. */
@@ -65,12 +83,12 @@ export function listSelectedRecords(
   nowMs: number,
   limit: number,
 ): RecordSummary[] {
-  return createConditions(projectId, selection, nowMs)
-    .flatMap(condition =>
+  return OUTCOMES_BY_SELECTION[selection]
+    .flatMap(outcome =>
       database
         .select()
         .from(recordSummaryTable)
-        .where(condition)
+        .where(createOutcomeCondition(projectId, outcome, nowMs))
         .orderBy(desc(recordSummaryTable.statusChangedAt))
         .limit(limit)
         .all(),
@@ -84,14 +102,12 @@ export function getSummaryFigures(
   projectId: string,
   nowMs: number,
 ): SummaryFigures {
-  const countRecords = (selection: RecordSelection): number =>
-    countSelectedRecords(database, projectId, selection, nowMs);
-  const passedCount = countRecords('passedFirstTime');
-  const reviewedCount = passedCount + countRecords('notPassedFirstTime');
+  const counts = countSelections(database, projectId, nowMs);
+  const reviewedCount = counts.passedFirstTime + counts.notPassedFirstTime;
   return {
-    approvedCount: countRecords('approved'),
-    overdueCount: countRecords('overdue'),
+    approvedCount: counts.approved,
+    overdueCount: counts.overdue,
     passedFirstTimePercentage:
-      reviewedCount === 0 ? null : Math.floor((passedCount * 100) / reviewedCount),
+      reviewedCount === 0 ? null : Math.floor((counts.passedFirstTime * 100) / reviewedCount),
   };
 }

@@ -1,5 +1,5 @@
 import { createPhone, createProjectFixture, DAY_MS, openTestWorkspace } from '../../../../test';
-import { getSummaryFigures } from '../infrastructure/summaryQueries';
+import { getSummaryFigures, listSelectedRecords } from '../infrastructure/summaryQueries';
 
 let fixture: ReturnType<typeof createProjectFixture>;
 
@@ -49,4 +49,25 @@ it('has no pass rate before the first review', async () => {
   fixture.addRecord('firstPiece');
 
   expect((await readFigures()).passedFirstTimePercentage).toBeNull();
+});
+
+it('lists what did not pass first time, with the latest action first', async () => {
+  const returned = fixture.addRecord('briefing', { title: 'Resubmitted', status: 'returned' });
+  fixture.addRecord('firstPiece', { title: 'Rejected', status: 'rejected' });
+  fixture.addRecord('firstPiece', { title: 'Returned', status: 'returned' });
+  fixture.addRecord('firstPiece', { title: 'Passed', status: 'approved' });
+  fixture.applyAction(returned, 'submit');
+  const { database, serverClock } = await openTestWorkspace(
+    createPhone(fixture.server, fixture.admin),
+  );
+
+  const records = listSelectedRecords(
+    database,
+    fixture.projectId,
+    'notPassedFirstTime',
+    serverClock.getTimeMs(),
+    30,
+  );
+
+  expect(records.map(record => record.title)).toEqual(['Resubmitted', 'Returned', 'Rejected']);
 });
