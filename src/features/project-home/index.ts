@@ -1,4 +1,5 @@
 export { PhotoPrefetchEffect } from './components/PhotoPrefetchEffect';
+export { useTodoTabBadge } from './hooks/useTodoTabBadge';
 export { HomeScreen } from './screens/HomeScreen';
 export { ProjectListScreen } from './screens/ProjectListScreen';
 export { SummaryRecordsScreen } from './screens/SummaryRecordsScreen';

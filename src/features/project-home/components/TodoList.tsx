@@ -1,19 +1,18 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useNow } from '../../../shared/application/useNow';
 import { useRefresh } from '../../../shared/application/useRefresh';
 import { CardSegment, EmptyView, ScreenList, ScreenScrollView, Section } from '../../../shared/ui';
+import { useEmptyTodoNotice } from '../hooks/useEmptyTodoNotice';
 import type { TodoData } from '../hooks/useTodoQuery';
 import { SetupChecklist } from './SetupChecklist';
 import { TodoRow } from './TodoRow';
 
-export function TodoList({ items, setupSteps }: TodoData): ReactElement {
+export function TodoList({ items, setupSteps, isDownloading }: TodoData): ReactElement {
   const { t } = useTranslation();
-  const { role } = useCurrentProject();
+  const emptyNotice = useEmptyTodoNotice(isDownloading);
   const refresh = useRefresh();
   const nowMs = useNow();
 
@@ -23,12 +22,7 @@ export function TodoList({ items, setupSteps }: TodoData): ReactElement {
         {setupSteps.length > 0 ? (
           <SetupChecklist steps={setupSteps} />
         ) : (
-          <EmptyView
-            icon={CheckCheck}
-            tone="green"
-            title={t('home.todo.emptyTitle')}
-            hint={t(`home.todo.emptyHint.${role}`)}
-          />
+          <EmptyView {...emptyNotice} />
         )}
       </ScreenScrollView>
     );

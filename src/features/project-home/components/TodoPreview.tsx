@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useNow } from '../../../shared/application/useNow';
 import { IconTile, ListCard, ListRow, Section } from '../../../shared/ui';
-import type { TodoItem } from '../domain/todoItems';
+import { useEmptyTodoNotice } from '../hooks/useEmptyTodoNotice';
+import type { TodoData } from '../hooks/useTodoQuery';
 import { TodoRow } from './TodoRow';
 
 const PREVIEW_ITEM_COUNT = 3;
 
-export function TodoPreview({ items }: { items: TodoItem[] }): ReactElement {
+export function TodoPreview({ items, isDownloading }: Omit<TodoData, 'setupSteps'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: projectId, role } = useCurrentProject();
+  const projectId = useCurrentProject().id;
+  const { icon, tone, title, hint } = useEmptyTodoNotice(isDownloading);
   const nowMs = useNow();
   const seeAllAction = {
     label: t('home.todo.seeAll', { count: items.length }),
@@ -30,11 +31,7 @@ export function TodoPreview({ items }: { items: TodoItem[] }): ReactElement {
           <TodoRow key={item.id} item={item} nowMs={nowMs} />
         ))}
         {items.length === 0 && (
-          <ListRow
-            leading={<IconTile icon={CheckCheck} tone="green" />}
-            title={t('home.todo.emptyTitle')}
-            subtitle={t(`home.todo.emptyHint.${role}`)}
-          />
+          <ListRow leading={<IconTile icon={icon} tone={tone} />} title={title} subtitle={hint} />
         )}
       </ListCard>
     </Section>

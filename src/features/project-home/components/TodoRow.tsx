@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { IconTile, ListRow, OUTBOX_STATE_STYLES } from '../../../shared/ui';
+import { getLocalDate } from '../../supervision-log';
 import type { TodoItem } from '../domain/todoItems';
 import { MODULE_STYLES } from './moduleStyles';
 import { RecordTodoRow } from './RecordTodoRow';
@@ -30,9 +30,7 @@ export function TodoRow({ item, nowMs }: { item: TodoItem; nowMs: number }): Rea
         leading={<IconTile {...MODULE_STYLES.log} />}
         title={t('home.todo.logTitle')}
         subtitle={t('home.todo.logHint')}
-        onPress={() =>
-          navigation.navigate('LogEditor', { projectId, date: dayjs(nowMs).format('YYYY-MM-DD') })
-        }
+        onPress={() => navigation.navigate('LogEditor', { projectId, date: getLocalDate(nowMs) })}
       />
     );
   }

@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement {
       <HomeHeader />
       <SyncBanner />
       <QueryView query={query}>
-        {({ items, setupSteps }) => (
+        {({ items, setupSteps, isDownloading }) => (
           <ScreenScrollView onRefresh={refresh}>
             {archived && (
               <Banner
@@ -35,7 +35,7 @@ export function HomeScreen(): ReactElement {
             )}
             <SummaryPanel />
             {setupSteps.length > 0 && <SetupChecklist steps={setupSteps} />}
-            {role !== 'admin' && <TodoPreview items={items} />}
+            {role !== 'admin' && <TodoPreview items={items} isDownloading={isDownloading} />}
             <ModuleGrid todoItems={items} />
             <ProjectLinks />
           </ScreenScrollView>

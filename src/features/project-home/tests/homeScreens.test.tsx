@@ -69,6 +69,27 @@ describe('Home', () => {
     expect(screen.getByText('Clear the drain')).toBeOnTheScreen();
   });
 
+  it('counts the waiting items on the To-do tab', async () => {
+    const fixture = createProjectFixture();
+    fixture.addRecord('firstPiece');
+
+    await renderApp(createPhone(fixture.server, fixture.supervisor), 'ProjectTabs', {
+      projectId: fixture.projectId,
+    });
+
+    expect(screen.getByLabelText('To-do, 1 waiting')).toBeOnTheScreen();
+  });
+
+  it('does not say that nothing waits before the project has downloaded', async () => {
+    const { server, contractor, projectId } = createProjectFixture();
+    const phone = createPhone(server, contractor);
+    phone.network.respondWithError(/changes/, 'internal_error', Infinity);
+
+    await renderApp(phone, 'ProjectTabs', { projectId });
+
+    expect(screen.getByText('The project hasn’t finished downloading.')).toBeOnTheScreen();
+  });
+
   it("shows an admin the set-up's progress", async () => {
     const { server, admin, projectId } = createProjectFixture();
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { RoadProject } from '../../../shared/domain/models';
+import { compareNames } from '../../../shared/domain/names';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { projectTable } from '../../../shared/infrastructure/database/schema';
 import {
@@ -16,7 +17,7 @@ export function listProjects(database: LocalDatabase): WithOutboxState<RoadProje
     .where(eq(projectTable.isListed, true))
     .all();
   return applyQueuedWrites(database, { entity: 'project' }, serverCopies).sort((first, second) =>
-    first.name.localeCompare(second.name),
+    compareNames(first.name, second.name),
   );
 }
 

@@ -56,6 +56,8 @@ export const home = {
     title: 'To-do',
     section: 'My to-do',
     seeAll: 'See all {{count}}',
+    downloadingTitle: 'Nothing so far',
+    downloadingHint: 'The project hasn’t finished downloading.',
     emptyTitle: 'You’re all caught up',
     emptyHint: {
       contractor: 'Instructions and returned records show here.',

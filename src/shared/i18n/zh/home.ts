@@ -43,6 +43,8 @@ export const home: Translations['home'] = {
     title: '待办',
     section: '我的待办',
     seeAll: '查看全部 {{count}} 项',
+    downloadingTitle: '暂未发现待办',
+    downloadingHint: '项目尚未下载完成。',
     emptyTitle: '待办已全部处理',
     emptyHint: {
       contractor: '监理指令和被退回的记录会显示在这里。',

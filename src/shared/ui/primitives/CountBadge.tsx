@@ -5,6 +5,10 @@ import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
 export function CountBadge({ count }: { count: number }): ReactElement {
   const isZero = count === 0;
   return (
@@ -12,7 +16,7 @@ export function CountBadge({ count }: { count: number }): ReactElement {
       className={`min-w-[22px] items-center rounded-full border-2 border-card px-1 py-px ${isZero ? 'bg-muted' : 'bg-primary'}`}
     >
       <Text variant="captionStrong" color={isZero ? 'gray' : 'on-primary'}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

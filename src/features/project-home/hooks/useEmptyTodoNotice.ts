@@ -1,0 +1,33 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentProject } from '../../../shared/application/projectContext';
+import type { IconSource, Tone } from '../../../shared/ui';
+
+interface EmptyTodoNotice {
+  icon: IconSource;
+  tone: Tone;
+  title: string;
+  hint: string;
+}
+
+/** Says that nothing waits only once the phone has the whole project. */
+export function useEmptyTodoNotice(isDownloading: boolean): EmptyTodoNotice {
+  const { t } = useTranslation();
+  const { role } = useCurrentProject();
+  if (isDownloading) {
+    return {
+      icon: CloudDownload,
+      tone: 'gray',
+      title: t('home.todo.downloadingTitle'),
+      hint: t('home.todo.downloadingHint'),
+    };
+  }
+  return {
+    icon: CheckCheck,
+    tone: 'green',
+    title: t('home.todo.emptyTitle'),
+    hint: t(`home.todo.emptyHint.${role}`),
+  };
+}
