@@ -7,6 +7,9 @@ test('team readiness', async ({ openPhone, captureScreen, t }) => {
   await openProject(phone);
   await phone.tapText(t('readiness.title'));
   await captureScreen(phone, 'team-readiness--default');
+  await phone.tapButton(t('readiness.filters.notCleared'));
+  await captureScreen(phone, 'team-readiness--not-cleared');
+  await phone.tapButton(t('readiness.filters.all'));
 
   await phone.fillInput(t('readiness.search'), 'Pier');
   await captureScreen(phone, 'team-readiness--search');

@@ -1,5 +1,5 @@
-import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
-import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { getNameKey } from '../../../shared/domain/names';
 import { TEAM_RECORD_TYPES } from '../../../shared/domain/recordFields';
@@ -12,29 +12,25 @@ import {
 import { UNSETTLED_STATES } from '../../../shared/infrastructure/outbox/outboxStore';
 import type { ReadinessState, ReadinessStepType, StepCandidate } from './readinessRules';
 
-type LocalCandidate = Omit<StepCandidate, 'processKey' | 'teamKey'>;
-type EvidenceColumns = Record<'type' | 'signatureCount' | 'attachmentCount', SQLiteColumn>;
+type CandidateRow = Omit<StepCandidate, 'processKey' | 'teamKey'>;
 
-function createEvidenceCondition(columns: EvidenceColumns): SQL {
-  const { type, signatureCount, attachmentCount } = columns;
-  return sql`(${type} <> 'briefing' or ${signatureCount} + ${attachmentCount} > 0)`;
-}
+/** A briefing needs a signature or an attached sign-in sheet. */
+const HAS_EVIDENCE = sql`(${records.type} <> 'briefing' or ${records.signatureCount} + ${records.attachmentCount} > 0)`;
 
 /**
- * Returns one record per type, process, team and status: the latest, or for briefings the latest
- * signed one. The groups come from the index alone, and only the selected rows are read.
+ * Returns one record per type, process, team and status: the latest, with one that has evidence
+ * before one that has none. The groups come from the index alone.
  */
 function listServerCandidates(
   database: LocalDatabase,
   projectId: string,
   processKey?: string,
-): StepCandidate[] {
+): CandidateRow[] {
+  // Beside max(), SQLite takes a bare column from the row that has the maximum.
   const groups = database
-    .selectDistinct({
-      type: records.type,
-      processKey: records.processKey,
-      teamKey: records.teamKey,
-      status: records.status,
+    .select({
+      rowId: sql`rowid`.as('row_id'),
+      rank: sql`max(${HAS_EVIDENCE} || ${records.statusChangedAt})`.as('rank'),
     })
     .from(records)
     .where(
@@ -44,44 +40,22 @@ function listServerCandidates(
         processKey === undefined ? ne(records.processKey, '') : eq(records.processKey, processKey),
       ),
     )
+    .groupBy(records.type, records.processKey, records.teamKey, records.status)
     .as('record_groups');
-
-  const members = alias(records, 'group_members');
-  const selectLatestRowId = (condition?: SQL): SQL =>
-    database
-      .select({ rowId: sql`rowid` })
-      .from(members)
-      .where(
-        and(
-          eq(members.projectId, projectId),
-          eq(members.type, groups.type),
-          eq(members.processKey, groups.processKey),
-          eq(members.teamKey, groups.teamKey),
-          eq(members.status, groups.status),
-          condition,
-        ),
-      )
-      .orderBy(desc(members.statusChangedAt))
-      .limit(1)
-      .getSQL();
-  const latestRowId = sql`coalesce((${selectLatestRowId(createEvidenceCondition(members))}), (${selectLatestRowId()}))`;
 
   return database
     .select({
       type: sql<ReadinessStepType>`${records.type}`,
       state: sql<ReadinessState>`case
-        when ${records.status} = 'approved' and not ${createEvidenceCondition(records)} then 'unsigned'
+        when ${records.status} = 'approved' and not ${HAS_EVIDENCE} then 'unsigned'
         else ${records.status} end`,
       recordId: records.id,
       processName: records.processName,
-      processKey: records.processKey,
       teamName: records.teamName,
-      teamKey: records.teamKey,
       changedAt: records.statusChangedAt,
     })
     .from(groups)
-    .crossJoin(records)
-    .where(sql`${records}.rowid = ${latestRowId}`)
+    .innerJoin(records, eq(sql`${records}.rowid`, groups.rowId))
     .all();
 }
 
@@ -99,7 +73,7 @@ function selectContentFields(
   };
 }
 
-function listQueuedCandidates(database: LocalDatabase, projectId: string): LocalCandidate[] {
+function listQueuedCandidates(database: LocalDatabase, projectId: string): CandidateRow[] {
   const { entity, entityId, payload, state, createdAt } = outboxTable;
   const fields = selectContentFields(payload, '$.content');
   return database
@@ -117,7 +91,7 @@ function listQueuedCandidates(database: LocalDatabase, projectId: string): Local
     .map(row => ({ ...row, state: row.state === 'pending' ? 'queued' : 'refused' }));
 }
 
-function listDraftCandidates(database: LocalDatabase, projectId: string): LocalCandidate[] {
+function listDraftCandidates(database: LocalDatabase, projectId: string): CandidateRow[] {
   const { id, kind, values, updatedAt } = draftTable;
   const fields = selectContentFields(values, '$');
   return database
@@ -140,17 +114,16 @@ export function listStepCandidates(
   projectId: string,
   processKey?: string,
 ): StepCandidate[] {
-  const localCandidates = [
+  return [
+    ...listServerCandidates(database, projectId, processKey),
     ...listQueuedCandidates(database, projectId),
     ...listDraftCandidates(database, projectId),
   ]
-    .map(candidate => ({
-      ...candidate,
-      processKey: getNameKey(candidate.processName),
-      teamKey: getNameKey(candidate.teamName),
+    .map(row => ({
+      ...row,
+      processKey: getNameKey(row.processName),
+      teamKey: getNameKey(row.teamName),
     }))
+    .filter(candidate => candidate.processKey !== '')
     .filter(candidate => processKey === undefined || candidate.processKey === processKey);
-  return [...listServerCandidates(database, projectId, processKey), ...localCandidates].filter(
-    candidate => candidate.processKey !== '',
-  );
 }

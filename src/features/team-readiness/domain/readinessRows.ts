@@ -9,6 +9,13 @@ export interface MatrixEntry {
   isLastOfProcess: boolean;
 }
 
+interface MatrixFilter {
+  searchText: string;
+  shouldHideCleared: boolean;
+}
+
+export const EMPTY_MATRIX_FILTER: MatrixFilter = { searchText: '', shouldHideCleared: false };
+
 /** Names the first step that holds the team back. */
 export function describeReadiness({ steps }: Pick<Readiness, 'steps'>): string {
   for (const { type, state } of steps) {
@@ -19,13 +26,14 @@ export function describeReadiness({ steps }: Pick<Readiness, 'steps'>): string {
   return t('readiness.cleared');
 }
 
-/** Flattens the matrix for a virtualized list, keeping the rows that match `searchText`. */
+/** Flattens the matrix for a virtualized list, keeping the rows that match the filter. */
 export function listMatrixEntries(
   processes: ProcessReadiness[],
-  searchText: string,
+  { searchText, shouldHideCleared }: MatrixFilter,
 ): MatrixEntry[] {
   return processes.flatMap(({ teams }) =>
     teams
+      .filter(row => !(shouldHideCleared && row.isCleared))
       .filter(row => matchesSearch(searchText, row.processName, row.teamName))
       .map((row, index, rows) => ({
         row,

@@ -1,32 +1,18 @@
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
-import { useRefresh } from '../../../shared/application/useRefresh';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
-import {
-  EmptyView,
-  NoMatchView,
-  QueryView,
-  Screen,
-  ScreenHeader,
-  ScreenList,
-  SearchField,
-  SyncBanner,
-} from '../../../shared/ui';
+import { EmptyView, QueryView, Screen, ScreenHeader, SyncBanner } from '../../../shared/ui';
 import { listReadiness } from '../../records';
-import { MatrixRow } from '../components/MatrixRow';
-import { listMatrixEntries } from '../domain/readinessRows';
+import { ReadinessMatrix } from '../components/ReadinessMatrix';
 
 export function TeamReadinessScreen({
   navigation,
   route: { params },
 }: MainScreenProps<'TeamReadiness'>): ReactElement {
   const { t } = useTranslation();
-  const refresh = useRefresh();
-  const [searchText, setSearchText] = useState('');
   const query = useLocalQuery(['readinessMatrix', params.projectId], database =>
     listReadiness(database, params.projectId),
   );
@@ -53,23 +39,7 @@ export function TeamReadinessScreen({
               }}
             />
           ) : (
-            <>
-              <View className="px-gutter pb-2 pt-1">
-                <SearchField
-                  label={t('readiness.search')}
-                  value={searchText}
-                  onChangeText={setSearchText}
-                />
-              </View>
-              <ScreenList
-                data={listMatrixEntries(processes, searchText)}
-                keyExtractor={({ row }) => `${row.processName}\n${row.teamName}`}
-                renderItem={({ item }) => <MatrixRow {...item} />}
-                hasGaps={false}
-                onRefresh={refresh}
-                ListEmptyComponent={<NoMatchView onClear={() => setSearchText('')} />}
-              />
-            </>
+            <ReadinessMatrix processes={processes} />
           )
         }
       </QueryView>

@@ -44,6 +44,17 @@ describe('the readiness matrix', () => {
     expect(screen.getByText('1 not briefed')).toBeOnTheScreen();
   });
 
+  it('hides a cleared team under "Not cleared"', async () => {
+    fixture.addRecord('firstPiece', { status: 'approved', extra: SUBJECT });
+    fixture.addWorkTeam({ name: 'Bridge 2', workProcesses: ['Pier column'] });
+    await openMatrix();
+
+    await pressButton('Not cleared');
+
+    expect(screen.getByText('Bridge 2')).toBeOnTheScreen();
+    expect(screen.queryByText('Bridge 1')).toBeNull();
+  });
+
   it('starts the missing record for the process and team', async () => {
     const app = await openMatrix();
 

@@ -2,6 +2,7 @@ export const readiness = {
   title: 'Team readiness',
   clearedCount: '{{clearedCount}} of {{rowCount}} cleared to start',
   cleared: 'Cleared to start',
+  filters: { all: 'All teams', notCleared: 'Not cleared' },
   search: 'Search teams and processes',
   unbriefedCount_one: '{{count}} not briefed',
   unbriefedCount_other: '{{count}} not briefed',

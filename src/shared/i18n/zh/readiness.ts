@@ -4,6 +4,7 @@ export const readiness: Translations['readiness'] = {
   title: '班组开工条件',
   clearedCount: '{{clearedCount}}/{{rowCount}} 具备开工条件',
   cleared: '具备开工条件',
+  filters: { all: '全部班组', notCleared: '未具备开工条件' },
   search: '搜索班组和工序',
   unbriefedCount_one: '{{count}} 人未交底',
   unbriefedCount_other: '{{count}} 人未交底',
