@@ -99,8 +99,9 @@ export function MeasurementSheet({
       <ListCard>
         <SwitchRow
           title={t('measurements.fields.isKeyItem')}
-          subtitle={t('measurements.hints.passRate', {
-            percentage: getRequiredPassPercentage(values),
+          subtitle={t('measurements.hints.keyItem', {
+            keyPercentage: getRequiredPassPercentage({ isKeyItem: true }),
+            generalPercentage: getRequiredPassPercentage({ isKeyItem: false }),
           })}
           value={values.isKeyItem}
           onValueChange={isKeyItem => changeValues({ isKeyItem })}
