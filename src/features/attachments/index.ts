@@ -9,7 +9,7 @@ export { PhotoViewer } from './components/PhotoViewer';
 export { ShareFileButton } from './components/ShareFileButton';
 export { TransferProgress } from './components/TransferProgress';
 export { MAX_ATTACHMENT_COUNT, type SizedFile } from './domain/fileRules';
-export { getFileTitle } from './domain/fileTitles';
+export { formatAddedTime, getFileTitle } from './domain/fileTitles';
 export { usePdfFetcher } from './hooks/pdfQueries';
 export { copyAttachedFiles } from './infrastructure/copyAttachedFiles';
 export { importPdf } from './infrastructure/importPdf';

@@ -6,8 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AttachedFile } from '../../../shared/domain/models';
-import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
 import { ColorSchemeContext, IconButton, Text, ThemeRoot, ToastProvider } from '../../../shared/ui';
+import { formatAddedTime } from '../domain/fileTitles';
 import { ShareFileButton } from './ShareFileButton';
 
 interface FileViewerModalProps extends PropsWithChildren {
@@ -61,7 +61,7 @@ export function FileViewerModal({
                       {title}
                     </Text>
                     <Text variant="secondary" numberOfLines={1} className="text-center">
-                      {formatFullDateTime(file.takenAt)}
+                      {formatAddedTime(file)}
                     </Text>
                   </View>
                   <ShareFileButton file={file} fileName={file.name} />

@@ -1,6 +1,7 @@
 export const attachments = {
   size: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB' },
   photoNumber: 'Photo {{number}}',
+  addedAt: 'Added {{time}}',
   field: {
     title: 'Photos and files · {{fileCount}} of {{maxCount}}',
     photosTitle: 'Photos · {{fileCount}} of {{maxCount}}',

@@ -3,6 +3,7 @@ import type { Translations } from '../en';
 export const attachments: Translations['attachments'] = {
   size: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB' },
   photoNumber: '照片 {{number}}',
+  addedAt: '添加于 {{time}}',
   field: {
     title: '照片和文件 · {{fileCount}}/{{maxCount}}',
     photosTitle: '照片 · {{fileCount}}/{{maxCount}}',
