@@ -5,9 +5,20 @@ import { BYTES_PER_MEGABYTE } from '../../domain/limits';
 import type { AttachedFile } from '../../domain/models';
 import type { ApiClient } from '../api/ApiClient';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { cachedFileTable, draftTable, lostCopyTable, outboxTable } from '../database/schema';
+import {
+  cachedFileTable,
+  draftTable,
+  drawingTable,
+  lostCopyTable,
+  outboxTable,
+} from '../database/schema';
 
 const MAX_CACHE_BYTES = 1_024 * BYTES_PER_MEGABYTE;
+
+/** The site builds from a current drawing without a signal, so it is kept outside the limit. */
+const isEvictableCondition = sql`${cachedFileTable.attachmentId} not in (
+  select ${drawingTable.fileAttachmentId} from ${drawingTable}
+  where ${drawingTable.status} = 'current')`;
 
 export type FileReference = Pick<AttachedFile, 'id' | 'kind'>;
 export type FileVariant = 'thumbnail' | 'preview' | 'original';
@@ -151,6 +162,7 @@ export class AttachmentStore {
     const total = database
       .select({ sizeBytes: sum(cachedFileTable.sizeBytes) })
       .from(cachedFileTable)
+      .where(isEvictableCondition)
       .get();
     let excessBytes = Number(total?.sizeBytes) - MAX_CACHE_BYTES;
     if (excessBytes <= 0) return;
@@ -158,6 +170,7 @@ export class AttachmentStore {
     for (const row of database
       .select()
       .from(cachedFileTable)
+      .where(isEvictableCondition)
       .orderBy(asc(cachedFileTable.lastUsedAtMs))
       .all()) {
       if (this.isReferenced(row.attachmentId)) continue;

@@ -103,6 +103,20 @@ describe('a cache over its limit', () => {
     expect(await attachmentStore.hasFile(otherPhoto)).toBe(false);
   });
 
+  it('keeps a current drawing although it is the least recently used file', async () => {
+    const fixture = await createFixtureWithDrawing();
+    const { attachmentStore, syncEngine } = fixture.workspace;
+    await syncEngine.syncNow();
+    await fixture.fetchPdf();
+    fixture.server.clock.advanceTime(1);
+    await storeLargeCachedPhoto(fixture);
+    await storeLargeCachedPhoto(fixture);
+
+    await attachmentStore.evictLeastRecentlyUsed();
+
+    expect(await attachmentStore.hasFile(fixture.pdf)).toBe(true);
+  });
+
   it('shrinks at launch, and spares the files of a draft', async () => {
     const fixture = await createSyncFixture();
     const draftPhoto = await storeLargeCachedPhoto(fixture);
