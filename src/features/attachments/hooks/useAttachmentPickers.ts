@@ -9,6 +9,7 @@ import { useSheet } from '../../../shared/ui';
 import type { CameraProblem, CameraProblemSheetProps } from '../components/CameraProblemSheet';
 import { importPdf } from '../infrastructure/importPdf';
 import { importPhoto } from '../infrastructure/importPhoto';
+import { useDeferredScreenRemoval } from './useDeferredScreenRemoval';
 
 export interface PickerCallbacks {
   /** Saves the draft. The system may terminate the app while a picker or Settings is open. */
@@ -47,6 +48,8 @@ export function useAttachmentPickers({
   const [pendingCount, setPendingCount] = useState(0);
   const [pickError, setPickError] = useState<string>();
   const isPicking = useRef(false);
+  // A camera photo exists nowhere else, and an unmounted form cannot add it to its draft.
+  useDeferredScreenRemoval(pendingCount > 0);
 
   const runImports = async (imports: (() => Promise<AttachedFile>)[]): Promise<void> => {
     // Older Android galleries ignore the selection limit.

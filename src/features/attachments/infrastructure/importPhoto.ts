@@ -59,7 +59,8 @@ export async function importPhoto(
       if (!(await fileStore.getSize(sourcePath))) throw new FileRejectedError('photoEmpty');
       return encodeWithinLimit(services, sourcePath, path);
     });
-    await storeThumbnail(workspace, services, file, path);
+    // Without a thumbnail, the original is shown. That is no reason to lose the photo.
+    await storeThumbnail(workspace, services, file, path).catch(() => undefined);
     const sha256 = await fileStore.computeSha256(path);
     return { ...file, name, caption: '', sizeBytes, sha256, takenAt };
   } catch (error) {

@@ -86,6 +86,18 @@ describe('importPhoto', () => {
     );
   });
 
+  it('keeps a photo whose thumbnail cannot be encoded', async () => {
+    const { importPhotoBytes, phone, fileStore, attachmentStore } = await setUpImports();
+    jest
+      .spyOn(phone.jpegEncoder, 'encodeJpeg')
+      .mockResolvedValueOnce(fileStore.createTemporaryFile(createJpegBytes()))
+      .mockRejectedValueOnce(new Error('out of memory'));
+
+    const photo = await importPhotoBytes(createJpegBytes());
+
+    expect(await attachmentStore.hasFile(photo)).toBe(true);
+  });
+
   it('leaves nothing in the directory that the system may empty', async () => {
     const { importPhotoBytes, fileStore } = await setUpImports();
 
