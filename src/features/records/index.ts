@@ -22,6 +22,7 @@ export {
 export { useRecordOpening } from './hooks/useRecordOpening';
 export { listMissingSteps } from './infrastructure/draftSubmission';
 export { createAwaitingCondition } from './infrastructure/awaitingCondition';
+export { listRaisedInstructionIds } from './infrastructure/recordLinks';
 export { getRecordListEntries, listLocalEntries } from './infrastructure/recordListQueries';
 export {
   findRecordDocument,

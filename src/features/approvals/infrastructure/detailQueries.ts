@@ -1,9 +1,6 @@
-import { asc, eq } from 'drizzle-orm';
-
 import type { QualityRecord, RecordContent, RoadProject } from '../../../shared/domain/models';
 import { getProcessName, getTeamName } from '../../../shared/domain/recordFields';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
-import { recordSummaryTable } from '../../../shared/infrastructure/database/schema/recordTables';
 import { findMemberByUserId } from '../../members';
 import {
   findRecordDocument,
@@ -72,18 +69,6 @@ function hasContractorAuthor(database: LocalDatabase, record: QualityRecord): bo
   const member = findMemberByUserId(database, record.projectId, record.createdBy);
   // On a first sync, open records arrive before the members do.
   return !member || (member.status === 'active' && member.role === 'contractor');
-}
-
-/** Returns the ids of the instructions raised from a patrol or a standby, oldest first. */
-export function listRaisedInstructionIds(database: LocalDatabase, recordId: string): string[] {
-  const { id, sourceRecordId, serialNo } = recordSummaryTable;
-  return database
-    .select({ id })
-    .from(recordSummaryTable)
-    .where(eq(sourceRecordId, recordId))
-    .orderBy(asc(serialNo))
-    .all()
-    .map(row => row.id);
 }
 
 function getLinkedRecordId(

@@ -6,7 +6,7 @@ import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useNow } from '../../../shared/application/useNow';
 import { formatRelativeDay } from '../../../shared/i18n/dateFormats';
 import { IconTile, ListCard, ListRow, Text } from '../../../shared/ui';
-import { findRecordSummary } from '../infrastructure/recordQueries';
+import { findLinkedRecord } from '../infrastructure/recordLinks';
 import { RecordRow } from './RecordRow';
 import { RecordStatusChip } from './RecordStatusChip';
 
@@ -22,8 +22,8 @@ export const RecordLinkCard = memo(function RecordLinkCard({
 }: RecordLinkCardProps): ReactElement | null {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const { data: record } = useLocalQuery(['recordSummary', recordId], database =>
-    findRecordSummary(database, recordId),
+  const { data: record } = useLocalQuery(['linkedRecord', recordId], database =>
+    findLinkedRecord(database, recordId),
   );
 
   if (record === undefined) return null;
@@ -49,12 +49,22 @@ export const RecordLinkCard = memo(function RecordLinkCard({
         record={{ ...record, title: label ?? record.title }}
         subtitle={
           <>
-            <Text variant="mono">{record.serialNo}</Text> · {label ? record.title : summaryText}
+            {record.serialNo !== null && (
+              <>
+                <Text variant="mono">{record.serialNo}</Text>
+                {' · '}
+              </>
+            )}
+            {label ? record.title : summaryText}
           </>
         }
         trailing={
           label && record.status === 'approved' ? undefined : (
-            <RecordStatusChip type={record.type} status={record.status} />
+            <RecordStatusChip
+              type={record.type}
+              status={record.status}
+              outboxState={record.outboxState}
+            />
           )
         }
       />

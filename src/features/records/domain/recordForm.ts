@@ -17,6 +17,8 @@ export interface CheckpointValues extends Omit<Checkpoint, 'result'> {
 
 /** The type-specific fields of all types. A type's schema outputs only its own. */
 export interface ExtraValues extends BriefingValues {
+  /** A name that is typed but not yet added to `attendees`. */
+  pendingAttendee: string;
   briefingRecordId: string | null;
   sampleRecordId: string | null;
   parameters: MethodParameter[];
@@ -69,6 +71,7 @@ export const BLANK_EXTRA: ExtraValues = {
   qualityRequirements: '',
   safetyMeasures: '',
   attendees: [],
+  pendingAttendee: '',
   signatures: [],
   briefingRecordId: null,
   sampleRecordId: null,
@@ -156,7 +159,11 @@ export function getRecordFormValues(
 }
 
 /** "Copy to new draft": what was planned, without anything that was observed or signed. */
-export function getCopiedValues(content: RecordContent, occurredAt: string): RecordFormValues {
+export function getCopiedValues(
+  content: RecordContent,
+  occurredAt: string,
+  authorName: string,
+): RecordFormValues {
   const values = getRecordFormValues(content, []);
   return {
     ...values,
@@ -172,6 +179,7 @@ export function getCopiedValues(content: RecordContent, occurredAt: string): Rec
         readings: [],
       })),
       testItems: values.extra.testItems.map(item => ({ ...item, measured: '' })),
+      briefer: content.type === 'briefing' ? authorName : '',
       signatures: [],
       problems: [],
       conclusion: '',

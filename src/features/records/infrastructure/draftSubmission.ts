@@ -21,6 +21,7 @@ import { listContentWarnings, shouldFollowFirstPiece } from '../domain/submissio
 import { getFirstPieceWarning } from '../readiness';
 import { RECORD_TYPE_DEFINITIONS } from '../types/definitions';
 import type { RecordDraft } from './recordDrafts';
+import { hasDanglingLink } from './recordLinks';
 import { findRecordSummary } from './recordQueries';
 
 const MAX_REQUEST_BYTES = 2 * BYTES_PER_MEGABYTE;
@@ -54,7 +55,11 @@ export function reviewSubmission(database: LocalDatabase, values: RecordFormValu
   if (new TextEncoder().encode(JSON.stringify(content)).length > MAX_REQUEST_BYTES) {
     throw new UserFacingError(describeFailure('request_too_large'));
   }
-  return [...listContentWarnings(content, values.files), ...listMissingSteps(database, content)];
+  return [
+    ...listContentWarnings(content, values.files),
+    ...listMissingSteps(database, content),
+    ...(hasDanglingLink(database, content) ? [t('records.submission.warnings.linkOmitted')] : []),
+  ];
 }
 
 function createOperation(
@@ -76,8 +81,15 @@ function createRequest(recordId: string, payload: SubmitOperation): OutboxReques
   return { projectId, entityId: recordId, title, payload };
 }
 
+function omitLinks(values: RecordFormValues): RecordFormValues {
+  return { ...values, extra: { ...values.extra, briefingRecordId: null, sourceRecordId: null } };
+}
+
 export function submitDraft(workspace: Workspace, draft: RecordDraft): void {
-  const operation = createOperation(draft, parseContent(draft.values));
+  const { values } = draft;
+  const shouldOmitLinks = hasDanglingLink(workspace.database, parseContent(values));
+  const content = parseContent(shouldOmitLinks ? omitLinks(values) : values);
+  const operation = createOperation(draft, content);
   workspace.enqueueWrite(createRequest(draft.id, operation), transaction =>
     deleteDraft(transaction, 'record', draft.id),
   );

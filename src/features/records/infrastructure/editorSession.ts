@@ -37,7 +37,7 @@ function applySourceRecord(
   values: RecordFormValues,
   sourceRecordId: string,
 ): RecordFormValues {
-  const { record, content: source } = getRecordState(database, sourceRecordId);
+  const { content: source } = getRecordState(database, sourceRecordId);
   if (!source) return values;
   const findings = source.type === 'patrol' ? source.extra.findings : '';
   return {
@@ -45,8 +45,7 @@ function applySourceRecord(
     stakeFrom: source.stakeFrom,
     stakeTo: source.stakeTo,
     description: findings || source.description,
-    // The server refuses a link to a record that it does not have yet.
-    extra: { ...values.extra, sourceRecordId: record?.id ?? null },
+    extra: { ...values.extra, sourceRecordId },
   };
 }
 
@@ -57,7 +56,7 @@ function createInitialValues(
 ): RecordFormValues {
   const { database, serverClock } = workspace;
   const original = preset.copiedRecordId && getRecordState(database, preset.copiedRecordId).content;
-  if (original) return getCopiedValues(original, serverClock.getTimestamp());
+  if (original) return getCopiedValues(original, serverClock.getTimestamp(), author.displayName);
 
   const blankValues = createBlankValues(project.id, type, serverClock.getTimestamp());
   const presetValues = {

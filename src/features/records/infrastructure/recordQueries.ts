@@ -1,4 +1,4 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { AttachedFile, QualityRecord, RecordContent } from '../../../shared/domain/models';
 import { findDraft, type StoredDraft } from '../../../shared/infrastructure/database/draftStore';
@@ -15,8 +15,6 @@ import {
 } from '../../../shared/infrastructure/outbox/outboxStore';
 import { getSubmittedFiles } from '../domain/recordFiles';
 import type { RecordFormValues } from '../domain/recordForm';
-
-const MAX_BRIEFING_CHOICE_COUNT = 300;
 
 /** Everything that the phone holds under one record id. */
 export interface RecordState {
@@ -65,25 +63,4 @@ export function getRecordState(database: LocalDatabase, recordId: string): Recor
     content: record,
     files: record ? getSubmittedFiles(record) : [],
   };
-}
-
-/** Returns the briefings that a first piece can follow, latest first. */
-export function listRecentBriefings(
-  database: LocalDatabase,
-  projectId: string,
-): Pick<RecordSummary, 'id' | 'title' | 'serialNo' | 'teamName' | 'status'>[] {
-  const { id, title, serialNo, teamName, status, type, occurredAt } = recordSummaryTable;
-  return database
-    .select({ id, title, serialNo, teamName, status })
-    .from(recordSummaryTable)
-    .where(
-      and(
-        eq(recordSummaryTable.projectId, projectId),
-        eq(type, 'briefing'),
-        ne(status, 'rejected'),
-      ),
-    )
-    .orderBy(desc(occurredAt))
-    .limit(MAX_BRIEFING_CHOICE_COUNT)
-    .all();
 }

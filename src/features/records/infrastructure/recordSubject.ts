@@ -8,25 +8,23 @@ import { BLANK_EXTRA, type RecordFormValues, type RecordSubject } from '../domai
 import { MAX_TITLE_LENGTH } from '../domain/recordSchemas';
 import { applySuggestions, mergeText, type Suggestions } from '../domain/suggestions';
 import type { TemplateSources } from '../domain/templates';
-import { findApprovedSample, findLatestBriefing } from '../readiness';
+import { findApprovedSample } from '../readiness';
 import { RECORD_TYPE_DEFINITIONS } from '../types/definitions';
+import { suggestBriefingId } from './recordLinks';
 import { findRecordDocument } from './recordQueries';
 
 function findChosenWorkItem(database: LocalDatabase, workItemId: string | null): WorkItem | null {
   return workItemId === null ? null : findWorkItem(database, workItemId);
 }
 
-function getTemplateSources(
-  database: LocalDatabase,
-  { projectId, workItemId, extra }: RecordFormValues,
-): TemplateSources {
+function getTemplateSources(database: LocalDatabase, values: RecordFormValues): TemplateSources {
+  const { projectId, workItemId, extra } = values;
   const sampleSummary = findApprovedSample(database, projectId, extra.workProcess, workItemId);
   const sample = sampleSummary && findRecordDocument(database, sampleSummary.id);
   return {
     process: findWorkProcessByName(database, projectId, extra.workProcess),
     sample: sample?.type === 'firstPiece' ? sample : null,
-    briefingRecordId:
-      findLatestBriefing(database, projectId, extra.workProcess, extra.teamName)?.id ?? null,
+    briefingRecordId: suggestBriefingId(database, values),
   };
 }
 

@@ -1,36 +1,16 @@
 import {
-  createPhone,
   createProjectFixture,
   createRecordContent,
   createSubmitRequest,
-  openTestWorkspace,
   type ProjectFixture,
 } from '../../../../test';
 import type { RecordType } from '../../../shared/domain/models';
-import '../../../shared/i18n/language';
 import type { RecordPreset } from '../../../shared/navigation/routes';
-import { findProject } from '../../projects';
 import type { ExtraValues } from '../domain/recordForm';
 import { canCreateRecord } from '../domain/workflow';
 import { reviewSubmission, submitDraft } from '../infrastructure/draftSubmission';
-import { type EditorRequest, startEditorSession } from '../infrastructure/editorSession';
 import { changeRecordSubject } from '../infrastructure/recordSubject';
-
-const RECORD_ID = '00000000-0000-4000-8000-000000000001';
-
-async function openWorkspace(fixture: ProjectFixture, user = fixture.contractor) {
-  const phone = createPhone(fixture.server, user);
-  const workspace = await openTestWorkspace(phone);
-  const project = findProject(workspace.database, fixture.projectId)!;
-  const startSession = (request: Partial<EditorRequest>) =>
-    startEditorSession(workspace, {
-      project,
-      author: phone.getSession().user,
-      recordId: RECORD_ID,
-      ...request,
-    });
-  return { phone, workspace, startSession };
-}
+import { openEditorWorkspace, RECORD_ID } from './editorSessions';
 
 async function startRecord(
   fixture: ProjectFixture,
@@ -39,10 +19,8 @@ async function startRecord(
   extra: Partial<ExtraValues> = {},
 ) {
   const user = canCreateRecord('contractor', type) ? fixture.contractor : fixture.supervisor;
-  const { workspace, startSession } = await openWorkspace(fixture, user);
-  const session = startSession({ type, preset: { workItemId: fixture.workItem.id, ...preset } });
-  if (session.status === 'blocked') throw new Error(`the editor is blocked: ${session.reason}`);
-  const { initialDraft } = session;
+  const { workspace, startDraft } = await openEditorWorkspace(fixture, user);
+  const initialDraft = startDraft(type, preset);
   const values = { ...initialDraft.values, extra: { ...initialDraft.values.extra, ...extra } };
   return { workspace, values, draft: { ...initialDraft, values } };
 }
@@ -163,6 +141,15 @@ describe('a new record', () => {
     });
   });
 
+  it('names its own author as the briefer of a copied briefing', async () => {
+    const fixture = createProjectFixture();
+    const original = fixture.addRecord('briefing', { extra: { briefer: 'Zhou Ming' } });
+
+    const { values } = await startRecord(fixture, 'briefing', { copiedRecordId: original.id });
+
+    expect(values.extra.briefer).toBe('Li Wei');
+  });
+
   it('carries a patrol’s stakes and findings into an instruction', async () => {
     const fixture = createProjectFixture();
     const patrol = fixture.addRecord('patrol', {
@@ -235,7 +222,7 @@ describe('submitting', () => {
 
 describe('the editor is blocked', () => {
   it('for a role that cannot write the type', async () => {
-    const { startSession } = await openWorkspace(createProjectFixture());
+    const { startSession } = await openEditorWorkspace(createProjectFixture());
 
     expect(startSession({ type: 'patrol' })).toMatchObject({ reason: 'supervisorOnly' });
   });
@@ -243,14 +230,14 @@ describe('the editor is blocked', () => {
   it('in an archived project', async () => {
     const fixture = createProjectFixture();
     fixture.updateProject({ archived: true });
-    const { startSession } = await openWorkspace(fixture);
+    const { startSession } = await openEditorWorkspace(fixture);
 
     expect(startSession({ type: 'briefing' })).toMatchObject({ reason: 'archived' });
   });
 
   it('until the outcome of an interrupted submission is known', async () => {
     const fixture = createProjectFixture();
-    const { phone, workspace, startSession } = await openWorkspace(fixture);
+    const { phone, workspace, startSession } = await openEditorWorkspace(fixture);
     phone.network.dropResponse(/submit$/);
     workspace.enqueueWrite(
       createSubmitRequest(createRecordContent(fixture.workItem, 'briefing'), {

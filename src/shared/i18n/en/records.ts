@@ -261,6 +261,8 @@ export const records = {
       noFirstPiece: 'This work item has no approved first piece.',
       noSample: 'This process has no approved first piece yet.',
       noBriefing: 'No approved briefing is linked to this record.',
+      linkOmitted:
+        'The record that this one follows was refused or deleted, so it won’t be linked. To keep the link, submit that record first.',
       noSignature:
         'Nobody has signed and no sign-in sheet is attached, so this won’t clear the team to start.',
       unsigned_one: '{{count}} attendee hasn’t signed.',

@@ -260,6 +260,7 @@ export const records: Translations['records'] = {
       noFirstPiece: '该工程部位还没有已批准的首件。',
       noSample: '该工序还没有已批准的首件。',
       noBriefing: '本记录未关联已批准的技术交底。',
+      linkOmitted: '所依据的记录上传被拒或已删除，将不作关联。如需保留关联，请先提交该记录。',
       noSignature: '无人签字，也未附签到表，班组不能据此开工。',
       unsigned_one: '{{count}} 人尚未签字。',
       unsigned_other: '{{count}} 人尚未签字。',

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../../shared/application/useLocalQuery';
 import { Section } from '../../../../shared/ui';
-import { RecordLinkCard } from '../../../records';
-import { listRaisedInstructionIds } from '../../infrastructure/detailQueries';
+import { listRaisedInstructionIds, RecordLinkCard } from '../../../records';
 
 export function RaisedInstructions({ recordId }: { recordId: string }): ReactElement | null {
   const { t } = useTranslation();

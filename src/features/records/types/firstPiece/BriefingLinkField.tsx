@@ -9,7 +9,7 @@ import { ChoiceSheet, Text, TextButton, useSheet } from '../../../../shared/ui';
 import type { FieldBinding } from '../../components/editor/EditorForm';
 import { RecordLinkCard } from '../../components/RecordLinkCard';
 import { getStatusLabel } from '../../domain/recordLabels';
-import { listRecentBriefings } from '../../infrastructure/recordQueries';
+import { listRecentBriefings } from '../../infrastructure/recordLinks';
 
 /** The briefing that a first piece follows. It is absent while the project has none. */
 export const BriefingLinkField = memo(function BriefingLinkField({
@@ -25,10 +25,14 @@ export const BriefingLinkField = memo(function BriefingLinkField({
   );
   if (value === null && briefings.length === 0) return null;
 
-  const choices = briefings.map(({ id, title, serialNo, teamName, status }) => ({
+  const choices = briefings.map(({ id, title, serialNo, teamName, status, outboxState }) => ({
     value: id,
     label: title,
-    description: [serialNo, teamName, getStatusLabel('briefing', status)]
+    description: [
+      serialNo,
+      teamName,
+      outboxState ? t(`sync.states.${outboxState}`) : getStatusLabel('briefing', status),
+    ]
       .filter(Boolean)
       .join(' · '),
   }));
