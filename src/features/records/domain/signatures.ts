@@ -3,11 +3,14 @@ import type { ApiSchemas } from '../../../shared/domain/models';
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
-type BriefingExtra = ApiSchemas['BriefingExtra'];
-type BriefingText = Pick<
-  BriefingExtra,
-  'topic' | 'method' | 'qualityRequirements' | 'safetyMeasures'
->;
+type BriefingTextKey = 'topic' | 'method' | 'qualityRequirements' | 'safetyMeasures';
+
+/** A briefing's content or its form values. */
+interface Briefing<ExtraKey extends keyof ApiSchemas['BriefingExtra']> {
+  description: string;
+  extra: Pick<ApiSchemas['BriefingExtra'], ExtraKey>;
+}
+
 export type Signature = ApiSchemas['Signature'];
 
 export interface Attendee {
@@ -18,13 +21,10 @@ export interface Attendee {
 }
 
 /** Returns the 32-bit FNV-1a hash, over UTF-16 code units, of the text that an attendee signs. */
-export function hashBriefingText({
-  topic,
-  method,
-  qualityRequirements,
-  safetyMeasures,
-}: BriefingText): string {
-  const text = [topic, method, qualityRequirements, safetyMeasures]
+export function hashBriefingText({ description, extra }: Briefing<BriefingTextKey>): string {
+  // Without a method, the description is where the author writes what was briefed.
+  const method = extra.method.trim() || description;
+  const text = [extra.topic, method, extra.qualityRequirements, extra.safetyMeasures]
     .map(part => part.trim())
     .join('\n');
   let hash = FNV_OFFSET_BASIS;
@@ -36,13 +36,12 @@ export function hashBriefingText({
 
 /** Pairs each attendee with their signature. Someone who signed is listed even if not named. */
 export function listAttendees(
-  briefing: BriefingText & Pick<BriefingExtra, 'attendees' | 'signatures'>,
+  briefing: Briefing<BriefingTextKey | 'attendees' | 'signatures'>,
 ): Attendee[] {
+  const { attendees, signatures } = briefing.extra;
   const textHash = hashBriefingText(briefing);
-  const signaturesByName = new Map(
-    briefing.signatures.map(signature => [signature.attendee, signature]),
-  );
-  return [...new Set([...briefing.attendees, ...signaturesByName.keys()])].map(name => {
+  const signaturesByName = new Map(signatures.map(signature => [signature.attendee, signature]));
+  return [...new Set([...attendees, ...signaturesByName.keys()])].map(name => {
     const signature = signaturesByName.get(name) ?? null;
     return {
       name,

@@ -23,13 +23,13 @@ function describeCount(warning: CountedWarning, items: unknown[]): string[] {
 }
 
 export function listSigningWarnings(
-  { extra }: RecordContent<'briefing'>,
+  briefing: RecordContent<'briefing'>,
   files: AttachedFile[],
 ): string[] {
-  if (extra.signatures.length === 0) {
+  if (briefing.extra.signatures.length === 0) {
     return files.length === 0 ? [t('records.submission.warnings.noSignature')] : [];
   }
-  const attendees = listAttendees(extra);
+  const attendees = listAttendees(briefing);
   return [
     ...describeCount(
       'unsigned',

@@ -37,10 +37,15 @@ export async function submitRecord(): Promise<void> {
   await pressButton('Submit for approval');
 }
 
-export async function drawSignature(): Promise<void> {
+/** A touch at (`x`, `y`) on a pad whose top left corner is at (16, 400) on the screen. */
+export function createTouchEvent(x: number, y: number, identifier = '0') {
+  return { nativeEvent: { identifier, locationX: x, locationY: y, pageX: 16 + x, pageY: 400 + y } };
+}
+
+export async function drawSignature(moves = [createTouchEvent(120.4, 30)]): Promise<void> {
   const pad = screen.getByLabelText('Signature pad');
   await flushUpdates(() => {
-    fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 20, locationY: 100 } });
-    fireEvent(pad, 'responderMove', { nativeEvent: { locationX: 120.4, locationY: 30 } });
+    fireEvent(pad, 'responderGrant', createTouchEvent(20, 100));
+    for (const move of moves) fireEvent(pad, 'responderMove', move);
   });
 }

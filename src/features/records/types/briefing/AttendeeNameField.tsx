@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../../shared/domain/limits';
 import { isSameName } from '../../../../shared/domain/names';
 import { InputKey, TextField } from '../../../../shared/ui';
+import type { FieldBinding } from '../../components/editor/EditorForm';
 
-interface AttendeeNameFieldProps {
+interface AttendeeNameFieldProps extends FieldBinding {
   listedNames: string[];
   listError?: string;
   onAdd: (name: string) => void;
@@ -15,14 +16,18 @@ interface AttendeeNameFieldProps {
 
 /** Adds the typed name on the return key, on the plus key, and when the field loses focus. */
 export function AttendeeNameField({
+  path,
+  value: text,
+  error,
+  setFieldValue,
   listedNames,
   listError,
   onAdd,
 }: AttendeeNameFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
   const [duplicateName, setDuplicateName] = useState<string | null>(null);
   const name = text.trim();
+  const setText = (nextText: string): unknown => setFieldValue(path, nextText);
 
   const addName = (): void => {
     if (name === '') return;
@@ -47,7 +52,9 @@ export function AttendeeNameField({
       returnKeyType="next"
       submitBehavior="submit"
       value={text}
-      error={name === duplicateName ? t('briefing.attendees.duplicate', { name }) : listError}
+      error={
+        name === duplicateName ? t('briefing.attendees.duplicate', { name }) : (error ?? listError)
+      }
       onChangeText={setText}
       onSubmitEditing={addName}
       onBlur={addName}

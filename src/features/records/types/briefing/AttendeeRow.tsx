@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, IconButton, Text, Touchable } from '../../../../shared/ui';
+import { Avatar, CardSegment, IconButton, Text, Touchable } from '../../../../shared/ui';
 import { SignatureImage } from '../../components/SignatureImage';
 import type { Attendee } from '../../domain/signatures';
 
@@ -11,6 +11,7 @@ const SIGNATURE_WIDTH = 76;
 
 interface AttendeeRowProps extends Attendee {
   index: number;
+  isLast: boolean;
   trade: string;
   onSign: (index: number) => void;
   onRemove: (name: string, hasSigned: boolean) => void;
@@ -21,45 +22,48 @@ export const AttendeeRow = memo(function AttendeeRow({
   signature,
   isSignatureOutdated,
   index,
+  isLast,
   trade,
   onSign,
   onRemove,
 }: AttendeeRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center">
-      <Touchable
-        aria-label={t('briefing.attendees.signAs', { name })}
-        onPress={() => onSign(index)}
-        className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-3.5"
-      >
-        <Avatar name={name} tone={signature ? 'green' : 'blue'} />
-        <View className="flex-1">
-          <Text variant="rowTitle" numberOfLines={2}>
-            {name}
-          </Text>
-          {trade ? <Text variant="secondary">{trade}</Text> : null}
-          {isSignatureOutdated && (
-            <Text variant="caption" color="amber">
-              {t('briefing.outdatedSignature')}
+    <CardSegment isFirst={index === 0} isLast={isLast}>
+      <View className="flex-row items-center">
+        <Touchable
+          aria-label={t('briefing.attendees.signAs', { name })}
+          onPress={() => onSign(index)}
+          className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-3.5"
+        >
+          <Avatar name={name} tone={signature ? 'green' : 'blue'} />
+          <View className="flex-1">
+            <Text variant="rowTitle" numberOfLines={2}>
+              {name}
+            </Text>
+            {trade ? <Text variant="secondary">{trade}</Text> : null}
+          </View>
+          {signature ? (
+            <SignatureImage signature={signature} width={SIGNATURE_WIDTH} />
+          ) : (
+            <Text variant="labelStrong" color="blue">
+              {t('briefing.attendees.sign')}
             </Text>
           )}
-        </View>
-        {signature ? (
-          <SignatureImage signature={signature} width={SIGNATURE_WIDTH} />
-        ) : (
-          <Text variant="labelStrong" color="blue">
-            {t('briefing.attendees.sign')}
-          </Text>
-        )}
-      </Touchable>
-      <IconButton
-        icon={X}
-        iconSize={18}
-        color="muted-foreground"
-        label={t('briefing.attendees.remove', { name })}
-        onPress={() => onRemove(name, signature !== null)}
-      />
-    </View>
+        </Touchable>
+        <IconButton
+          icon={X}
+          iconSize={18}
+          color="muted-foreground"
+          label={t('briefing.attendees.remove', { name })}
+          onPress={() => onRemove(name, signature !== null)}
+        />
+      </View>
+      {isSignatureOutdated && (
+        <Text variant="caption" color="amber" className="bg-amber-fill px-3.5 py-1">
+          {t('briefing.outdatedSignature')}
+        </Text>
+      )}
+    </CardSegment>
   );
 });

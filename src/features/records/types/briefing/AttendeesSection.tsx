@@ -3,18 +3,17 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import {
   Button,
   ConfirmSheet,
   getFieldError,
-  ListCard,
   ProgressTrack,
   Section,
   useSheet,
 } from '../../../../shared/ui';
-import type { SectionProps } from '../../components/editor/EditorForm';
+import { bindField, type SectionProps } from '../../components/editor/EditorForm';
 import { findNextSignerIndex } from '../../domain/signatures';
 import { AttendeeNameField } from './AttendeeNameField';
 import { AttendeeRow } from './AttendeeRow';
@@ -63,18 +62,19 @@ export function AttendeesSection({ form }: SectionProps): ReactElement {
         />
       )}
       {totalCount > 0 && (
-        <ListCard>
+        <View>
           {attendees.map((attendee, index) => (
             <AttendeeRow
               key={attendee.name}
               {...attendee}
               index={index}
+              isLast={index === totalCount - 1}
               trade={attendee.signature?.trade || getTrade(attendee.name)}
               onSign={startSigning}
               onRemove={requestRemoval}
             />
           ))}
-        </ListCard>
+        </View>
       )}
       {unlistedNames.length > 0 && (
         <Button
@@ -88,6 +88,7 @@ export function AttendeesSection({ form }: SectionProps): ReactElement {
         />
       )}
       <AttendeeNameField
+        {...bindField(form, 'extra.pendingAttendee')}
         listedNames={extra.attendees}
         listError={getFieldError(form.errors, 'extra.attendees')}
         onAdd={name => addAttendees([name])}

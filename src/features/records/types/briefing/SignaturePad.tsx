@@ -1,6 +1,6 @@
 import { type Dispatch, type ReactElement, type SetStateAction, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent, type NativeTouchEvent, View } from 'react-native';
 
 import { Text, TextButton } from '../../../../shared/ui';
 import { SignatureInk } from '../../components/SignatureImage';
@@ -16,31 +16,42 @@ const INK_WIDTH = 2.4;
 
 interface SignaturePadProps {
   strokes: Stroke[];
+  /** Whether saving replaces an earlier signature. */
+  isReplacing: boolean;
   onChange: Dispatch<SetStateAction<Stroke[]>>;
 }
 
-export function SignaturePad({ strokes, onChange }: SignaturePadProps): ReactElement {
+/** On Android, a moving touch's own location is relative to whichever view is under the finger. */
+function getPadPoint(touch: NativeTouchEvent, firstTouch: NativeTouchEvent): Point {
+  return {
+    x: firstTouch.locationX + touch.pageX - firstTouch.pageX,
+    y: firstTouch.locationY + touch.pageY - firstTouch.pageY,
+  };
+}
+
+export function SignaturePad({ strokes, isReplacing, onChange }: SignaturePadProps): ReactElement {
   const { t } = useTranslation();
   const padWidth = useRef(SIGNATURE_SIZE.width);
+  const firstTouch = useRef<NativeTouchEvent | null>(null);
 
-  const getPoint = ({ nativeEvent }: GestureResponderEvent): Point =>
-    scaleToSignature({ x: nativeEvent.locationX, y: nativeEvent.locationY }, padWidth.current);
-
-  const startStroke = (event: GestureResponderEvent): void => {
-    const point = getPoint(event);
+  const startStroke = ({ nativeEvent: touch }: GestureResponderEvent): void => {
+    firstTouch.current = { ...touch };
+    const point = scaleToSignature(getPadPoint(touch, touch), padWidth.current);
     onChange(current => [...current, [point]]);
   };
 
-  const extendStroke = (event: GestureResponderEvent): void => {
-    const point = getPoint(event);
+  const extendStroke = ({ nativeEvent: touch }: GestureResponderEvent): void => {
+    // A second finger, such as the thumb that holds the phone, draws nothing.
+    if (!firstTouch.current || touch.identifier !== firstTouch.current.identifier) return;
+    const point = scaleToSignature(getPadPoint(touch, firstTouch.current), padWidth.current);
     onChange(current => [...current.slice(0, -1), [...(current.at(-1) ?? []), point]]);
   };
 
   return (
     <View className="w-full max-w-[480px] self-center overflow-hidden rounded-card border border-border bg-background">
       <View className="min-h-touch flex-row items-center justify-between gap-3 px-3.5">
-        <Text variant="secondary" className="shrink">
-          {t('briefing.signing.padHint')}
+        <Text variant="secondary" color={isReplacing ? 'amber' : undefined} className="shrink">
+          {t(isReplacing ? 'briefing.signing.replaceHint' : 'briefing.signing.padHint')}
         </Text>
         <TextButton
           label={t('briefing.signing.clear')}

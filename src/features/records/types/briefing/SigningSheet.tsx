@@ -33,6 +33,7 @@ export function SigningSheet({
   const [index, setIndex] = useState(initialIndex);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const name = attendees[index]?.name ?? '';
+  const hasSignature = hasEnoughInk(strokes);
   const nextIndex = findNextSignerIndex(attendees, index + 1);
   const position = t('briefing.signing.position', {
     number: index + 1,
@@ -60,19 +61,28 @@ export function SigningSheet({
       message={[getTrade(name), teamName, position].filter(text => text !== '').join(' · ')}
       footer={
         <View className="flex-row gap-2.5">
-          <Button variant="secondary" label={t('briefing.signing.skip')} onPress={showNextSigner} />
+          <Button
+            variant="secondary"
+            label={t('briefing.signing.skip')}
+            isDisabled={hasSignature}
+            onPress={showNextSigner}
+          />
           <Button
             className="flex-1"
             icon={nextIndex === null ? Check : ArrowRight}
             label={t(`briefing.signing.${nextIndex === null ? 'saveAndFinish' : 'saveAndNext'}`)}
-            isDisabled={!hasEnoughInk(strokes)}
+            isDisabled={!hasSignature}
             onPress={saveSignature}
           />
         </View>
       }
     >
-      <Text>{t('briefing.signing.statement')}</Text>
-      <SignaturePad strokes={strokes} onChange={setStrokes} />
+      <Text>{t('briefing.signing.statement', { name })}</Text>
+      <SignaturePad
+        strokes={strokes}
+        isReplacing={isVisible && Boolean(attendees[index]?.signature)}
+        onChange={setStrokes}
+      />
     </Sheet>
   );
 }

@@ -18,18 +18,24 @@ import { BriefingFields, BriefingTextSection } from './BriefingFields';
 export const briefing: RecordTypeDefinition<'briefing'> = {
   schema: commonRecordSchema.safeExtend({
     type: z.literal('briefing'),
-    extra: z.object({
-      level: z.enum(['project', 'section', 'team']).nullable(),
-      workProcess: nameSchema,
-      teamName: nameSchema,
-      briefer: nameSchema,
-      topic: longTextSchema,
-      method: longTextSchema,
-      qualityRequirements: longTextSchema,
-      safetyMeasures: longTextSchema,
-      attendees: createListSchema(z.string()),
-      signatures: z.array(z.custom<Signature>()),
-    }),
+    extra: z
+      .object({
+        level: z.enum(['project', 'section', 'team']).nullable(),
+        workProcess: nameSchema,
+        teamName: nameSchema,
+        briefer: nameSchema,
+        topic: longTextSchema,
+        method: longTextSchema,
+        qualityRequirements: longTextSchema,
+        safetyMeasures: longTextSchema,
+        attendees: createListSchema(z.string()),
+        signatures: z.array(z.custom<Signature>()),
+        pendingAttendee: z
+          .string()
+          .trim()
+          .max(0, { error: () => t('briefing.attendees.notAdded') }),
+      })
+      .transform(({ pendingAttendee, ...extra }) => extra),
   }),
   getInitialExtra: (_project, author) => ({ level: 'team', briefer: author.displayName }),
   getTemplate: ({ process }) => ({
@@ -67,7 +73,7 @@ export const briefing: RecordTypeDefinition<'briefing'> = {
         kind: 'attendees',
         key: 'attendees',
         label: t('records.sections.attendees'),
-        items: listAttendees(extra),
+        items: listAttendees(content),
       },
     ];
   },

@@ -62,14 +62,14 @@ export function useAttendees({ values, setFieldValue }: EditorForm): AttendeeLis
       trade: getTrade(name),
       path,
       signedAt: serverClock.getTimestamp(),
-      textHash: hashBriefingText(extra),
+      textHash: hashBriefingText(values),
     };
     const otherSignatures = extra.signatures.filter(({ attendee }) => attendee !== name);
     setFieldValue('extra.signatures', [...otherSignatures, signature]);
   };
 
   return {
-    attendees: listAttendees(extra),
+    attendees: listAttendees(values),
     unlistedNames: [...workersByKey]
       .filter(([key]) => !attendeeKeys.has(key))
       .map(([, worker]) => worker.name),
