@@ -132,6 +132,7 @@ test('supervision editors', async ({ openPhone, t, captureScreen }) => {
 
   await openNewRecord(phone, t, 'standby');
   await chooseInField(phone, t('workItems.fieldLabel'), 'Pier columns');
+  await captureScreen(phone, 'record-editor--standby-not-started');
   await phone.tapButton(t('supervision.startNow'));
   await captureScreen(phone, 'record-editor--standby');
   await phone.tapButton(t('common.close'));
