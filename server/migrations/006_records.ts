@@ -52,6 +52,8 @@ export async function up(knex: Knex): Promise<void> {
     create index on quality_records (project_id, sequence_number);
     create index on quality_records (project_id, type, sequence_number);
     create index on quality_records (project_id, status, sequence_number);
+    create index on quality_records (project_id, team_key);
+    create index on quality_records (project_id, process_key);
     create index on quality_records (work_item_id);
     create index on quality_records (briefing_record_id) where briefing_record_id is not null;
     create index on quality_records (sample_record_id) where sample_record_id is not null;
@@ -129,13 +131,22 @@ export async function up(knex: Knex): Promise<void> {
     language plpgsql security definer set search_path = '' as $$
     declare
       old_key text := app.get_name_key(old.name);
+      record_count integer;
     begin
-      if old_key is distinct from app.get_name_key(new.name) and exists (
-        select from public.quality_records
-        where project_id = old.project_id
-          and status <> 'draft'
-          and old_key = case tg_table_name when 'work_teams' then team_key else process_key end
-      ) then
+      if old_key = app.get_name_key(new.name) then
+        return null;
+      end if;
+
+      -- With EXISTS the planner expects an early match, and scans every project's records.
+      if tg_table_name = 'work_teams' then
+        select count(*) into record_count from public.quality_records
+        where project_id = old.project_id and team_key = old_key and status <> 'draft';
+      else
+        select count(*) into record_count from public.quality_records
+        where project_id = old.project_id and process_key = old_key and status <> 'draft';
+      end if;
+
+      if record_count > 0 then
         perform app.raise_error('name_in_use', format('a submitted record uses name %L', old.name));
       end if;
       return null;

@@ -13,8 +13,7 @@ export default async function createTemplateDatabase(project) {
     const databaseNames = await withOwnerDatabase('postgres', database =>
       database('pg_database').whereLike('datname', `${templateName}%`).pluck('datname'),
     );
-    for (const databaseName of databaseNames) {
-      await dropDatabase(databaseName);
-    }
+    // Each drop forces a checkpoint. In sequence, the first would write all the others to disk.
+    await Promise.all(databaseNames.map(dropDatabase));
   };
 }
