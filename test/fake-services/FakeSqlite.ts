@@ -57,4 +57,11 @@ export class FakeSqlite {
     );
     this.databaseByName.clear();
   }
+
+  /** Like `detachClients`, but frees their memory, so that their later statements throw. */
+  closeClients(): void {
+    const databases = [...this.databaseByName.values()];
+    this.detachClients();
+    databases.forEach(database => database.close());
+  }
 }

@@ -27,9 +27,12 @@ import {
 import { createJpegBytes } from '../../support/sampleFiles';
 import type { ContractServer } from './servers';
 
-export type ContractProject = Awaited<ReturnType<typeof createContractProject>>;
+type ProjectServer = Pick<ContractServer, 'handleRequest' | 'signIn'>;
 
-async function createUser(server: ContractServer, canCreateProjects = false) {
+export type ContractProject = Awaited<ReturnType<typeof createContractProject<ContractServer>>>;
+export type ContractUser = Awaited<ReturnType<typeof createUser>>;
+
+async function createUser(server: ProjectServer, canCreateProjects = false) {
   const user = await server.signIn(`${randomUUID()}@example.com`, { canCreateProjects });
 
   async function call<Id extends OperationId>(
@@ -73,7 +76,7 @@ async function createUser(server: ContractServer, canCreateProjects = false) {
 }
 
 /** Builds a project through the API alone, so that it works on either server. */
-export async function createContractProject(server: ContractServer) {
+export async function createContractProject<Server extends ProjectServer>(server: Server) {
   const projectId: string = randomUUID();
   const admin = await createUser(server, true);
   const project = await admin.call('saveProject', {

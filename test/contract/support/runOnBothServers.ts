@@ -39,7 +39,7 @@ function normalizeResponses(responses: object[]): unknown {
 
 async function runScenario(server: ContractServer, scenario: Scenario) {
   const responses: object[] = [];
-  const project = await createContractProject({
+  const project = await createContractProject<ContractServer>({
     signIn: (email, profile) => server.signIn(email, profile),
     getSignInCode: email => server.getSignInCode(email),
     async handleRequest(request) {

@@ -2,6 +2,7 @@ import type { Session } from '../../../src/shared/domain/models';
 import { FakeServer, type TestUser } from '../../fake-server/FakeServer';
 import type { HttpRequest, HttpResponse, HttpServer } from '../../fake-server/http';
 import { readOperationResponse } from '../../fake-server/operationMessages';
+import { sendHttpRequest } from '../../real-server/sendHttpRequest';
 
 /** What the fake server and the real one's dev entry both offer. */
 export interface ContractServer extends HttpServer {
@@ -9,24 +10,8 @@ export interface ContractServer extends HttpServer {
   getSignInCode(email: string): string | Promise<string>;
 }
 
-function createFormData({ file, ...fields }: Record<string, unknown>): FormData {
-  const formData = new FormData();
-  Object.entries(fields).forEach(([name, value]) => formData.append(name, String(value)));
-  formData.append('file', new Blob([file as BlobPart]));
-  return formData;
-}
-
-async function handleRequest({ method, url, headers, body }: HttpRequest): Promise<HttpResponse> {
-  const content = body?.file
-    ? { headers, body: createFormData(body) }
-    : { headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
-  const response = await fetch(process.env.REAL_SERVER_URL + url, { method, ...content });
-  const isFile = response.headers.get('content-type')?.includes('json') === false;
-  return {
-    status: response.status,
-    headers: Object.fromEntries(response.headers),
-    body: isFile ? new Uint8Array(await response.arrayBuffer()) : await response.text(),
-  };
+function handleRequest(request: HttpRequest): Promise<HttpResponse> {
+  return sendHttpRequest(String(process.env.REAL_SERVER_URL), request);
 }
 
 export const realServer: ContractServer = {
