@@ -56,7 +56,7 @@ it('stops at the next step when it is aborted', async () => {
   });
 
   await expect(generation).rejects.toThrow('aborted');
-  expect(phone.network.listRequests(/attachments/)).toHaveLength(2);
+  expect(phone.network.listRequests(/attachments/)).toHaveLength(1);
 });
 
 it('fails, instead of leaving photos out, when the storage is full', async () => {
