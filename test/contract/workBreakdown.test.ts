@@ -103,6 +103,27 @@ const CASES: ContractCase[] = [
     },
   ],
   [
+    'a new name for a process that a team and a work item name',
+    'success',
+    async ({ admin, projectId, workItem }) => {
+      const process = await admin.call('saveWorkProcess', {
+        id: randomUUID(),
+        body: { projectId, name: 'Fil' },
+      });
+      await admin.call('saveWorkItem', {
+        id: workItem.id,
+        body: { ...workItem, workProcess: 'fil' },
+      });
+      await admin.call('saveWorkTeam', {
+        id: randomUUID(),
+        body: { projectId, name: 'Team 1', workProcesses: ['Fil', 'Paving'] },
+      });
+      await admin.call('saveWorkProcess', { id: process.id, body: { ...process, name: 'Fill' } });
+      await admin.call('listWorkTeams', { id: projectId });
+      await admin.call('listWorkItems', { id: projectId });
+    },
+  ],
+  [
     'a process from a contractor',
     'forbidden',
     ({ contractor, projectId }) =>

@@ -1,4 +1,4 @@
-import type { Role } from '../../../src/shared/domain/models';
+import type { Role, WorkProcess } from '../../../src/shared/domain/models';
 import { isSameName } from '../../../src/shared/domain/names';
 import { getProcessName, getTeamName } from '../../../src/shared/domain/recordFields';
 import { requireRole } from '../access';
@@ -47,6 +47,29 @@ function createNextRow<Body extends NamedRow>(
   return { ...body, id, version };
 }
 
+function renameProcessReferences(
+  call: Call,
+  oldName: string,
+  { projectId, name }: WorkProcess,
+): void {
+  const isOldName = (processName: string): boolean => isSameName(processName, oldName);
+  for (const workItem of listRows(call, 'workItem', projectId)) {
+    if (!isOldName(workItem.workProcess)) continue;
+    saveRow(call, 'workItem', { ...workItem, workProcess: name, version: workItem.version + 1 });
+  }
+  for (const team of listRows(call, 'workTeam', projectId)) {
+    if (!team.workProcesses.some(isOldName)) continue;
+    const otherNames = team.workProcesses.filter(
+      other => !isOldName(other) && !isSameName(other, name),
+    );
+    saveRow(call, 'workTeam', {
+      ...team,
+      workProcesses: [...otherNames, name],
+      version: team.version + 1,
+    });
+  }
+}
+
 function deleteNamedRow(call: Call, entity: NamedEntity): void {
   const row = requireRow(call, entity, EDITOR_ROLES[entity]);
   checkNameUnused(call, entity, row);
@@ -58,6 +81,11 @@ export const teamAndProcessHandlers: Handlers = {
   saveWorkTeam: call => saveRow(call, 'workTeam', createNextRow(call, 'workTeam')),
   deleteWorkTeam: call => deleteNamedRow(call, 'workTeam'),
   listWorkProcesses: call => listProjectRows(call, 'workProcess'),
-  saveWorkProcess: call => saveRow(call, 'workProcess', createNextRow(call, 'workProcess')),
+  saveWorkProcess(call) {
+    const oldName = call.state.workProcess.get(call.id)?.name;
+    const process = saveRow(call, 'workProcess', createNextRow(call, 'workProcess'));
+    if (oldName && oldName !== process.name) renameProcessReferences(call, oldName, process);
+    return process;
+  },
   deleteWorkProcess: call => deleteNamedRow(call, 'workProcess'),
 };

@@ -1,8 +1,8 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import type { RecordType, WorkProcess } from '../../../shared/domain/models';
+import type { WorkProcess } from '../../../shared/domain/models';
 import { compareNames, getNameKey, isSameName } from '../../../shared/domain/names';
-import { TEAM_RECORD_TYPES } from '../../../shared/domain/recordFields';
+import { CONTRACTOR_TYPES } from '../../../shared/domain/recordFields';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
   recordSummaryTable,
@@ -12,15 +12,6 @@ import {
   applyQueuedWrites,
   type WithOutboxState,
 } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
-
-/** The index on the process starts with the record type. */
-const PROCESS_RECORD_TYPES: RecordType[] = [
-  ...TEAM_RECORD_TYPES,
-  'inspectionRequest',
-  'concealedWork',
-  'qualityCheck',
-  'completionTest',
-];
 
 /** Returns the project's processes by name, archived ones included. */
 export function listWorkProcesses(
@@ -59,7 +50,8 @@ export function isProcessNameInUse(
     .where(
       and(
         eq(recordSummaryTable.projectId, projectId),
-        inArray(type, PROCESS_RECORD_TYPES),
+        // The index on the process starts with the record type.
+        inArray(type, CONTRACTOR_TYPES),
         eq(processKey, getNameKey(name)),
       ),
     )

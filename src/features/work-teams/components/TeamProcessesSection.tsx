@@ -21,7 +21,7 @@ export function TeamProcessesSection({
   if (!processes) return null;
 
   const activeNames = processes.filter(process => !process.archived).map(process => process.name);
-  // A process that was since archived, renamed or deleted stays visible so that it can be removed.
+  // A process that was since archived or deleted stays visible so that it can be removed.
   const unlistedNames = form.initialValues.workProcesses.filter(
     name => !activeNames.some(activeName => isSameName(activeName, name)),
   );

@@ -15,7 +15,7 @@ export const workProcesses = {
   saved: 'Process saved',
   briefing: 'Briefing text',
   notAllowed: 'Admins and supervisors keep the processes of an active project.',
-  renameWarning: 'Teams and work items that name “{{name}}” will need to choose it again.',
+  renameWarning: 'Teams and work items that name “{{name}}” get the new name too.',
   empty: {
     title: 'No work processes yet',
     hint: 'A process fills new records with its briefing text, checklist and limits.',

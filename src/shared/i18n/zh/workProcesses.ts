@@ -16,7 +16,7 @@ export const workProcesses: Translations['workProcesses'] = {
   saved: '工序已保存',
   briefing: '交底内容',
   notAllowed: '只有管理员和监理可以维护在建项目的工序。',
-  renameWarning: '已选用“{{name}}”的班组和工程部位需要重新选择此工序。',
+  renameWarning: '已选用“{{name}}”的班组和工程部位将同步改用新名称。',
   empty: { title: '暂无施工工序', hint: '选择工序后，新记录会自动填入交底内容、检查要点和限值。' },
   blank: { title: '目前只有名称', hint: '尚无可填入新记录的交底内容、检查要点或限值。' },
   missing: { title: '工序不存在', hint: '该工序已从项目中删除。' },
