@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { getColumnNumber, type CellValue, type Sheet } from './cells.js';
+import { getColumnNumber, type Sheet } from './cells.js';
 import { createFileError, InvalidFileError } from './errors.js';
 import { MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELL_COUNT } from './limits.js';
 import { applyPaddingFormats, readPaddingFormats } from './numberFormats.js';
@@ -83,7 +83,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     }
     // Repacked without compression, so that the library reads only what was measured.
     const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as CellValue[][] }));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
   } catch (error) {
     throw error instanceof InvalidFileError ? error : createFileError('workbook_invalid');
   }
