@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Services } from '../services.js';
 import { runAsCaller, type CallerContext } from './authentication.js';
 import { runIdempotently } from './idempotency.js';
+import { JsonText } from './jsonText.js';
 import { parseInput } from './validation.js';
 
 /** The one declaration that gives a route its validation, its handler's types and its OpenAPI. */
@@ -48,7 +49,9 @@ export function parseRouteInput<Params, Query, Body>(
 }
 
 export function sendResult(response: Response, operation: Operation, result: unknown): void {
-  if (operation.response) {
+  if (result instanceof JsonText) {
+    response.type('json').send(result.text);
+  } else if (operation.response) {
     response.json(result);
   } else {
     response.status(204).end();
@@ -61,7 +64,7 @@ export function sendResult(response: Response, operation: Operation, result: unk
  */
 export function defineRoute<Params, Query, Body, Result = void>(
   definition: Operation<Params, Query, Body, Result> & {
-    handle: Handler<RouteInput<Params, Query, Body> & CallerContext, Result>;
+    handle: Handler<RouteInput<Params, Query, Body> & CallerContext, Result | JsonText>;
   },
 ): Route {
   return {

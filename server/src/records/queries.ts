@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 import { ATTACHMENT_JSON } from '../attachments/queries.js';
 import { selectPage } from '../database/pagination.js';
 import { requireRow } from '../database/rows.js';
-import type { Page } from '../http/pageSchemas.js';
+import { JsonText } from '../http/jsonText.js';
 import { requireRole } from '../members/roles.js';
 import type { QualityRecord, RecordListQuery } from './schemas.js';
 
@@ -71,23 +71,31 @@ export async function getRecord(transaction: Knex.Transaction, id: string): Prom
   return requireRow(records, 'record', id);
 }
 
+/** Passes PostgreSQL's JSON through: parsing and serializing it again is most of a page's cost. */
 export async function listRecords(
   transaction: Knex.Transaction,
   projectId: string,
   query: RecordListQuery,
-): Promise<Page<QualityRecord>> {
-  const records = selectRecords(transaction).where('project_id', projectId);
+): Promise<JsonText> {
+  const records = transaction('quality_records')
+    .select(
+      transaction.raw(
+        `(select to_json(record)::text from (select ${RECORD_COLUMNS}) as record) as json`,
+      ),
+    )
+    .where('project_id', projectId);
   if (query.type) {
     records.where('type', query.type);
   }
   if (query.status) {
     records.whereIn('status', query.status);
   }
-  const page = await selectPage<QualityRecord>(records, query, 'desc');
+  const page = await selectPage<{ json: string }>(records, query, 'desc');
 
   // A visible row proves membership, which saves this frequent route a round trip.
   if (page.items.length === 0) {
     await requireRole(transaction, projectId);
   }
-  return page;
+  const itemsJson = page.items.map(item => item.json).join(',');
+  return new JsonText(`{"items":[${itemsJson}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
 }
