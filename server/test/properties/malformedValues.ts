@@ -39,6 +39,15 @@ const VALUES_BY_FORMAT = {
   'date-time': fc.tuple(malformedDate, malformedTime).map(parts => parts.join('')),
 };
 
+/** Values of the right JSON type that PostgreSQL rejects. */
+const UNSTORABLE_VALUES_BY_FORMAT = {
+  string: ['a\0', 'a\ud83d'],
+  integer: [0.5, 2 ** 31],
+  uuid: ['not-a-uuid'],
+  date: ['0000-01-01'],
+  'date-time': ['0000-01-01T00:00:00Z'],
+};
+
 /** Half of the values have the field's own type, since only those get as far as the database. */
 function generateJsonValue(schema) {
   const anyValue = fc.oneof(fc.constant(undefined), malformedText, fc.jsonValue({ maxDepth: 2 }));
@@ -56,24 +65,26 @@ function generateDamagedFile(file) {
     });
 }
 
-/** Returns values for one field of `request` that an HTTP client is able to send there. */
-export function generateMalformedValue({ path: [location], schema }, request) {
-  switch (location) {
-    case 'file':
-      return generateDamagedFile(request.file);
-    case 'token':
-    case 'headers':
-      return fc.string({ maxLength: 300, size: 'max' });
-    case 'id':
-    case 'query':
-      return generateJsonValue(schema).map(convertToText);
-    default:
-      return request.file
-        ? generateJsonValue(schema).map(convertToText)
-        : generateJsonValue(schema);
-  }
-}
-
 function convertToText(value) {
   return typeof value === 'string' ? value.toWellFormed() : (JSON.stringify(value) ?? '');
+}
+
+/**
+ * Returns values that an HTTP client is able to send in one field of `request`: an `arbitrary`,
+ * and the `examples` that every run tries, whatever its seed.
+ */
+export function getMalformedValues({ path: [location], schema }, request) {
+  if (location === 'file') {
+    return { arbitrary: generateDamagedFile(request.file), examples: [Buffer.alloc(0)] };
+  }
+  if (location === 'token' || location === 'headers') {
+    return { arbitrary: fc.string({ maxLength: 300, size: 'max' }), examples: [] };
+  }
+  const arbitrary = generateJsonValue(schema);
+  const examples =
+    UNSTORABLE_VALUES_BY_FORMAT[schema.format] ?? UNSTORABLE_VALUES_BY_FORMAT[schema.type] ?? [];
+  const isJsonField = location === 'body' && !request.file;
+  return isJsonField
+    ? { arbitrary, examples }
+    : { arbitrary: arbitrary.map(convertToText), examples: examples.map(convertToText) };
 }
