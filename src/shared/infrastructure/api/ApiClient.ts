@@ -5,6 +5,8 @@ import type { ApiSchemas } from '../../domain/models';
 import { ApiError, TransportError } from './errors';
 
 const INACTIVITY_TIMEOUT_MS = 30_000;
+/** Progress ends when the last byte enters the socket's buffer, which a slow link has yet to send. */
+const UPLOAD_RESPONSE_TIMEOUT_MS = 120_000;
 /** Only our server sends this header. A captive portal or a proxy's error page does not. */
 const SERVER_TIME_HEADER = 'x-server-time';
 
@@ -136,9 +138,9 @@ export class ApiClient {
     if (this.isClosed) throw new TransportError(`${config.url} was not sent: the client is closed`);
     const controller = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const restartTimer = (): void => {
+    const restartTimer = (timeoutMs = INACTIVITY_TIMEOUT_MS): void => {
       clearTimeout(timer);
-      timer = setTimeout(() => controller.abort(), INACTIVITY_TIMEOUT_MS);
+      timer = setTimeout(() => controller.abort(), timeoutMs);
     };
 
     this.openRequests.add(controller);
@@ -147,9 +149,10 @@ export class ApiClient {
       return await this.http.request<unknown>({
         ...config,
         signal: controller.signal,
-        onDownloadProgress: restartTimer,
+        onDownloadProgress: () => restartTimer(),
         onUploadProgress: event => {
-          restartTimer();
+          const isFileSent = config.data instanceof FormData && event.progress === 1;
+          restartTimer(isFileSent ? UPLOAD_RESPONSE_TIMEOUT_MS : INACTIVITY_TIMEOUT_MS);
           onUploadProgress?.(event.progress ?? 0);
         },
       });

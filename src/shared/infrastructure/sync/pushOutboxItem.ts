@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../api/errors';
 import type { OutboxItem } from '../database/schema';
 import { classifyError, getStateAfterError } from '../outbox/failures';
 import { getOperationFiles } from '../outbox/operations';
@@ -19,6 +20,20 @@ function confirmItem(
     getOperationFiles(item.payload).forEach(file => attachmentStore.markCached(file));
     deleteOutboxItem(transaction, item.id);
   });
+}
+
+/**
+ * The user may withdraw an item after `internal_error`, which must therefore prove that no attempt
+ * was applied. It does only while the database works, since the retry would get the stored response.
+ */
+async function diagnoseError({ api }: SyncContext, error: unknown): Promise<unknown> {
+  if (!hasErrorCode(error, 'internal_error')) return error;
+  try {
+    await api.sendRequest('GET', '/health');
+  } catch (healthError) {
+    if (hasErrorCode(healthError, 'database_unavailable')) return healthError;
+  }
+  return error;
 }
 
 function recordFailure({ clock, database }: SyncContext, item: OutboxItem, error: unknown): void {
@@ -43,7 +58,7 @@ export async function pushOutboxItem(context: SyncContext, item: OutboxItem): Pr
   try {
     confirmItem(context, item, await sendOutboxItem(context, item));
   } catch (error) {
-    recordFailure(context, item, error);
+    recordFailure(context, item, await diagnoseError(context, error));
   } finally {
     context.statusStore.setUpload(item.id, null);
     context.notifyDataChanged();

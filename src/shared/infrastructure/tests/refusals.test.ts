@@ -51,6 +51,18 @@ it.each<[string, string, string, (network: SyncFixture['network']) => void]>([
   },
 );
 
+it('does not take a 500 during a database outage for proof that nothing was applied', async () => {
+  const { network, syncEngine, submitRecord, listOutbox } = await createSyncFixture();
+  network.dropResponse(/submit$/);
+  await submitRecord();
+  network.respondWithError(/PUT/, 'internal_error');
+  network.respondWithError(/health/, 'database_unavailable');
+
+  await syncEngine.pushNow();
+
+  expect(listOutbox()).toMatchObject([{ lastError: { code: 'database_unavailable' } }]);
+});
+
 it('sends a refused record again when the user retries it', async () => {
   const { database, syncEngine, updateProject, submitRecord, listRecords } =
     await createSyncFixture();

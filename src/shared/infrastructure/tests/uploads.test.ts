@@ -103,6 +103,22 @@ it('replaces a photo of a returned record that is at the limit of 30', async () 
   });
 });
 
+it('waits for a slow link to send the end of a photo after its progress is complete', async () => {
+  const { network, submitRecord, listOutbox } = await createSyncFixture();
+  jest.useFakeTimers();
+  network.interceptRequests(/POST \/attachments/, async ({ forwardRequest, reportProgress }) => {
+    reportProgress(1);
+    await new Promise(resolve => setTimeout(resolve, 60_000));
+    return forwardRequest();
+  });
+
+  void submitRecord({ photoCount: 1 });
+  await jest.advanceTimersByTimeAsync(61_000);
+
+  expect(network.listRequests(/POST \/attachments/)).toHaveLength(1);
+  expect(listOutbox()).toEqual([]);
+});
+
 it('does not blame a photo for an archived project', async () => {
   const { workspace, addRecord, updateProject, attemptWrite, listOutbox } =
     await createSyncFixture();
