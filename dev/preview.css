@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* React Native Web ignores thumbColor while a switch is on, and draws the thumb teal. */
+div:has(> input[role='switch']:checked) > div:last-of-type {
+  background-color: white !important;
+}

@@ -51,6 +51,7 @@ export const profile = {
   },
   actions: {
     correct: 'Correct',
+    openRecord: 'Open record',
     recover: 'Recover as draft',
     reload: 'Reload',
     retry: 'Retry now',
@@ -125,7 +126,7 @@ export const profile = {
   settings: {
     title: 'Settings',
     digest: 'E-mail updates',
-    digestHint: 'When a record needs you or is decided',
+    digestHint: 'To-dos and decisions',
     language: 'Language',
     appearance: 'Appearance',
     system: 'Same as phone',
