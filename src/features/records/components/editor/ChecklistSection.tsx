@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,9 +18,7 @@ import {
 
 const BLANK_CHECKPOINT = createCheckpoint('');
 
-const CheckpointRow = memo(function CheckpointRow(
-  row: ItemRowProps<CheckpointValues>,
-): ReactElement {
+function CheckpointRow(row: ItemRowProps<CheckpointValues>): ReactElement {
   const { t } = useTranslation();
   const { item, index, listPath, errors, setFieldValue } = row;
   const number = index + 1;
@@ -85,7 +83,7 @@ const CheckpointRow = memo(function CheckpointRow(
       )}
     </View>
   );
-});
+}
 
 export function ChecklistSection({ form }: SectionProps): ReactElement {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { getIn } from 'formik';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
+import { type ComponentType, memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_LIST_LENGTH } from '../../../../shared/domain/limits';
 import { UserFacingError } from '../../../../shared/i18n/describeError';
 import {
+  CardSegment,
   ConfirmSheet,
   Field,
   IconButton,
-  ListCard,
   Section,
   type TextBinding,
   useSheet,
@@ -34,9 +34,36 @@ interface ItemListSectionProps<Item> extends SectionProps {
   title: string;
   addLabel: string;
   blankItem: Item;
-  /** A memoized component. */
   Row: ComponentType<ItemRowProps<Item>>;
 }
+
+interface ItemSegmentProps<Item> extends ItemRowProps<Item> {
+  Row: ComponentType<ItemRowProps<Item>>;
+  isLast: boolean;
+}
+
+function ItemSegment<Item>({ Row, isLast, ...row }: ItemSegmentProps<Item>): ReactElement {
+  return (
+    <CardSegment isFirst={row.index === 0} isLast={isLast}>
+      <Row {...row} />
+    </CardSegment>
+  );
+}
+
+/** Each validation creates new error objects. The props that are not compared never change. */
+function isSameSegment<Item>(
+  previous: ItemSegmentProps<Item>,
+  next: ItemSegmentProps<Item>,
+): boolean {
+  return (
+    previous.item === next.item &&
+    previous.isLast === next.isLast &&
+    JSON.stringify(previous.errors) === JSON.stringify(next.errors)
+  );
+}
+
+// The cast restores the type parameter, which `memo` drops.
+const MemoizedItemSegment = memo(ItemSegment, isSameSegment) as typeof ItemSegment;
 
 /** A list that is only a heading and an Add link until it has an item. */
 export function ItemListSection<Item>({
@@ -64,10 +91,12 @@ export function ItemListSection<Item>({
       <Section title={title} action={{ label: addLabel, onPress: addItem }}>
         <Field error={listError}>
           {items.length > 0 && (
-            <ListCard>
+            <View>
               {items.map((item, index) => (
-                <Row
+                <MemoizedItemSegment
                   key={index}
+                  Row={Row}
+                  isLast={index === items.length - 1}
                   item={item}
                   index={index}
                   listPath={path}
@@ -75,7 +104,7 @@ export function ItemListSection<Item>({
                   setFieldValue={setFieldValue}
                 />
               ))}
-            </ListCard>
+            </View>
           )}
         </Field>
       </Section>

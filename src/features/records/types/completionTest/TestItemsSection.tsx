@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -47,7 +47,7 @@ function TestResult({ item }: { item: TestItemValues }): ReactElement | null {
   );
 }
 
-const TestItemRow = memo(function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
+function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
   const { t } = useTranslation();
   const number = row.index + 1;
   const label = t('inspections.testItems.name', { number });
@@ -96,7 +96,7 @@ const TestItemRow = memo(function TestItemRow(row: ItemRowProps<TestItemValues>)
       <TestResult item={row.item} />
     </View>
   );
-});
+}
 
 export function TestItemsSection({ form }: SectionProps): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +15,7 @@ import type { TreatedProblem } from '../../domain/detailRows';
 
 const BLANK_PROBLEM: TreatedProblem = { problem: '', treatment: '' };
 
-const ProblemRow = memo(function ProblemRow(row: ItemRowProps<TreatedProblem>): ReactElement {
+function ProblemRow(row: ItemRowProps<TreatedProblem>): ReactElement {
   const { t } = useTranslation();
   const number = row.index + 1;
   const label = t('firstPiece.problems.problem', { number });
@@ -43,7 +43,7 @@ const ProblemRow = memo(function ProblemRow(row: ItemRowProps<TreatedProblem>): 
       />
     </View>
   );
-});
+}
 
 export function ConclusionSection({ form }: SectionProps): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +67,7 @@ export function ConclusionSection({ form }: SectionProps): ReactElement {
           <FormTextField
             multiline
             isLabelHidden
+            autoFocus={form.values.extra.conclusion === ''}
             label={t('records.sections.conclusion')}
             placeholder={t('firstPiece.conclusionPlaceholder')}
             {...bindField(form, 'extra.conclusion')}

@@ -1,4 +1,4 @@
-import { createContext, memo, type ReactElement, useContext } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +18,7 @@ const BLANK_PARAMETER: MethodParameter = { name: '', value: '' };
 /** The approved sample's parameters, with which a work-team first piece is compared. */
 export const SampleParametersContext = createContext<MethodParameter[] | undefined>(undefined);
 
-const ParameterRow = memo(function ParameterRow(row: ItemRowProps<MethodParameter>): ReactElement {
+function ParameterRow(row: ItemRowProps<MethodParameter>): ReactElement {
   const { t } = useTranslation();
   const { name, value } = row.item;
   const number = row.index + 1;
@@ -53,7 +53,7 @@ const ParameterRow = memo(function ParameterRow(row: ItemRowProps<MethodParamete
       </View>
     </Field>
   );
-});
+}
 
 export function ParametersSection({ form }: SectionProps): ReactElement {
   const { t } = useTranslation();
