@@ -14,12 +14,13 @@ import {
 import type { RecordState } from '../infrastructure/recordQueries';
 import { type DraftConflict, useDraftConflict } from './useDraftConflict';
 import { type RecordForm, useRecordForm } from './useRecordForm';
+import { useStaleDraftReload } from './useStaleDraftReload';
 
 export interface RecordEditorOptions {
   initialDraft: RecordDraft;
   /** As it was when the editor opened. */
   state: RecordState;
-  /** Starts the editor again from the server's copy. */
+  /** Starts the editor again from what the phone has stored. */
   onReload: () => void;
 }
 
@@ -52,6 +53,7 @@ export function useRecordEditor({
     submitSheet.open();
   });
   const conflict = useDraftConflict(recordForm, state, onReload);
+  useStaleDraftReload(recordForm, onReload);
   const { draft, autosave } = recordForm;
   const submissionKind = getSubmissionKind(draft.values.type, state.record?.status ?? 'draft');
   const discardKind = state.record ? 'discardChanges' : 'deleteDraft';

@@ -18,6 +18,7 @@ import {
   ScreenScrollView,
   useToast,
 } from '../../../../shared/ui';
+import { AttachmentGallery } from '../../../attachments';
 import type { EditorSession } from '../../infrastructure/editorSession';
 import { discardRecordDraft, type RecordDraft } from '../../infrastructure/recordDrafts';
 import { reopenSubmission } from '../../infrastructure/refusedSubmissions';
@@ -100,7 +101,10 @@ export function BlockedEditor(props: BlockedEditorProps): ReactElement {
       <ScreenScrollView>
         <BlockReasonView {...props} />
         {draft && (
-          <CopyableText label={t('sync.conflict.yourText')} text={getTypedText(draft.values)} />
+          <>
+            <AttachmentGallery files={draft.values.files} />
+            <CopyableText label={t('sync.conflict.yourText')} text={getTypedText(draft.values)} />
+          </>
         )}
       </ScreenScrollView>
     </Screen>

@@ -6,20 +6,21 @@ import { ConfirmSheet, IconButton, useSheet } from '../../../../shared/ui';
 
 interface DiscardButtonProps {
   kind: 'deleteDraft' | 'discardChanges';
+  isDisabled?: boolean;
   onConfirm: () => void;
 }
 
-export function DiscardButton({ kind, onConfirm }: DiscardButtonProps): ReactElement {
+export function DiscardButton({ kind, isDisabled, onConfirm }: DiscardButtonProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const label = t(`records.editor.${kind}.action`);
   return (
     <>
       <IconButton
         icon={Trash2}
         iconSize={20}
         color="muted-foreground"
-        label={label}
+        label={t(`records.editor.${kind}.action`)}
+        isDisabled={isDisabled}
         onPress={sheet.open}
       />
       <ConfirmSheet

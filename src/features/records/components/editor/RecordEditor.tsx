@@ -36,7 +36,11 @@ export function RecordEditor(options: RecordEditorOptions): ReactElement {
     <Screen>
       <ScreenHeader variant="editor" title={title} subtitle={autosaveText}>
         {(draft !== null || autosave.savedAt !== null) && (
-          <DiscardButton kind={editor.discardKind} onConfirm={editor.discardAndClose} />
+          <DiscardButton
+            kind={editor.discardKind}
+            isDisabled={editor.isImportingFiles}
+            onConfirm={editor.discardAndClose}
+          />
         )}
       </ScreenHeader>
       {autosave.saveError && (
