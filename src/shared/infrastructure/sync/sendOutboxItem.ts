@@ -1,4 +1,10 @@
-import type { ApiSchemas, Change, QualityRecord, RoadProject } from '../../domain/models';
+import type {
+  ApiSchemas,
+  AttachedFile,
+  Change,
+  QualityRecord,
+  RoadProject,
+} from '../../domain/models';
 import { hasErrorCode } from '../api/errors';
 import type { OutboxItem } from '../database/schema';
 import {
@@ -65,16 +71,26 @@ function sendPut(context: SyncContext, item: OutboxItem, { data }: PutOperation)
   );
 }
 
+/** Captions go with the action, since one may have changed after its file was uploaded. */
+function createActionInput(
+  version: number,
+  comment: string,
+  files: AttachedFile[],
+): ApiSchemas['ActionInput'] {
+  return {
+    version,
+    comment,
+    attachmentIds: files.map(file => file.id),
+    attachmentCaptions: Object.fromEntries(files.map(file => [file.id, file.caption])),
+  };
+}
+
 function sendAction(
   context: SyncContext,
   item: OutboxItem,
   { action, version, comment, files }: ActionOperation,
 ): Promise<object> {
-  const body: ApiSchemas['ActionInput'] = {
-    version,
-    comment,
-    attachmentIds: files.map(file => file.id),
-  };
+  const body = createActionInput(version, comment, files);
   return sendWithFiles(context, item, 'POST', `${getEntityPath(item)}/${action}`, body);
 }
 
@@ -99,12 +115,7 @@ async function sendSubmission(
       .catch(ignoreStatusChange);
   }
 
-  const body: ApiSchemas['ActionInput'] = {
-    version: savedRecord.version,
-    comment,
-    attachmentIds,
-    attachmentCaptions: Object.fromEntries(files.map(file => [file.id, file.caption])),
-  };
+  const body = createActionInput(savedRecord.version, comment, files);
   return sendWithFiles(context, item, 'POST', `${getEntityPath(item)}/submit`, body);
 }
 
