@@ -1,12 +1,12 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import type { RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
+  outboxTable,
   type RecordSummary,
   recordSummaryTable,
-} from '../../../shared/infrastructure/database/schema/recordTables';
-import { listOutboxHeaders } from '../../../shared/infrastructure/outbox/outboxStore';
+} from '../../../shared/infrastructure/database/schema';
 import { createAwaitingCondition } from '../../records';
 
 export type AwaitingRecord = Pick<
@@ -14,26 +14,35 @@ export type AwaitingRecord = Pick<
   'id' | 'type' | 'status' | 'dueAt' | 'requestedFor'
 >;
 
-/** Returns the records on which the user must act, oldest first, less those with a queued action. */
+/** Matches the project's records on which the user must act, less those with a queued action. */
+export function createActionableCondition(
+  database: LocalDatabase,
+  project: RoadProject,
+  userId: string,
+): SQL | undefined {
+  if (project.archived || project.role === 'admin') return sql`false`;
+  const queuedIds = database
+    .select({ id: outboxTable.entityId })
+    .from(outboxTable)
+    .where(eq(outboxTable.state, 'pending'));
+  return and(
+    eq(recordSummaryTable.projectId, project.id),
+    createAwaitingCondition(project.role, userId),
+    notInArray(recordSummaryTable.id, queuedIds),
+  );
+}
+
+/** Returns the records on which the user must act, oldest first. */
 export function listAwaitingRecords(
   database: LocalDatabase,
   project: RoadProject,
   userId: string,
 ): AwaitingRecord[] {
-  if (project.archived || project.role === 'admin') return [];
-
-  const queuedItems = listOutboxHeaders(database, {
-    projectId: project.id,
-    entity: 'record',
-    states: ['pending'],
-  });
-  const queuedIds = new Set(queuedItems.map(item => item.entityId));
-  const { id, type, status, dueAt, requestedFor, projectId, statusChangedAt } = recordSummaryTable;
+  const { id, type, status, dueAt, requestedFor, statusChangedAt } = recordSummaryTable;
   return database
     .select({ id, type, status, dueAt, requestedFor })
     .from(recordSummaryTable)
-    .where(and(eq(projectId, project.id), createAwaitingCondition(project.role, userId)))
+    .where(createActionableCondition(database, project, userId))
     .orderBy(asc(statusChangedAt))
-    .all()
-    .filter(record => !queuedIds.has(record.id));
+    .all();
 }

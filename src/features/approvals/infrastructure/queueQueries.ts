@@ -1,4 +1,4 @@
-import { and, asc, eq, inArray } from 'drizzle-orm';
+import { and, asc, count, eq, ne, type SQL } from 'drizzle-orm';
 
 import type { RecordType, RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
@@ -7,49 +7,58 @@ import {
   recordSummaryTable,
 } from '../../../shared/infrastructure/database/schema/recordTables';
 import { findMemberByUserId } from '../../members';
-import { findRecordSummary, RECORD_TYPES } from '../../records';
-import { listAwaitingRecords } from './awaitingRecords';
+import { RECORD_TYPES } from '../../records';
+import { createActionableCondition } from './awaitingRecords';
+
+const isSubmittedCondition = eq(recordSummaryTable.status, 'submitted');
 
 export interface QueueEntry extends RecordSummary {
   submitterName: string;
+}
+
+interface TypeCount {
+  type: RecordType;
+  count: number;
 }
 
 export interface QueuePage {
   entries: QueueEntry[];
   totalCount: number;
   /** The types that have records in the queue. */
-  typeCounts: { type: RecordType; count: number }[];
+  typeCounts: TypeCount[];
   /** The requested filter, or null when no record of that type is left. */
   appliedType: RecordType | null;
 }
 
-/** Returns, oldest first, what awaits a supervisor. Other roles get everything that is in review. */
-function listQueuedRecords(
+function listOldestRecords(
   database: LocalDatabase,
-  project: RoadProject,
-  userId: string,
-): Pick<RecordSummary, 'id' | 'type'>[] {
-  if (project.role === 'supervisor') {
-    return listAwaitingRecords(database, project, userId).filter(
-      ({ status }) => status === 'submitted',
-    );
-  }
-  const { id, type, projectId, status, statusChangedAt } = recordSummaryTable;
+  condition: SQL | undefined,
+  limit: number,
+): RecordSummary[] {
   return database
-    .select({ id, type })
+    .select()
     .from(recordSummaryTable)
-    .where(and(eq(projectId, project.id), eq(status, 'submitted')))
-    .orderBy(asc(statusChangedAt))
+    .where(condition)
+    .orderBy(asc(recordSummaryTable.statusChangedAt))
+    .limit(limit)
     .all();
 }
 
-function listQueueEntries(database: LocalDatabase, projectId: string, ids: string[]): QueueEntry[] {
-  const summaries = database
-    .select()
+function countRecordsByType(database: LocalDatabase, condition: SQL | undefined): TypeCount[] {
+  return database
+    .select({ type: recordSummaryTable.type, count: count() })
     .from(recordSummaryTable)
-    .where(inArray(recordSummaryTable.id, ids))
-    .orderBy(asc(recordSummaryTable.statusChangedAt))
-    .all();
+    .where(condition)
+    .groupBy(recordSummaryTable.type)
+    .all()
+    .sort((first, second) => RECORD_TYPES.indexOf(first.type) - RECORD_TYPES.indexOf(second.type));
+}
+
+function addSubmitterNames(
+  database: LocalDatabase,
+  projectId: string,
+  summaries: RecordSummary[],
+): QueueEntry[] {
   const submitterIds = [...new Set(summaries.map(summary => summary.lastActorId))];
   const namesById = new Map(
     submitterIds.map(id => [id, findMemberByUserId(database, projectId, id)?.displayName]),
@@ -60,25 +69,26 @@ function listQueueEntries(database: LocalDatabase, projectId: string, ids: strin
   }));
 }
 
+/** Returns, oldest first, what awaits a supervisor. Other roles get everything that is in review. */
 export function getQueuePage(
   database: LocalDatabase,
   project: RoadProject,
   userId: string,
   filter: { type: RecordType | null; limit: number },
 ): QueuePage {
-  const records = listQueuedRecords(database, project, userId);
-  const typeCounts = RECORD_TYPES.map(type => ({
-    type,
-    count: records.filter(record => record.type === type).length,
-  })).filter(({ count }) => count > 0);
+  const condition = and(
+    isSubmittedCondition,
+    project.role === 'supervisor'
+      ? createActionableCondition(database, project, userId)
+      : eq(recordSummaryTable.projectId, project.id),
+  );
+  const typeCounts = countRecordsByType(database, condition);
   const appliedType = typeCounts.find(({ type }) => type === filter.type)?.type ?? null;
-  const pageIds = records
-    .filter(({ type }) => appliedType === null || type === appliedType)
-    .slice(0, filter.limit)
-    .map(record => record.id);
+  const typeCondition = appliedType ? eq(recordSummaryTable.type, appliedType) : undefined;
+  const summaries = listOldestRecords(database, and(condition, typeCondition), filter.limit);
   return {
-    entries: listQueueEntries(database, project.id, pageIds),
-    totalCount: records.length,
+    entries: addSubmitterNames(database, project.id, summaries),
+    totalCount: typeCounts.reduce((total, typeCount) => total + typeCount.count, 0),
     typeCounts,
     appliedType,
   };
@@ -91,11 +101,18 @@ export function findNextRecord(
   userId: string,
   recordId: string,
 ): { record: RecordSummary; remainingCount: number } | null {
-  const records = listAwaitingRecords(database, project, userId).filter(
-    ({ id }) => id !== recordId,
+  const condition = and(
+    createActionableCondition(database, project, userId),
+    ne(recordSummaryTable.id, recordId),
   );
   // Replies to verify follow the approval queue.
-  const next = records.find(({ status }) => status === 'submitted') ?? records[0];
-  const record = next && findRecordSummary(database, next.id);
-  return record ? { record, remainingCount: records.length } : null;
+  const record =
+    listOldestRecords(database, and(isSubmittedCondition, condition), 1)[0] ??
+    listOldestRecords(database, condition, 1)[0];
+  const total = database
+    .select({ remainingCount: count() })
+    .from(recordSummaryTable)
+    .where(condition)
+    .get();
+  return record && total ? { record, ...total } : null;
 }

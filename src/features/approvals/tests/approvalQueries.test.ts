@@ -6,7 +6,7 @@ import {
   type ProjectFixture,
 } from '../../../../test';
 import { findRecordDetail, listRecordSteps } from '../infrastructure/detailQueries';
-import { getQueuePage } from '../infrastructure/queueQueries';
+import { findNextRecord, getQueuePage } from '../infrastructure/queueQueries';
 
 const FIRST_PAGE = { type: null, limit: 30 };
 
@@ -54,6 +54,19 @@ describe('getQueuePage', () => {
     const { entries } = getQueuePage(...scope, { type, limit: 30 });
 
     expect(entries.map(entry => entry.type)).toEqual(expectedTypes);
+  });
+});
+
+it('offers a submitted record next, before an older reply', async () => {
+  const fixture = createProjectFixture();
+  fixture.addRecord('instruction', { status: 'replied' });
+  const openRecord = fixture.addRecord('firstPiece');
+  const expectedRecord = fixture.addRecord('qualityCheck');
+  const { scope } = await openQueries(fixture);
+
+  expect(findNextRecord(...scope, openRecord.id)).toMatchObject({
+    record: { id: expectedRecord.id },
+    remainingCount: 2,
   });
 });
 
