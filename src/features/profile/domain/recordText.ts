@@ -1,13 +1,10 @@
 import { t } from 'i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { QualityRecord, RecordContent } from '../../../shared/domain/models';
 import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
-import { formatLimits } from '../../measurements';
+import { formatAllLimits } from '../../measurements';
 import { type DetailRow, getActionLabel, getDetailRows } from '../../records';
-
-function joinParts(...parts: (string | number)[]): string {
-  return parts.filter(part => part !== '').join(' · ');
-}
 
 function listItemLines(row: DetailRow): string[] {
   switch (row.kind) {
@@ -17,11 +14,15 @@ function listItemLines(row: DetailRow): string[] {
       );
     case 'measurements':
       return row.items.map(item =>
-        joinParts(item.name, formatLimits(item), item.readings.join(', ')),
+        joinParts(item.name, formatAllLimits(item), item.readings.join(', ')),
       );
     case 'testItems':
       return row.items.map(item =>
-        joinParts(item.name, `${item.designValue} ± ${item.tolerance}`, item.measured),
+        joinParts(
+          item.name,
+          `${item.designValue} ± ${item.tolerance}`,
+          `${item.measured} ${item.unit}`.trim(),
+        ),
       );
     case 'parameters':
       return row.items.map(item => joinParts(item.name, item.value));

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type {
   AttachedFile,
   Drawing,
@@ -18,17 +19,15 @@ export type RetainedCopy = { id: string; projectId: string } & (
 );
 
 export function getCopyTitle({ entity, data }: RetainedCopy): string {
-  if (entity === 'logEntry') return `${formatFullDate(data.date)} · ${data.authorName}`;
+  if (entity === 'logEntry') return joinParts(formatFullDate(data.date), data.authorName);
   return data.title;
 }
 
 export function getCopyLabel({ entity, data }: RetainedCopy): string {
   if (entity === 'logEntry') return t('profile.kinds.logEntry');
-  const parts =
-    entity === 'record'
-      ? [data.serialNo, t(`records.types.${data.type}.name`)]
-      : [`${data.number} ${data.revision}`, t('profile.kinds.drawing')];
-  return parts.filter(Boolean).join(' · ');
+  return entity === 'record'
+    ? joinParts(data.serialNo, t(`records.types.${data.type}.name`))
+    : joinParts(`${data.number} ${data.revision}`, t('profile.kinds.drawing'));
 }
 
 export function getCopyText({ entity, data }: RetainedCopy): string {

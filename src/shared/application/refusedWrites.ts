@@ -1,0 +1,16 @@
+import type { Workspace } from '../infrastructure/openWorkspace';
+import { keepConflictingItems, requeueFailedItems } from '../infrastructure/outbox/outboxStore';
+
+/** Sends the entity's refused writes again, and every pending write without its backoff. */
+export function retryWrites(workspace: Workspace, entityId: string): void {
+  requeueFailedItems(workspace.database, entityId);
+  void workspace.syncEngine.pushNow();
+  workspace.notifyDataChanged();
+}
+
+/** Sets the entity's conflicting writes aside as `kept`, and pulls the server's version. */
+export function reloadAfterConflict(workspace: Workspace, entityId: string): void {
+  keepConflictingItems(workspace.database, entityId);
+  workspace.notifyDataChanged();
+  void workspace.syncEngine.pull();
+}
