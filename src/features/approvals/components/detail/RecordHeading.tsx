@@ -16,7 +16,7 @@ export function RecordHeading({ detail }: { detail: RecordDetail }): ReactElemen
   const navigation = useNavigation();
   const nowMs = useNow();
   const { record, content, outboxItem, workItemPath, alignment } = detail;
-  const { projectId, workItemId, stakeFrom, stakeTo } = content;
+  const { projectId, workItemId } = content;
 
   return (
     <View className="-mb-2">
@@ -44,9 +44,7 @@ export function RecordHeading({ detail }: { detail: RecordDetail }): ReactElemen
           <Text variant="note" color="muted-foreground">
             {formatWorkItemPath(workItemPath)}
           </Text>
-          <Text variant="mono">
-            {formatStakeRange({ stakeFrom: alignment + stakeFrom, stakeTo: alignment + stakeTo })}
-          </Text>
+          <Text variant="mono">{formatStakeRange(content, alignment)}</Text>
         </View>
         <Icon icon={ChevronRight} size={18} color="muted-foreground" />
       </Touchable>

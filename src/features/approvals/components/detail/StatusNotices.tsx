@@ -30,8 +30,7 @@ export function ScheduleBanner({ record }: { record: QualityRecord }): ReactElem
   const nowMs = useNow();
 
   if (record.status === 'issued' && record.dueAt) {
-    const isLate = isOverdue(record, nowMs);
-    return isLate ? (
+    return isOverdue(record, nowMs) ? (
       <Banner
         icon={AlarmClock}
         tone="red"

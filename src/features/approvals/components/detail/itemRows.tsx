@@ -10,12 +10,7 @@ import {
   isTestItemPassed,
   SignatureImage,
 } from '../../../records';
-import {
-  formatQuantity,
-  formatTestLimits,
-  joinParts,
-  preventLineBreaks,
-} from '../../domain/itemTexts';
+import { formatQuantity, formatTestLimits } from '../../domain/itemTexts';
 import { ResultChip } from '../ResultChip';
 
 type ItemOf<Kind extends DetailRow['kind']> = Extract<
@@ -123,9 +118,10 @@ export function SignedAttendeeRow({ item }: { item: ItemOf<'attendees'> }): Reac
     <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
       <View accessible className="flex-1">
         <Text variant="rowTitle">{name}</Text>
+        {signature && signature.trade !== '' && <Text variant="secondary">{signature.trade}</Text>}
         {signature && (
-          <Text variant="secondary">
-            {joinParts(signature.trade, preventLineBreaks(formatFullDateTime(signature.signedAt)))}
+          <Text variant="caption" color="muted-foreground">
+            {formatFullDateTime(signature.signedAt)}
           </Text>
         )}
         {isSignatureOutdated && (

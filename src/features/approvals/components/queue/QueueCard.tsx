@@ -22,21 +22,16 @@ export function QueueCard({ entry, nowMs }: { entry: QueueEntry; nowMs: number }
   const typeStyle = RECORD_TYPE_STYLES[type];
 
   return (
-    <Card onPress={() => openRecord(entry.id)} className="gap-2.5">
+    <Card onPress={() => openRecord(entry.id)} className="gap-1.5">
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={typeStyle.icon} size={15} color={typeStyle.tone} />
+        <Text variant="captionStrong" color={typeStyle.tone} numberOfLines={1} className="flex-1">
+          {t(`records.types.${type}.name`)}
+        </Text>
+        <Text variant="mono">{entry.serialNo}</Text>
+      </View>
       <View className="flex-row gap-3">
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-1.5">
-            <Icon icon={typeStyle.icon} size={15} color={typeStyle.tone} />
-            <Text
-              variant="captionStrong"
-              color={typeStyle.tone}
-              numberOfLines={1}
-              className="shrink"
-            >
-              {t(`records.types.${type}.name`)}
-            </Text>
-            <Text variant="mono">{entry.serialNo}</Text>
-          </View>
           <Text variant="cardTitle" numberOfLines={2}>
             {entry.title}
           </Text>
@@ -44,29 +39,29 @@ export function QueueCard({ entry, nowMs }: { entry: QueueEntry; nowMs: number }
             <Text variant="mono">{formatStake(entry.fromMeters, entry.alignment)}</Text>
             {entry.submitterName !== '' && ` · ${entry.submitterName}`}
           </Text>
+          <View className="flex-row flex-wrap gap-1.5 pt-2">
+            <Chip
+              icon={Clock}
+              tone={nowMs - Date.parse(statusChangedAt) >= LONG_WAIT_MS ? 'amber' : 'gray'}
+              label={t('approvals.queue.waiting', {
+                duration: formatElapsedTime(statusChangedAt, nowMs),
+              })}
+            />
+            {entry.returnCount > 0 && (
+              <Chip icon={Repeat2} tone="blue" label={t('records.actions.resubmit')} />
+            )}
+            {requestedFor !== null && (
+              <Chip
+                icon={CalendarClock}
+                tone="teal"
+                label={t('inspections.requestedAt', {
+                  time: formatRelativeDateTime(requestedFor, nowMs),
+                })}
+              />
+            )}
+          </View>
         </View>
         {entry.coverPhotoId !== null && <PhotoThumbnail photoId={entry.coverPhotoId} />}
-      </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        <Chip
-          icon={Clock}
-          tone={nowMs - Date.parse(statusChangedAt) >= LONG_WAIT_MS ? 'amber' : 'gray'}
-          label={t('approvals.queue.waiting', {
-            duration: formatElapsedTime(statusChangedAt, nowMs),
-          })}
-        />
-        {entry.returnCount > 0 && (
-          <Chip icon={Repeat2} tone="blue" label={t('records.actions.resubmit')} />
-        )}
-        {requestedFor !== null && (
-          <Chip
-            icon={CalendarClock}
-            tone="teal"
-            label={t('inspections.requestedAt', {
-              time: formatRelativeDateTime(requestedFor, nowMs),
-            })}
-          />
-        )}
       </View>
     </Card>
   );
