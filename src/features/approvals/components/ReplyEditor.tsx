@@ -20,6 +20,7 @@ import {
   ScreenHeader,
   SyncBanner,
   TextField,
+  UnsavedChangesGuard,
   useAutosaveText,
 } from '../../../shared/ui';
 import { AttachmentsField } from '../../attachments';
@@ -105,6 +106,9 @@ export function ReplyEditor({ record, refusal }: ReplyEditorProps): ReactElement
           )}
         </View>
       </ActionBar>
+      <UnsavedChangesGuard
+        form={{ dirty: autosave.saveError !== null, isSubmitting: form.isSubmitting }}
+      />
     </Screen>
   );
 }

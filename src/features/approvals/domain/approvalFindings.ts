@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type {
   Measurement,
   RecordContent,
@@ -13,7 +14,7 @@ import {
   hasSameLimits,
 } from '../../measurements';
 import { listFailedTestItems } from './actionRules';
-import { formatTestResult, joinParts } from './itemTexts';
+import { formatTestResult } from './itemTexts';
 import { type ItemPair, pairByName } from './pairByName';
 import { listMeasurements } from './submissions';
 

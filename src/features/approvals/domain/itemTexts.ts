@@ -5,11 +5,6 @@ import type { ApiSchemas } from '../../../shared/domain/models';
 
 export type TestItem = ApiSchemas['TestItem'];
 
-/** Joins the parts that are not empty with a middle dot. */
-export function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Replaces spaces with no-break spaces, so that a date and time wrap as a whole. */
 export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00a0');

@@ -46,7 +46,7 @@ export function canCorrectWrite(
   return allowedActions.includes(payload?.kind === 'action' ? payload.action : 'submit');
 }
 
-/** Returns who must act next, or null when the record is finished or cannot move on. */
+/** Returns who must act next, or null when the record is final or orphaned. */
 export function describeNextActor({
   record,
   outboxItem,

@@ -13,8 +13,8 @@ import {
   getActionKind,
   type RecordAction,
 } from '../domain/actionRules';
-import { getActionDraftId, getInitialActionValues } from '../infrastructure/actionDrafts';
 import { enqueueAction } from '../infrastructure/actionWrites';
+import { findUnsentValues, getActionDraftId } from '../infrastructure/unsentActions';
 
 interface ActionFormOptions {
   record: QualityRecord;
@@ -37,9 +37,10 @@ export function useActionForm({ record, action, onSent }: ActionFormOptions): Ac
   const workspace = useWorkspace();
   const toast = useToast();
   const [version] = useState(record.version);
-  const [initialValues] = useState(() =>
-    getInitialActionValues(workspace.database, record, action),
-  );
+  const [initialValues] = useState(() => {
+    const blankValues: ActionValues = { title: record.title, comment: '', files: [] };
+    return findUnsentValues(workspace.database, record.id, action) ?? blankValues;
+  });
   const [sendError, setSendError] = useState<Error | null>(null);
   // A ref, because a second tap can arrive before the next render.
   const isSent = useRef(false);

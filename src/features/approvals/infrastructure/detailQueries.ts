@@ -6,16 +6,11 @@ import {
   findRecordDocument,
   findRecordSummary,
   getRecordState,
-  getSubmittedFiles,
   getTeamReadiness,
-  listMissingSteps,
-  listSigningWarnings,
   type ReadinessState,
   type ReadinessStep,
 } from '../../records';
 import { findWorkItem, getWorkItemPaths } from '../../work-items';
-import { findWorkProcessByName } from '../../work-processes';
-import { createWarning, type Finding, listContentFindings } from '../domain/approvalFindings';
 import { listAvailableActions, type RecordDetail } from '../domain/recordDetail';
 import { listSubmissions, type Submission } from '../domain/submissions';
 
@@ -102,18 +97,4 @@ export function listRecordSteps(database: LocalDatabase, recordId: string): Read
       ? { type: step.type, state: summary.status as ReadinessState, recordId: summary.id }
       : step;
   });
-}
-
-export function listApprovalFindings(database: LocalDatabase, record: QualityRecord): Finding[] {
-  const process = findWorkProcessByName(database, record.projectId, getProcessName(record));
-  const stepWarnings =
-    record.type === 'briefing'
-      ? listSigningWarnings(record, getSubmittedFiles(record))
-      : listMissingSteps(database, record);
-  const findings = listContentFindings(record, process);
-  return [
-    ...findings.filter(({ severity }) => severity === 'failure'),
-    ...stepWarnings.map(warning => createWarning(warning)),
-    ...findings.filter(({ severity }) => severity === 'warning'),
-  ];
 }

@@ -40,6 +40,25 @@ it('keeps the last keystrokes when the editor is closed at once', async () => {
   expect(screen.getByDisplayValue(REPLY_TEXT)).toBeOnTheScreen();
 });
 
+it('says on the instruction that a saved reply is not sent yet', async () => {
+  await startReply();
+
+  await pressButton('Close');
+
+  expect(screen.getByText(/isn’t sent yet/)).toBeOnTheScreen();
+});
+
+it('asks before closing a reply that the full disk could not store', async () => {
+  const { app, phone } = await startReply();
+  phone.setStorageFull(true);
+  await app.advanceTime(500);
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByDisplayValue(REPLY_TEXT)).toBeOnTheScreen();
+});
+
 it('counts the instruction’s photos toward the limit of 30', async () => {
   await startReply(28);
 

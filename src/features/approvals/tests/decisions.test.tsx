@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
+  createPhone,
   createProjectFixture,
   flushUpdates,
   getTopLayer,
   pressButton,
+  renderApp,
   typeInto,
 } from '../../../../test';
 import { listOutboxItems } from '../../../shared/infrastructure/outbox/outboxStore';
@@ -47,6 +49,55 @@ it('queues one approval on a double tap, and offers no second decision', async (
   expect(listOutboxItems(await app.openDatabase())).toHaveLength(1);
   expect(screen.getByText('You · Waiting to upload')).toBeOnTheScreen();
   expect(screen.queryByText('Approve')).toBeNull();
+});
+
+it('does not confirm an approval on a double tap on Approve', async () => {
+  const { fixture, record } = await openForReview();
+
+  await fireEventAsync.press(screen.getByText('Approve'));
+  await flushUpdates(() => fireEvent.press(screen.getByText('Confirm approval')));
+
+  expect(fixture.getRecord(record.id).status).toBe('submitted');
+});
+
+it('warns before an offline approval about photos that are not downloaded', async () => {
+  const { server, supervisor, projectId, addRecord } = createProjectFixture();
+  const record = addRecord('concealedWork', { photoCount: 2 });
+  const phone = createPhone(server, supervisor);
+  phone.network.dropRequest(/GET \/attachments/, Infinity);
+  const app = await renderApp(phone, 'RecordDetail', { projectId, recordId: record.id });
+  await app.goOffline();
+
+  await pressButton('Approve');
+
+  expect(screen.getByText('2 photos aren’t on this phone')).toBeOnTheScreen();
+});
+
+describe('a record that is resubmitted while it is being read', () => {
+  async function resubmitDuringReview() {
+    const review = await openForReview();
+    review.fixture.applyAction(review.record, 'return');
+    review.fixture.applyAction(review.record, 'submit');
+    await review.app.syncNow();
+    return review;
+  }
+
+  it('withdraws the decision buttons', async () => {
+    await resubmitDuringReview();
+
+    expect(screen.getByText('This record has changed.')).toBeOnTheScreen();
+    expect(screen.queryByText('Approve')).toBeNull();
+  });
+
+  it('can be approved after the user asks for the latest version', async () => {
+    const { fixture, record } = await resubmitDuringReview();
+
+    await pressButton('See the latest version');
+    await pressButton('Approve');
+    await pressButton('Confirm approval');
+
+    expect(fixture.getRecord(record.id).status).toBe('approved');
+  });
 });
 
 it('opens the next record in one tap after a decision', async () => {

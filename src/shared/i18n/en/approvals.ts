@@ -12,7 +12,7 @@ export const approvals = {
   absent: {
     missing: {
       title: 'Not on this phone yet',
-      hint: 'The record opens here once it has downloaded.',
+      hint: 'The record hasn’t downloaded, or the server no longer has it.',
       action: 'Check again',
     },
     draft: {
@@ -27,6 +27,7 @@ export const approvals = {
     orphaned: '{{name}} is no longer a contractor here.',
     orphanedHint: 'This record can’t be resubmitted. A contractor can copy it to a new draft.',
     unsentChanges: 'You have corrections that aren’t submitted yet.',
+    unsentReply: 'Your reply is saved on this phone but isn’t sent yet.',
     unsentDraft: 'Written but not sent',
   },
   timeline: {
@@ -98,6 +99,9 @@ export const approvals = {
   findings: {
     none: 'Nothing failed and no step is missing.',
     failedCheckpoint: 'Inspection point failed',
+    photosOffline_one: '{{count}} photo isn’t on this phone',
+    photosOffline_other: '{{count}} photos aren’t on this phone',
+    photosOfflineHint: 'Photos download when there is a signal.',
     notMeasured: 'Not measured',
     notChecked: 'Not checked: a limit, the design value or a second reading is missing',
     differentLimits: 'Limits here: {{limits}}\nIn the process: {{processLimits}}',
@@ -167,6 +171,8 @@ export const approvals = {
   outdated: {
     message:
       'The record changed while you were deciding. Nothing was sent, and what you typed is kept.',
+    unreviewedTitle: 'This record has changed.',
+    unreviewed: 'Check the latest version before you decide.',
     review: 'See the latest version',
   },
   conflict: {

@@ -12,7 +12,11 @@ export const approvals: Translations['approvals'] = {
     raisedInstructions: '已签发的监理指令',
   },
   absent: {
-    missing: { title: '本机还没有这条记录', hint: '下载完成后会在这里打开。', action: '重新检查' },
+    missing: {
+      title: '本机还没有这条记录',
+      hint: '该记录尚未下载，或服务器上已不存在。',
+      action: '重新检查',
+    },
     draft: { title: '这条记录还是草稿', hint: '已保存在本机，尚未提交。', action: '继续编辑' },
   },
   notices: {
@@ -21,6 +25,7 @@ export const approvals: Translations['approvals'] = {
     orphaned: '{{name}} 已不再是本项目的施工单位人员。',
     orphanedHint: '本记录无法重新提交，施工单位可将其复制为新草稿。',
     unsentChanges: '您有尚未提交的修改。',
+    unsentReply: '您的回复已保存在本机，尚未发送。',
     unsentDraft: '已填写但未发送',
   },
   timeline: {
@@ -79,7 +84,7 @@ export const approvals: Translations['approvals'] = {
     },
   },
   sample: {
-    title: '与已批准的首件对比',
+    title: '与已批准的样板对比',
     approved: '样板',
     team: '本班组',
     passRate: '合格率',
@@ -92,6 +97,9 @@ export const approvals: Translations['approvals'] = {
   findings: {
     none: '没有不合格项，前置环节齐全。',
     failedCheckpoint: '检查项不合格',
+    photosOffline_one: '有 {{count}} 张照片尚未下载到本机',
+    photosOffline_other: '有 {{count}} 张照片尚未下载到本机',
+    photosOfflineHint: '有信号后即可下载。',
     notMeasured: '未实测',
     notChecked: '未判定：缺少允许偏差、设计值或第二个实测值',
     differentLimits: '本记录要求：{{limits}}\n工序要求：{{processLimits}}',
@@ -159,6 +167,8 @@ export const approvals: Translations['approvals'] = {
   photoRequired: { title: '暂时不能批准', return: '退回补充照片' },
   outdated: {
     message: '在您审批期间，记录已发生变化。尚未发送任何内容，您填写的意见已保留。',
+    unreviewedTitle: '本记录已发生变化。',
+    unreviewed: '请先查看最新版本，再作决定。',
     review: '查看最新版本',
   },
   conflict: {
@@ -167,9 +177,9 @@ export const approvals: Translations['approvals'] = {
   },
   refusal: { correct: '修改' },
   discard: {
-    action: '放弃',
-    title: '放弃已填写的内容？',
-    message: '未发送的文字和照片只保存在本机，放弃后无法恢复。',
+    action: '丢弃',
+    title: '丢弃已填写的内容？',
+    message: '未发送的文字和照片只保存在本机，丢弃后无法恢复。',
   },
   next: {
     open: '下一条',

@@ -5,6 +5,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSyncStatus } from '../../../../shared/application/useSyncStatus';
 import { useWorkspace } from '../../../../shared/application/workspaceContext';
 import type { QualityRecord } from '../../../../shared/domain/models';
 import {
@@ -16,7 +17,7 @@ import {
   type Tone,
 } from '../../../../shared/ui';
 import type { Finding } from '../../domain/approvalFindings';
-import { listApprovalFindings } from '../../infrastructure/detailQueries';
+import { findPhotoWarning, listApprovalFindings } from '../../infrastructure/findingQueries';
 import { ExpandableList } from '../ExpandableList';
 
 const INITIAL_FINDING_COUNT = 4;
@@ -49,9 +50,13 @@ export const ApprovalFindings = memo(function ApprovalFindings({
   record: QualityRecord;
 }): ReactElement {
   const { t } = useTranslation();
-  const { database } = useWorkspace();
+  const { attachmentStore, database } = useWorkspace();
+  const isOffline = useSyncStatus('isOffline');
   // Read during the first render, so that the sheet never offers approval without them.
-  const findings = useMemo(() => listApprovalFindings(database, record), [database, record]);
+  const findings = useMemo(() => {
+    const photoWarning = isOffline ? findPhotoWarning(attachmentStore, record) : null;
+    return listApprovalFindings(database, record).concat(photoWarning ?? []);
+  }, [attachmentStore, database, isOffline, record]);
 
   if (findings.length === 0) {
     return <Banner icon={CircleCheck} tone="green" message={t('approvals.findings.none')} />;

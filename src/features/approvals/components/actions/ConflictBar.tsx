@@ -2,14 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { reloadAfterConflict } from '../../../../shared/application/refusedWrites';
 import type { OutboxItem } from '../../../../shared/infrastructure/database/schema/localTables';
 import { getOperationText } from '../../../../shared/infrastructure/outbox/getOperationText';
 import { ActionBar, Button, ConflictSheet, OUTBOX_STATE_STYLES } from '../../../../shared/ui';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { reloadAfterConflict } from '../../infrastructure/actionWrites';
+
+interface ConflictBarProps {
+  item: OutboxItem;
+  onReloaded: () => void;
+}
 
 /** Opens "Changed by someone else" when it is mounted, and offers it again until the user reloads. */
-export function ConflictBar({ item }: { item: OutboxItem }): ReactElement {
+export function ConflictBar({ item, onReloaded }: ConflictBarProps): ReactElement {
   const { t } = useTranslation();
   const runWrite = useLocalWrite();
   const isFocused = useIsFocused();
@@ -32,7 +37,12 @@ export function ConflictBar({ item }: { item: OutboxItem }): ReactElement {
         onClose={() => setIsDismissed(true)}
         message={isAction ? t('approvals.conflict.message') : undefined}
         localText={isAction ? payload.comment : getOperationText(payload)}
-        onReload={() => runWrite(workspace => reloadAfterConflict(workspace, item))}
+        onReload={() =>
+          runWrite(workspace => {
+            reloadAfterConflict(workspace, item.entityId);
+            onReloaded();
+          })
+        }
       />
     </>
   );

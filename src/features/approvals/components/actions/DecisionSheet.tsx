@@ -17,11 +17,13 @@ import { type Decision, getActionKind, isOverride } from '../../domain/actionRul
 import { useActionForm } from '../../hooks/useActionForm';
 import { ACTION_STYLES } from '../actionStyles';
 import { ApprovalFindings } from './ApprovalFindings';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface DecisionSheetProps {
   record: QualityRecord;
   decision: Decision;
   onSent: () => void;
+  onReviewLatest: () => void;
   onHidden: () => void;
 }
 
@@ -30,6 +32,7 @@ export function DecisionSheet({
   record,
   decision,
   onSent,
+  onReviewLatest,
   onHidden,
 }: DecisionSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -47,13 +50,17 @@ export function DecisionSheet({
 
   if (isOutdated) {
     const { comment } = form.values;
+    const reviewLatestVersion = (): void => {
+      close();
+      onReviewLatest();
+    };
     return (
       <Sheet
         {...sheetProps}
         {...OUTBOX_STATE_STYLES.conflict}
         title={t('sync.states.conflict')}
         message={t('approvals.outdated.message')}
-        footer={<Button label={t('approvals.outdated.review')} onPress={close} />}
+        footer={<Button label={t('approvals.outdated.review')} onPress={reviewLatestVersion} />}
       >
         {comment !== '' && <CopyableText label={t('sync.conflict.yourText')} text={comment} />}
       </Sheet>
@@ -64,20 +71,21 @@ export function DecisionSheet({
   const textKey = isOverride(record, decision) ? 'override' : kind;
   const isCommentOptional = textKey === 'approve' || textKey === 'close';
   const findings = decision === 'approve' && <ApprovalFindings record={record} />;
+  const confirmButton = (
+    <Button
+      icon={ACTION_STYLES[decision].icon}
+      variant={decision === 'reject' ? 'destructive' : 'primary'}
+      label={t(`approvals.actions.${textKey}.confirm`)}
+      onPress={form.handleSubmit}
+    />
+  );
 
   return (
     <Sheet
       {...sheetProps}
       title={t(`approvals.actions.${textKey}.title`, { serialNo: record.serialNo })}
       message={t(`approvals.actions.${textKey}.message`)}
-      footer={
-        <Button
-          icon={ACTION_STYLES[decision].icon}
-          variant={decision === 'reject' ? 'destructive' : 'primary'}
-          label={t(`approvals.actions.${textKey}.confirm`)}
-          onPress={form.handleSubmit}
-        />
-      }
+      footer={isCommentOptional ? <DoubleTapGuard>{confirmButton}</DoubleTapGuard> : confirmButton}
     >
       {storageError && (
         <Banner icon={CircleAlert} tone="red" message={describeError(storageError)} />

@@ -11,14 +11,22 @@ import { type Decision, isRequiredPhotoMissing } from '../../domain/actionRules'
 import { canCorrectWrite, type RecordDetail } from '../../domain/recordDetail';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useReviewedVersion } from '../../hooks/useReviewedVersion';
 import { ConflictBar } from './ConflictBar';
 import { DecisionSheet } from './DecisionSheet';
 import { NextRecordBar } from './NextRecordBar';
 import { RefusalBar } from './RefusalBar';
+import { UnreviewedChangeBar } from './UnreviewedChangeBar';
 import { WorkflowBar } from './WorkflowBar';
 
+interface RecordActionsProps {
+  detail: RecordDetail;
+  /** Called when the user asks for the version that has replaced the one they were reading. */
+  onReviewLatest: () => void;
+}
+
 /** The bar below a record, and the sheets that it opens. */
-export function RecordActions({ detail }: { detail: RecordDetail }): ReactElement {
+export function RecordActions({ detail, onReviewLatest }: RecordActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const project = useCurrentProject();
@@ -27,7 +35,13 @@ export function RecordActions({ detail }: { detail: RecordDetail }): ReactElemen
   const photoSheet = useSheet();
   const [decision, setDecision] = useState<Decision | null>(null);
   const [hasDecided, setHasDecided] = useState(false);
+  const { hasUnreviewedChange, restartReview } = useReviewedVersion(detail);
   const { record, outboxItem, allowedActions } = detail;
+
+  const reviewLatestVersion = (): void => {
+    restartReview();
+    onReviewLatest();
+  };
 
   const startAction = (action: RequestedAction): void => {
     if (action === 'submit') openEditor();
@@ -46,7 +60,10 @@ export function RecordActions({ detail }: { detail: RecordDetail }): ReactElemen
 
   const renderBar = (): ReactNode => {
     // iOS presents no sheet while another is closing, so a conflict waits for the decision's.
-    if (outboxItem?.state === 'conflict') return !decision && <ConflictBar item={outboxItem} />;
+    if (outboxItem?.state === 'conflict') {
+      return !decision && <ConflictBar item={outboxItem} onReloaded={reviewLatestVersion} />;
+    }
+    if (hasUnreviewedChange) return <UnreviewedChangeBar onReview={reviewLatestVersion} />;
     if (outboxItem?.state === 'failed') {
       return (
         <RefusalBar
@@ -69,6 +86,7 @@ export function RecordActions({ detail }: { detail: RecordDetail }): ReactElemen
           record={record}
           decision={decision}
           onSent={() => setHasDecided(true)}
+          onReviewLatest={reviewLatestVersion}
           onHidden={() => setDecision(null)}
         />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { retryWrites } from '../../../../shared/application/refusedWrites';
 import { describeFailure } from '../../../../shared/i18n/describeError';
 import type { OutboxItem } from '../../../../shared/infrastructure/database/schema/localTables';
 import {
@@ -14,7 +15,7 @@ import {
   useSheet,
 } from '../../../../shared/ui';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { discardRefusedWrite, retryRefusedWrite } from '../../infrastructure/actionWrites';
+import { discardRefusedWrite } from '../../infrastructure/actionWrites';
 import { DiscardSheet } from './DiscardSheet';
 
 interface RefusalBarProps {
@@ -24,7 +25,7 @@ interface RefusalBarProps {
   onDiscarded?: () => void;
 }
 
-/** Why the server refused a submission, decision or reply, and the ways on. */
+/** Why the server refused a submission, decision or reply, with Discard, Try again and Correct. */
 export function RefusalBar({ item, onCorrect, onDiscarded }: RefusalBarProps): ReactElement {
   const { t } = useTranslation();
   const runWrite = useLocalWrite();
@@ -49,7 +50,7 @@ export function RefusalBar({ item, onCorrect, onDiscarded }: RefusalBarProps): R
             className="shrink grow"
             variant={onCorrect ? 'secondary' : 'primary'}
             label={t('common.tryAgain')}
-            onPress={() => runWrite(workspace => retryRefusedWrite(workspace, item))}
+            onPress={() => runWrite(workspace => retryWrites(workspace, item.entityId))}
           />
           {onCorrect && (
             <Button

@@ -1,22 +1,33 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../../shared/application/useLocalQuery';
-import { CopyableText, Section, useSheet } from '../../../../shared/ui';
+import { Banner, CopyableText, Section, useSheet } from '../../../../shared/ui';
 import { AttachmentGallery } from '../../../attachments';
+import type { RecordDetail } from '../../domain/recordDetail';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { deleteActionDrafts, listActionDrafts } from '../../infrastructure/actionDrafts';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { deleteUnsentValues, listUnsentValues } from '../../infrastructure/unsentActions';
 import { DiscardSheet } from './DiscardSheet';
 
-/** Shows a comment or a reply that the user can no longer send, because the record has moved on. */
-export function UnsentDraftNotice({ recordId }: { recordId: string }): ReactElement | null {
+/** Points to an unsent reply. Shows a comment or a reply in full once it can no longer be sent. */
+export function UnsentDraftNotice({ detail }: { detail: RecordDetail }): ReactElement | null {
+  const { id: recordId, allowedActions } = detail;
   const { t } = useTranslation();
   const runWrite = useLocalWrite();
+  const { openReply } = useRecordNavigation(recordId);
   const discardSheet = useSheet();
-  const { data: drafts = [] } = useLocalQuery(['actionDrafts', recordId], database =>
-    listActionDrafts(database, recordId),
+  const { data: drafts = [] } = useLocalQuery(['unsentActionValues', recordId], database =>
+    listUnsentValues(database, recordId),
   );
   if (drafts.length === 0) return null;
+  if (allowedActions.includes('reply')) {
+    const message = t('approvals.notices.unsentReply');
+    return <Banner icon={Pencil} tone="amber" message={message} onPress={openReply} />;
+  }
+  if (allowedActions.length > 0) return null;
+
   const text = drafts
     .map(draft => draft.comment)
     .join('\n\n')
@@ -33,7 +44,7 @@ export function UnsentDraftNotice({ recordId }: { recordId: string }): ReactElem
         sheet={discardSheet}
         onConfirm={() =>
           runWrite(({ database, notifyDataChanged }) => {
-            deleteActionDrafts(database, recordId);
+            deleteUnsentValues(database, recordId);
             notifyDataChanged();
           })
         }

@@ -38,9 +38,7 @@ export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactEle
           <RecordHeading detail={detail} />
           <StatusNotices detail={detail} />
           {changes && <ChangesBanner changeCount={changes.length} onPress={scrollToChanges} />}
-          {detail.allowedActions.length === 0 && !detail.outboxItem && (
-            <UnsentDraftNotice recordId={detail.id} />
-          )}
+          {!detail.outboxItem && <UnsentDraftNotice detail={detail} />}
           <LeadingContent detail={detail} />
           {isTimelineFirst && <Timeline detail={detail} />}
           <RecordBody detail={detail} />
@@ -52,7 +50,10 @@ export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactEle
           {!isTimelineFirst && <Timeline detail={detail} />}
         </View>
       </ScreenScrollView>
-      <RecordActions detail={detail} />
+      <RecordActions
+        detail={detail}
+        onReviewLatest={() => scrollViewRef.current?.scrollTo({ y: 0 })}
+      />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../../shared/domain/joinParts';
 import type { Measurement } from '../../../../shared/domain/models';
 import { Card, ListCard, Section, Text } from '../../../../shared/ui';
 import { countReadings, MeasurementList } from '../../../measurements';
 import { type DetailRow, isTestItemPassed } from '../../../records';
-import { joinParts } from '../../domain/itemTexts';
 import { ExpandableList } from '../ExpandableList';
 import {
   CheckpointRow,

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { useCurrentProject } from '../../../../shared/application/projectContext';
 import { useNow } from '../../../../shared/application/useNow';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import type { AttachedFile, QualityRecord } from '../../../../shared/domain/models';
 import { formatElapsedTime, formatRelativeDateTime } from '../../../../shared/i18n/dateFormats';
 import {
@@ -21,7 +22,7 @@ import {
 } from '../../../../shared/ui';
 import { AttachmentGallery } from '../../../attachments';
 import { getActionLabel } from '../../../records';
-import { joinParts, preventLineBreaks } from '../../domain/itemTexts';
+import { preventLineBreaks } from '../../domain/itemTexts';
 import { describeNextActor, type RecordDetail } from '../../domain/recordDetail';
 import { getActionFiles } from '../../domain/submissions';
 import { getActionStyle } from '../actionStyles';

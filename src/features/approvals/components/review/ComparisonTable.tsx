@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { Icon, ListCard, Text } from '../../../../shared/ui';
-import { joinParts } from '../../domain/itemTexts';
 import type { ComparisonRow } from '../../domain/sampleComparison';
 import { ExpandableList } from '../ExpandableList';
 
