@@ -52,7 +52,7 @@ export type MainStackParams = {
   RetainedCopy: { copyId: string };
 
   Members: ProjectParams;
-  MemberInvitation: ProjectParams;
+  MemberInvitation: ProjectParams & { refusedMemberId?: string };
   WorkItems: ProjectParams;
   WorkItemEditor: ProjectParams &
     ({ workItemId: string } | { parentId: string | null; level: WorkItem['level'] });
@@ -79,7 +79,11 @@ export type MainStackParams = {
   SupervisionLog: ProjectParams & { date?: string };
   LogEditor: ProjectParams & { date: string };
 
-  DrawingUpload: ProjectParams & { supersededDrawingId?: string; folder?: string };
+  DrawingUpload: ProjectParams & {
+    supersededDrawingId?: string;
+    refusedDrawingId?: string;
+    folder?: string;
+  };
   DrawingViewer: ProjectParams & { drawingId: string };
 
   QcDocuments: ProjectParams;

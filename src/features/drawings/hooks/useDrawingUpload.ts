@@ -32,6 +32,8 @@ export interface DrawingUploadOptions {
   /** Every revision of the project, from a live query. */
   register: DrawingRevision[];
   initialValues: DrawingFormValues;
+  /** The refused upload that this one replaces. */
+  refusedDrawingId?: string;
 }
 
 interface DrawingUpload {
@@ -51,7 +53,7 @@ export function useDrawingUpload(options: DrawingUploadOptions): DrawingUpload {
   const account = useAccount();
   const toast = useToast();
   const sheet = useSheet();
-  const [drawingId] = useState(() => operatingSystem.createUuid());
+  const [drawingId] = useState(() => options.refusedDrawingId ?? operatingSystem.createUuid());
   const [initialValues] = useState(options.initialValues);
   /** The revision that the user agreed to supersede. It is valid for one submit. */
   const confirmedId = useRef<string | null>(null);

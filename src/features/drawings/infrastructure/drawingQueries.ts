@@ -6,6 +6,8 @@ import type { LocalDatabase } from '../../../shared/infrastructure/database/Loca
 import { cachedFileTable, drawingTable } from '../../../shared/infrastructure/database/schema';
 import { getStoredFileName } from '../../../shared/infrastructure/files/AttachmentStore';
 import { applyQueuedWrites } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
+import { listOutboxItems } from '../../../shared/infrastructure/outbox/outboxStore';
+import type { DrawingFormValues } from '../domain/drawingForm';
 import {
   type DrawingFolder,
   type DrawingRevision,
@@ -125,4 +127,15 @@ export function listDrawingFolders(database: LocalDatabase, projectId: string): 
       folders.push({ name, currentCount: 0, savedCount: 0 });
   }
   return sortFolders(folders);
+}
+
+/** Returns the texts and the file of an upload that the server refused. */
+export function findRefusedUpload(
+  database: LocalDatabase,
+  drawingId: string,
+): DrawingFormValues | null {
+  const [item] = listOutboxItems(database, { entityId: drawingId, states: ['failed'] });
+  if (item?.payload.entity !== 'drawing') return null;
+  const { number, revision, title, folder } = item.payload.data;
+  return { number, revision, title, folder, file: item.payload.files?.[0] ?? null };
 }

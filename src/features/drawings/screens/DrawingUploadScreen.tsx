@@ -8,15 +8,16 @@ import { NotAllowedView, QueryView, Screen, ScreenHeader, SyncBanner } from '../
 import { DrawingUploadForm } from '../components/DrawingUploadForm';
 import { getDrawingFormValues } from '../domain/drawingForm';
 import { canUploadDrawings } from '../domain/drawingRegister';
-import { listRevisions } from '../infrastructure/drawingQueries';
+import { findRefusedUpload, listRevisions } from '../infrastructure/drawingQueries';
 
 export function DrawingUploadScreen({ route }: MainScreenProps<'DrawingUpload'>): ReactElement {
   const { t } = useTranslation();
-  const { projectId, supersededDrawingId, folder = '' } = route.params;
+  const { projectId, supersededDrawingId, refusedDrawingId, folder = '' } = route.params;
   const project = useCurrentProject();
-  const query = useLocalQuery(['drawingRegister', projectId], database =>
-    listRevisions(database, projectId),
-  );
+  const query = useLocalQuery(['drawingUpload', projectId, refusedDrawingId], database => ({
+    register: listRevisions(database, projectId),
+    refusedValues: refusedDrawingId ? findRefusedUpload(database, refusedDrawingId) : null,
+  }));
 
   return (
     <Screen>
@@ -30,13 +31,17 @@ export function DrawingUploadScreen({ route }: MainScreenProps<'DrawingUpload'>)
       <SyncBanner />
       {canUploadDrawings(project) ? (
         <QueryView query={query}>
-          {register => (
+          {({ register, refusedValues }) => (
             <DrawingUploadForm
               register={register}
-              initialValues={getDrawingFormValues(
-                register.find(({ id }) => id === supersededDrawingId),
-                folder,
-              )}
+              refusedDrawingId={refusedDrawingId}
+              initialValues={
+                refusedValues ??
+                getDrawingFormValues(
+                  register.find(({ id }) => id === supersededDrawingId),
+                  folder,
+                )
+              }
             />
           )}
         </QueryView>

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useRefresh } from '../../../shared/application/useRefresh';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { listOutboxHeaders } from '../../../shared/infrastructure/outbox/outboxStore';
 import {
   CardSegment,
   NoMatchView,
@@ -21,13 +24,17 @@ const MAX_MEMBER_COUNT_WITHOUT_SEARCH = 9;
 
 export function MemberDirectory({ members }: { members: LocalMember[] }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { database } = useWorkspace();
   const { archived } = useCurrentProject();
   const refresh = useRefresh();
   const menu = useSheet();
   const [searchText, setSearchText] = useState('');
   const [selectedMember, setSelectedMember] = useState<LocalMember | null>(null);
 
-  const openMenu = (member: LocalMember): void => {
+  const openMember = (member: LocalMember): void => {
+    const [refusedItem] = listOutboxHeaders(database, { entityId: member.id, states: ['failed'] });
+    if (refusedItem) return navigation.navigate('OutboxItem', { itemId: refusedItem.id });
     setSelectedMember(member);
     menu.open();
   };
@@ -60,7 +67,10 @@ export function MemberDirectory({ members }: { members: LocalMember[] }): ReactE
               />
             )}
             <CardSegment isFirst={isFirst} isLast={isLast}>
-              <MemberRow member={member} onPress={archived ? undefined : () => openMenu(member)} />
+              <MemberRow
+                member={member}
+                onPress={archived ? undefined : () => openMember(member)}
+              />
             </CardSegment>
           </View>
         )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useServices } from '../../../shared/application/servicesContext';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   bindTextField,
@@ -18,17 +19,22 @@ import {
 import { RoleList } from '../components/RoleList';
 import { createInvitationSchema, getInvitationFormValues } from '../domain/invitationForm';
 import { useMembers } from '../hooks/useMembers';
+import { listMembers } from '../infrastructure/memberQueries';
 import { createBlankInvitation, createMemberRequest } from '../infrastructure/memberWrites';
 
 export function MemberInvitationScreen({
   navigation,
+  route,
 }: MainScreenProps<'MemberInvitation'>): ReactElement {
   const { t } = useTranslation();
   const { operatingSystem } = useServices();
+  const { database } = useWorkspace();
   const project = useCurrentProject();
   const { data: members = [] } = useMembers();
-  const [invitation] = useState(() =>
-    createBlankInvitation(operatingSystem.createUuid(), project.id),
+  const [invitation] = useState(
+    () =>
+      listMembers(database, project.id).find(({ id }) => id === route.params.refusedMemberId) ??
+      createBlankInvitation(operatingSystem.createUuid(), project.id),
   );
   const { form, conflictSheet } = useResourceForm({
     resource: invitation,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import FileText from 'lucide-react-native/icons/file-text';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -20,6 +21,7 @@ import { OutboxItemNotice } from './OutboxItemNotice';
 const ACTION_ICONS = {
   correct: Pencil,
   merge: Merge,
+  openRecord: FileText,
   recover: FilePen,
   reload: RefreshCw,
   retry: RefreshCw,

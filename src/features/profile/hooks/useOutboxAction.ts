@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { reloadAfterConflict, retryWrites } from '../../../shared/application/refusedWrites';
 import { useServices } from '../../../shared/application/servicesContext';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { OutboxItem } from '../../../shared/infrastructure/database/schema';
-import { keepConflictingItems } from '../../../shared/infrastructure/outbox/outboxStore';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { useToast } from '../../../shared/ui';
 import { recoverAsNewDraft, reopenSubmission } from '../../records';
 import type { OutboxAction } from '../domain/outboxActions';
-import { discardItem, retryItem, stopSendingItem } from '../infrastructure/outboxCommands';
+import { discardItem, stopSendingItem } from '../infrastructure/outboxCommands';
 
 type Navigation = MainScreenProps<'OutboxItem'>['navigation'];
 
@@ -27,7 +27,7 @@ function openEntity(navigation: Navigation, { projectId, entityId, payload }: Ou
     case 'project':
       return navigation.replace('ProjectSettings', { projectId });
     case 'member':
-      return navigation.replace('Members', { projectId });
+      return navigation.replace('MemberInvitation', { projectId, refusedMemberId: entityId });
     case 'workItem':
       return navigation.replace('WorkItemEditor', { projectId, workItemId: entityId });
     case 'workTeam':
@@ -37,7 +37,7 @@ function openEntity(navigation: Navigation, { projectId, entityId, payload }: Ou
     case 'logEntry':
       return navigation.replace('LogEditor', { projectId, date: payload.data.date });
     case 'drawing':
-      return navigation.replace('DrawingViewer', { projectId, drawingId: entityId });
+      return navigation.replace('DrawingUpload', { projectId, refusedDrawingId: entityId });
   }
 }
 
@@ -50,26 +50,29 @@ export function useOutboxAction(item: OutboxItem): OutboxActionRunner {
   const { id, projectId, entityId } = item;
 
   const handlers: Record<OutboxAction, () => void | Promise<void>> = {
-    retry: () => retryItem(workspace, item),
+    retry: () => retryWrites(workspace, entityId),
     correct: () => {
       const refusedItem = stopSendingItem(workspace, id);
       if (refusedItem.payload.kind === 'submit') {
         reopenSubmission(workspace, refusedItem);
         navigation.replace('RecordEditor', { projectId, recordId: entityId });
+        return;
+      }
+      workspace.notifyDataChanged();
+      if (refusedItem.payload.kind === 'action') {
+        navigation.replace('InstructionReply', { projectId, recordId: entityId });
       } else {
-        workspace.notifyDataChanged();
         openEntity(navigation, refusedItem);
       }
     },
     merge: () => openEntity(navigation, item),
+    openRecord: () => openEntity(navigation, item),
     recover: async () => {
       const recordId = await recoverAsNewDraft(workspace, services, item);
       navigation.replace('RecordEditor', { projectId, recordId });
     },
     reload: () => {
-      keepConflictingItems(workspace.database, entityId);
-      workspace.notifyDataChanged();
-      void workspace.syncEngine.pull();
+      reloadAfterConflict(workspace, entityId);
       openEntity(navigation, item);
     },
     discard: () => {

@@ -8,7 +8,6 @@ import {
   findOutboxItem,
   listOutboxItems,
   markRefused,
-  requeueFailedItems,
 } from '../../../shared/infrastructure/outbox/outboxStore';
 import { discardSubmission } from '../../records';
 import { hasRepeatedServerErrors } from '../domain/outboxActions';
@@ -25,12 +24,6 @@ export function stopSendingItem({ database, statusStore }: Workspace, itemId: st
   }
   markRefused(database, item, 'failed', { code: 'internal_error' });
   return { ...item, state: 'failed' };
-}
-
-export function retryItem(workspace: Workspace, item: OutboxItem): void {
-  requeueFailedItems(workspace.database, item.entityId);
-  void workspace.syncEngine.pushNow();
-  workspace.notifyDataChanged();
 }
 
 /** Later refused writes of the entity go too: their `version` presumes that this one was applied. */

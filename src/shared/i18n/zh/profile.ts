@@ -53,6 +53,7 @@ export const profile: Translations['profile'] = {
   },
   actions: {
     correct: '修改',
+    openRecord: '打开记录',
     recover: '恢复为草稿',
     reload: '重新加载',
     retry: '立即重试',
