@@ -12,8 +12,7 @@ export function useSignOut(): () => void {
   const signOut = async (): Promise<void> => {
     if (!session) return;
     await storeSession(null);
-    // A token that cannot be revoked is no longer stored anywhere, and expires unused.
-    await revokeToken(services, session.token).catch(() => undefined);
+    await revokeToken(services, session.token);
   };
   return () => void signOut().catch(toast.showError);
 }

@@ -15,7 +15,11 @@ export function verifySignInCode(
   return new ApiClient(services).sendRequest('POST', '/auth/verify', { body });
 }
 
-/** Uses a client of its own, because the workspace's is closed at sign-out. */
-export function revokeToken(services: Services, token: string): Promise<void> {
-  return new ApiClient(services, { token }).sendRequest('POST', '/auth/sign-out');
+/** Uses a client of its own, because the workspace's is closed at sign-out. Never rejects. */
+export async function revokeToken(services: Services, token: string): Promise<void> {
+  try {
+    await new ApiClient(services, { token }).sendRequest('POST', '/auth/sign-out');
+  } catch {
+    // A token that cannot be revoked is no longer stored anywhere, and expires unused.
+  }
 }
