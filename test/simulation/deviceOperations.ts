@@ -7,10 +7,7 @@ import {
   recoverAsNewDraft,
 } from '../../src/features/records/infrastructure/refusedSubmissions';
 import { hasErrorCode, TransportError } from '../../src/shared/infrastructure/api/errors';
-import {
-  type OutboxItem,
-  recordSummaryTable,
-} from '../../src/shared/infrastructure/database/schema';
+import { recordSummaryTable } from '../../src/shared/infrastructure/database/schema';
 import {
   deleteOutboxItem,
   keepConflictingItems,

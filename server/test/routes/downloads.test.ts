@@ -42,6 +42,33 @@ describe('GET /attachments/:id', async () => {
     expect(await sharp(response.body).metadata()).toMatchObject({ format: 'jpeg', width, height });
   });
 
+  it.each([
+    [3, 'right'],
+    [6, 'top'],
+    [8, 'bottom'],
+  ])(
+    'turns the left side of a photo with EXIF orientation %i to the %s',
+    async (orientation, side) => {
+      const bytes = await sharp({
+        create: { width: 100, height: 100, channels: 3, background: 'white' },
+      })
+        .extend({ left: 100, background: 'black' })
+        .withMetadata({ orientation })
+        .jpeg()
+        .toBuffer();
+      const { contractor, url } = await createFileFixture(bytes);
+
+      const response = await contractor.get(`${url}?size=preview`);
+
+      const [brightness] = await sharp(response.body)
+        .resize(100, 100, { position: side })
+        .raw()
+        .toBuffer();
+      expect(brightness).toBeLessThan(128);
+      expect((await sharp(response.body).metadata()).width).toBe(side === 'right' ? 200 : 100);
+    },
+  );
+
   it('refuses a size for a PDF', async () => {
     const { contractor, url } = await createFileFixture(buildPdfBytes(), 'pdf');
 
