@@ -18,7 +18,9 @@ export const OverviewLane = memo(function OverviewLane({
   const name = t('stakeMap.allUnits');
   return (
     <View className="mb-1.5 border-b border-border">
-      <Text variant="labelStrong">{name}</Text>
+      <Text variant="labelStrong" className="self-start bg-card pr-1">
+        {name}
+      </Text>
       <LaneStrip line={line} name={name} segments={segments} {...dragHandlers} />
     </View>
   );

@@ -68,15 +68,16 @@ export function RouteChart({ line, units, cursor, onCursorChange }: RouteChartPr
   return (
     <Card className="gap-1.5">
       <View className="-mt-2">
+        {/* Drawn first, so that it covers no name and no point structure. */}
+        <View
+          className="pointer-events-none absolute bottom-1.5 top-8 -ml-px w-0.5 rounded-full bg-foreground"
+          style={{ left: `${getFraction(meters, line) * 100}%` }}
+        />
         <CursorRuler line={line} meters={meters} {...dragHandlers} />
         {canCollapse && <OverviewLane line={line} {...dragHandlers} />}
         {visibleUnits.map(({ id, name }) => (
           <UnitLane key={id} line={line} unitId={id} name={name} {...dragHandlers} />
         ))}
-        <View
-          className="pointer-events-none absolute bottom-1.5 top-8 -ml-px w-0.5 rounded-full bg-foreground"
-          style={{ left: `${getFraction(meters, line) * 100}%` }}
-        />
       </View>
       <Legend />
       {canCollapse && (

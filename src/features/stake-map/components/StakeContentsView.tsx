@@ -53,7 +53,7 @@ export function StakeContentsView({
           <PagedListCard
             items={workItems}
             renderItem={workItem => (
-              <WorkItemProgressRow key={workItem.id} hasUnitName workItem={workItem} />
+              <WorkItemProgressRow key={workItem.id} hasUnitName={!line.ramp} workItem={workItem} />
             )}
           />
         ) : (

@@ -5,7 +5,7 @@ import { type ColorName, usePalette } from '../../../shared/ui';
 import { CELL_COUNT, type StripSegment, type StripState } from '../domain/stripSegments';
 
 export const STATE_COLORS: Record<StripState, ColorName> = {
-  notStarted: 'border',
+  notStarted: 'gray-solid',
   approved: 'green-solid',
   inReview: 'blue-solid',
   returned: 'amber-solid',

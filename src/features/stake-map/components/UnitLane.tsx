@@ -38,11 +38,11 @@ export const UnitLane = memo(function UnitLane({
         onPress={() => openWorkItem(unitId)}
         className="min-h-6 flex-row items-center gap-1"
       >
-        <Text variant="label" numberOfLines={1} className="flex-1">
+        <Text variant="label" numberOfLines={1} className="mr-auto shrink bg-card pr-1">
           {name}
         </Text>
         {itemCount > 0 && (
-          <Text variant="secondary">
+          <Text variant="secondary" className="shrink-0 bg-card">
             {t('stakeMap.approvedShare', { approvedCount, itemCount })}
           </Text>
         )}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { WorkItem } from '../../../shared/domain/models';
 import { IconTile, ListRow } from '../../../shared/ui';
 import { RECORD_STATUS_STYLES } from '../../records';
@@ -47,9 +48,7 @@ export function WorkItemProgressRow({
     <ListRow
       leading={<IconTile {...style} />}
       title={name}
-      subtitle={
-        data && [describeProgress(data.progress, t), data.unitName].filter(Boolean).join(' · ')
-      }
+      subtitle={data && joinParts(describeProgress(data.progress, t), data.unitName)}
       onPress={() => openWorkItem(id)}
     />
   );

@@ -26,7 +26,7 @@ it('lists the open records and work items at a typed stake', async () => {
   await goToStake('K2+380');
 
   expect(screen.getByText('Pier 3 cap')).toBeOnTheScreen();
-  expect(screen.getByText('First piece in review')).toBeOnTheScreen();
+  expect(screen.getByText('First piece in review · River Bridge')).toBeOnTheScreen();
   expect(screen.queryByText('Pier 9 cap')).toBeNull();
 });
 

@@ -1,7 +1,7 @@
 export const stakeMap = {
   title: 'Route',
-  subtitle_one: '{{kilometers}} km · {{count}} work item',
-  subtitle_other: '{{kilometers}} km · {{count}} work items',
+  subtitle_one: '{{kilometers}} km · {{count}} item',
+  subtitle_other: '{{kilometers}} km · {{count}} items',
   mainLine: 'Main line',
   ramp: 'Ramp {{alignment}}',
   rampOfUnit: 'Ramp {{alignment}} · {{unitName}}',
