@@ -13,6 +13,10 @@ test('a supervisor', async ({ openPhone, t, captureScreen }) => {
 
   await phone.tapText(t('home.summary.passedFirstTime'));
   await phone.tapText(t('home.summary.selections.notPassedFirstTime'));
+  await phone.page
+    .getByRole('button', { name: /Bridge 2, pier 2 footing/ })
+    .locator('img')
+    .waitFor({ state: 'attached' });
   await captureScreen(phone, 'summary-records--returned');
   await phone.tapButton(t('common.back'));
 

@@ -21,7 +21,7 @@ export function HomeHeader(): ReactElement {
         className="flex-1"
       >
         <View className="flex-row items-center gap-1">
-          <Text variant="titleCompact" numberOfLines={1} className="shrink">
+          <Text variant="titleCompact" numberOfLines={2} className="shrink">
             {name}
           </Text>
           <Icon icon={ChevronDown} color="muted-foreground" />

@@ -26,6 +26,8 @@ export const RECORD_STATUS_STYLES: Record<RecordStatus, { icon: IconSource; tone
   closed: { icon: CheckCheck, tone: 'green' },
 };
 
+export const OVERDUE_STYLE = { icon: AlarmClock, tone: 'red' } as const;
+
 interface RecordStatusChipProps {
   type: RecordType;
   status: RecordStatus;
@@ -46,5 +48,5 @@ export function RecordStatusChip({
 
 export function OverdueChip(): ReactElement {
   const { t } = useTranslation();
-  return <Chip icon={AlarmClock} tone="red" label={t('records.overdue')} />;
+  return <Chip {...OVERDUE_STYLE} label={t('records.overdue')} />;
 }

@@ -1,35 +1,47 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { formatStake } from '../../../shared/domain/stakes';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
-import { Text } from '../../../shared/ui';
+import { Chip, Icon, Text } from '../../../shared/ui';
+import { getStatusLabel } from '../domain/recordLabels';
 import { isOverdue } from '../domain/recordTimes';
 import { RecordRow } from './RecordRow';
-import { OverdueChip, RecordStatusChip } from './RecordStatusChip';
+import { OVERDUE_STYLE, RECORD_STATUS_STYLES } from './RecordStatusChip';
 
-/** A RecordRow with the serial number, stake and status, for lists that mix types. */
-export function RecordSummaryRow({
-  record,
-  nowMs,
-}: {
+/** On a narrower screen a chip leaves too little room for the title. */
+const MIN_WIDTH_FOR_CHIP = 350;
+
+interface RecordSummaryRowProps {
   record: RecordSummary;
   nowMs: number;
-}): ReactElement {
+}
+
+/** A RecordRow with the serial number, stake and status, for lists that mix types. */
+export function RecordSummaryRow({ record, nowMs }: RecordSummaryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasChip = width / fontScale >= MIN_WIDTH_FOR_CHIP;
+  const status = isOverdue(record, nowMs)
+    ? { ...OVERDUE_STYLE, label: t('records.overdue') }
+    : { ...RECORD_STATUS_STYLES[record.status], label: getStatusLabel(record.type, record.status) };
   return (
     <RecordRow
       record={record}
       subtitle={
         <>
+          {!hasChip && (
+            <Text variant="secondary" color={status.tone}>
+              {`${status.label} · `}
+            </Text>
+          )}
           <Text variant="mono">{record.serialNo}</Text> ·{' '}
           <Text variant="mono">{formatStake(record.fromMeters, record.alignment)}</Text>
         </>
       }
       trailing={
-        isOverdue(record, nowMs) ? (
-          <OverdueChip />
-        ) : (
-          <RecordStatusChip type={record.type} status={record.status} />
-        )
+        hasChip ? <Chip {...status} /> : <Icon icon={status.icon} size={18} color={status.tone} />
       }
     />
   );
