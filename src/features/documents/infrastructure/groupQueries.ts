@@ -1,20 +1,6 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  exists,
-  gte,
-  inArray,
-  isNull,
-  lte,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, count, desc, eq, exists, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { RecordType, WorkItem } from '../../../shared/domain/models';
-import { parseStake } from '../../../shared/domain/stakes';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
   type RecordSummary,
@@ -22,7 +8,7 @@ import {
   workItemTable,
 } from '../../../shared/infrastructure/database/schema';
 import { RECORD_TYPES } from '../../records';
-import { getWorkItemPaths } from '../../work-items';
+import { createSearchCondition, getWorkItemPaths } from '../../work-items';
 
 /** A title or serial number finds the groups of this many of the latest matching records. */
 const MAX_RECORD_MATCH_COUNT = 200;
@@ -36,35 +22,6 @@ export interface DocumentGroup {
 
 const { occurredAt, searchText: recordText, status, type, workItemId } = recordSummaryTable;
 const isApproved = eq(status, 'approved');
-
-/** Matches a stake in the work item's range, its code, or any name on its path. */
-function createWorkItemCondition(
-  database: LocalDatabase,
-  projectId: string,
-  searchText: string,
-): SQL | undefined {
-  const { code, fromMeters, id, name, parentId, toMeters } = workItemTable;
-  const meters = parseStake(searchText);
-  if (meters !== null) return and(lte(fromMeters, meters), gte(toMeters, meters));
-
-  const createParentCondition = (...conditions: (SQL | undefined)[]): SQL => {
-    const parents = database.select({ id }).from(workItemTable);
-    return inArray(
-      parentId,
-      parents.where(and(eq(workItemTable.projectId, projectId), ...conditions)),
-    );
-  };
-  const pattern = `%${searchText.replace(/[\\%_]/g, '\\$&')}%`;
-  const hasName = sql`${name} like ${pattern} escape '\\'`;
-  const hasUnitName = createParentCondition(isNull(parentId), hasName);
-  const isSubunit = createParentCondition(isNull(parentId));
-  return or(
-    hasName,
-    sql`${code} like ${pattern} escape '\\'`,
-    hasUnitName,
-    createParentCondition(isSubunit, or(hasName, hasUnitName)),
-  );
-}
 
 function createMatchCondition(
   database: LocalDatabase,
@@ -86,7 +43,7 @@ function createMatchCondition(
     .orderBy(desc(occurredAt))
     .limit(MAX_RECORD_MATCH_COUNT);
   return or(
-    createWorkItemCondition(database, projectId, searchText),
+    createSearchCondition(database, projectId, searchText),
     inArray(workItemTable.id, matchingRecords),
   );
 }

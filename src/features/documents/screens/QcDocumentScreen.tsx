@@ -1,9 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MainScreenProps } from '../../../shared/navigation/routes';
-import { EmptyView, QueryView, Screen, ScreenHeader } from '../../../shared/ui';
+import { EmptyView, IconButton, QueryView, Screen, ScreenHeader } from '../../../shared/ui';
 import { DocumentView } from '../components/DocumentView';
 import { VolumePicker } from '../components/VolumePicker';
 import { useDocumentVolume } from '../hooks/useDocumentVolume';
@@ -14,14 +15,25 @@ function getSubjectKind(subject: DocumentSubject): 'summary' | 'record' | 'log' 
   return 'recordId' in subject ? 'record' : 'log';
 }
 
-export function QcDocumentScreen({ route }: MainScreenProps<'QcDocument'>): ReactElement {
+export function QcDocumentScreen({
+  navigation,
+  route: { params },
+}: MainScreenProps<'QcDocument'>): ReactElement {
   const { t } = useTranslation();
   const [volumeNumber, setVolumeNumber] = useState(1);
-  const query = useDocumentVolume(route.params, volumeNumber);
+  const query = useDocumentVolume(params, volumeNumber);
   const content = query.data?.content;
   return (
     <Screen>
-      <ScreenHeader title={content?.name ?? t('documents.title')} subtitle={content?.title} />
+      <ScreenHeader title={content?.name ?? t('documents.title')} subtitle={content?.title}>
+        {'workItemId' in params && (
+          <IconButton
+            icon={ListChecks}
+            label={t('workItems.menu.open')}
+            onPress={() => navigation.navigate('WorkItem', params, { pop: true })}
+          />
+        )}
+      </ScreenHeader>
       <QueryView query={query}>
         {volume =>
           volume ? (
@@ -33,17 +45,14 @@ export function QcDocumentScreen({ route }: MainScreenProps<'QcDocument'>): Reac
                   onSelect={setVolumeNumber}
                 />
               )}
-              <DocumentView
-                key={JSON.stringify([route.params, volumeNumber])}
-                content={volume.content}
-              />
+              <DocumentView key={JSON.stringify([params, volumeNumber])} content={volume.content} />
             </>
           ) : (
             <EmptyView
               icon={FileText}
               tone="gray"
               title={t('documents.empty.title')}
-              hint={t(`documents.empty.${getSubjectKind(route.params)}`)}
+              hint={t(`documents.empty.${getSubjectKind(params)}`)}
             />
           )
         }
