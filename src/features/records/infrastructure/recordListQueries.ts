@@ -40,13 +40,15 @@ function createCondition(query: ModuleQuery): SQL | undefined {
   const summaries = recordSummaryTable;
   const { projectId, status, workItemId, authorId } = query;
   const { minTime, maxTime } = getTimeBounds(query);
+  // The two columns differ only for a standby, and only `occurredAt` is indexed.
+  const endColumn = query.type === 'standby' ? summaries.endedAt : summaries.occurredAt;
   return and(
     eq(summaries.projectId, projectId),
     eq(summaries.type, query.type),
     status ? eq(summaries.status, status) : undefined,
     authorId ? eq(summaries.createdBy, authorId) : undefined,
     workItemId ? inArray(summaries.workItemId, selectSubtreeIds(projectId, workItemId)) : undefined,
-    minTime ? gte(summaries.endedAt, minTime) : undefined,
+    minTime ? gte(endColumn, minTime) : undefined,
     maxTime ? lte(summaries.occurredAt, maxTime) : undefined,
     ...getSearchWords(query.searchText).map(word => sql`instr(${summaries.searchText}, ${word})`),
   );
