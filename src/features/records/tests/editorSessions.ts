@@ -3,6 +3,8 @@ import type { RecordType } from '../../../shared/domain/models';
 import '../../../shared/i18n/language';
 import type { RecordPreset } from '../../../shared/navigation/routes';
 import { findProject } from '../../projects';
+import type { ExtraValues } from '../domain/recordForm';
+import { canCreateRecord } from '../domain/workflow';
 import { type EditorRequest, startEditorSession } from '../infrastructure/editorSession';
 
 export const RECORD_ID = '00000000-0000-4000-8000-000000000001';
@@ -24,4 +26,17 @@ export async function openEditorWorkspace(fixture: ProjectFixture, user = fixtur
     return session.initialDraft;
   };
   return { phone, workspace, startSession, startDraft };
+}
+
+export async function startRecord(
+  fixture: ProjectFixture,
+  type: RecordType,
+  preset: RecordPreset = {},
+  extra: Partial<ExtraValues> = {},
+) {
+  const user = canCreateRecord('contractor', type) ? fixture.contractor : fixture.supervisor;
+  const { workspace, startDraft } = await openEditorWorkspace(fixture, user);
+  const initialDraft = startDraft(type, preset);
+  const values = { ...initialDraft.values, extra: { ...initialDraft.values.extra, ...extra } };
+  return { workspace, values, draft: { ...initialDraft, values } };
 }
