@@ -6,12 +6,16 @@ const EXCEL_SIGNIFICANT_DIGITS = 15;
 const MAX_EXCERPT_LENGTH = 80;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const UNREADABLE_CHARACTER = /[\p{Control}\p{Surrogate}\ufffd]/u;
+/** `#REF!`, `#DIV/0!`, `#NAME?`, `#N/A`, or LibreOffice's `Err:502`. */
+const FORMULA_ERROR = /^(#[A-Z/0]+[!?]|#N\/A|(Err|错误):\d{3})$/;
 
 export type CellValue = string | number | boolean | Date | null;
 
 export interface Sheet {
   name: string;
   rows: CellValue[][];
+  /** The last row number of each merged range, by the address of its first cell. */
+  mergedRanges: Map<string, number>;
 }
 
 export interface Cell {
@@ -38,6 +42,9 @@ export function findCellErrorCode(text: string, value?: CellValue): ImportError[
   if (value instanceof Date) {
     return 'cell_is_date';
   }
+  if (FORMULA_ERROR.test(text)) {
+    return 'formula_error';
+  }
   if (UNREADABLE_CHARACTER.test(text)) {
     return 'text_invalid';
   }
@@ -48,6 +55,10 @@ function getColumnLetter(columnIndex: number): string {
   const prefixIndex = Math.floor(columnIndex / ALPHABET.length) - 1;
   const prefix = prefixIndex < 0 ? '' : getColumnLetter(prefixIndex);
   return prefix + ALPHABET.charAt(columnIndex % ALPHABET.length);
+}
+
+export function getCellAddress({ columnIndex, rowNumber }: Cell): string {
+  return `${getColumnLetter(columnIndex)}${rowNumber}`;
 }
 
 /** Returns 1 for `A` and 27 for `AA`. */

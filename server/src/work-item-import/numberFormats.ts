@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { format as formatNumber, isValidFormat } from 'numfmt';
+import { getAttribute } from './workbookXml.js';
 
 /** Zero padding before any decimal point, as in `0000` for a code and `"K"0+000` for a stake. */
 const PADDING_FORMAT = /^[^.,[]*00/;
@@ -8,10 +9,6 @@ const CELL_STYLE_TAG = /<xf\b[^<>]*>/g;
 const VALUE_CELL = /(<c [^<>]*[^/<>]>)(?:<f\b[^<]*(?:<\/f>)?)?<v>([^<]+)<\/v>/g;
 /** Bounds how much a sheet can grow. */
 const MAX_FORMAT_LENGTH = 40;
-
-function getAttribute(tag: string, name: string): string {
-  return tag.split(` ${name}="`)[1]?.split('"')[0] ?? '';
-}
 
 /** Returns the padding formats of `xl/styles.xml` by the value of a cell's `s` attribute. */
 export function readPaddingFormats(stylesXml: string): Map<string, string> {
@@ -37,6 +34,9 @@ export function readPaddingFormats(stylesXml: string): Map<string, string> {
 
 /** Replaces padded numbers with the text that Excel shows: read-excel-file drops number formats. */
 export function applyPaddingFormats(sheetXml: string, formatByStyle: Map<string, string>): string {
+  if (formatByStyle.size === 0) {
+    return sheetXml;
+  }
   return sheetXml.replace(VALUE_CELL, (cellXml, tag: string, value: string) => {
     const format = formatByStyle.get(getAttribute(tag, 's'));
     if (!format || !['', 'n'].includes(getAttribute(tag, 't'))) {

@@ -52,6 +52,7 @@ const importErrorSchema = z
       'several_sheets',
       'column_repeated',
       'cell_is_date',
+      'formula_error',
       'text_invalid',
       'text_too_long',
       'name_missing',

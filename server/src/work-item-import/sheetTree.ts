@@ -1,11 +1,9 @@
 import type { WorkItem } from '../work-items/schemas.js';
 import { createCellError, type Cell } from './cells.js';
 import { containsRange, getRangeKey } from './ranges.js';
+import { LEVELS, type Row } from './rows.js';
 import type { Adjustment, ImportError } from './schemas.js';
 import { parseNameStakes, parseStakeCells, type ParsedStakes, type StakeResult } from './stakes.js';
-import type { Row } from './table.js';
-
-const LEVELS = ['unit', 'subunit', 'item'] as const;
 
 /** A node as the sheet states it, before absent stakes are derived. */
 export interface SheetNode {

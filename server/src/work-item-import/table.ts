@@ -3,23 +3,22 @@ import {
   findCellErrorCode,
   getCellText,
   getExcerpt,
-  type Cell,
   type CellValue,
   type Sheet,
 } from './cells.js';
 import { readCsv } from './csv.js';
 import { createFileError } from './errors.js';
-import { findStakeColumns, isHeaderRow, readHeader, type Field, type Header } from './header.js';
+import { findStakeColumns, isHeaderRow, isNameHeader, readHeader, type Header } from './header.js';
 import { MAX_DATA_ROW_COUNT, MAX_HEADER_ROW_NUMBER } from './limits.js';
+import { LEVELS, removePlaceholders, RowResolver, type Row } from './rows.js';
 import type { ImportError } from './schemas.js';
 import { readWorkbook } from './workbook.js';
 
 const ZIP_SIGNATURE = '504b0304';
 /** The container of an .xls file, and of an .xlsx file that has a password. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
-
-/** The cells that are not empty. */
-export type Row = Partial<Record<Field, Cell>>;
+const FOOTER_LABEL =
+  /^((编制|制表|复核|审核|审批|批准)人?|日期|备?注|说明|(prepared|checked|approved) by|date|notes?) ?[:：]/i;
 
 export interface Table {
   sheetName: string;
@@ -49,30 +48,26 @@ function readRow(
     if (errorCode) {
       errors.push(createCellError(errorCode, cell));
       row[field] = { ...cell, text: getExcerpt(cell.text) };
-    } else if (cell.text !== '' && !isPlaceholder(cell.text)) {
+    } else if (cell.text !== '') {
       row[field] = cell;
     }
   }
   return row;
 }
 
-/** Sheets mark a cell that does not apply with a slash or a dash. */
-function isPlaceholder(text: string): boolean {
-  return /^[/／\p{Dash}]+$/u.test(text);
-}
-
 function getRowKey(row: Row): string {
   return JSON.stringify(Object.entries(row).map(([field, cell]) => [field, cell.text]));
 }
 
-/** False for an empty row, and for a header that is repeated on each printed page. */
+/** False for an empty row, a header that each printed page repeats, and a footer. */
 function isDataRow(row: Row): boolean {
-  const texts = Object.values(row).map(cell => cell.text);
-  const isSubheader = !row.unit && !row.subunit && !row.item && findStakeColumns(texts) !== null;
-  return texts.length > 0 && !isSubheader && !isHeaderRow(texts);
+  const texts = Object.values(removePlaceholders(row)).map(cell => cell.text);
+  const hasName = LEVELS.some(level => row[level]);
+  const isSubheader = hasName ? isNameHeader(row.unit?.text) : findStakeColumns(texts) !== null;
+  return texts.some(text => !FOOTER_LABEL.test(text)) && !isSubheader && !isHeaderRow(texts);
 }
 
-function readSheetTable({ name, rows }: Sheet): Table | null {
+function readSheetTable({ name, rows, mergedRanges }: Sheet): Table | null {
   const headerIndex = rows.slice(0, MAX_HEADER_ROW_NUMBER).findIndex(isHeaderRow);
   if (headerIndex < 0) {
     return null;
@@ -85,10 +80,11 @@ function readSheetTable({ name, rows }: Sheet): Table | null {
       .slice(0, headerIndex)
       .map((values, index) => getRowKey(readRow(values, index + 1, header, []))),
   );
+  const rowResolver = new RowResolver(mergedRanges);
   for (let rowIndex = headerIndex + 1; rowIndex < rows.length; rowIndex++) {
     const row = readRow(rows[rowIndex] ?? [], rowIndex + 1, header, table.errors);
     if (isDataRow(row)) {
-      table.rows.push(row);
+      table.rows.push(rowResolver.resolveRow(row, rowIndex + 1));
     } else if (row.unit) {
       // This is a repeated header, and the title rows repeat directly above it.
       table.rows.length = table.rows.findLastIndex(other => !titleKeys.has(getRowKey(other))) + 1;

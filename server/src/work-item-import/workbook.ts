@@ -4,6 +4,7 @@ import { getColumnNumber, type Sheet } from './cells.js';
 import { createFileError, InvalidFileError } from './errors.js';
 import { MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELL_COUNT } from './limits.js';
 import { applyPaddingFormats, readPaddingFormats } from './numberFormats.js';
+import { convertFormulaErrors, listSheetPaths, readMergedRanges } from './workbookXml.js';
 
 /** DEFLATE expands about 1,000 times at most, which bounds the output of one step. */
 const INFLATE_STEP_BYTES = 8_192;
@@ -11,8 +12,8 @@ const WORKBOOK_PART_PATH = /^xl\/(?!externalLinks\/).*\.(xml|rels)$/;
 const REFERENCE_ATTRIBUTE = /(?<!xmlns)[\s:]r\s*=\s*["']([A-Z]{0,3})([^"']*)/g;
 
 /** Counts the bytes as they inflate, because the sizes that an archive declares may be false. */
-function unpackParts(bytes: Buffer): Record<string, Buffer> {
-  const partsByPath: Record<string, Buffer> = {};
+function unpackParts(bytes: Buffer): Map<string, string> {
+  const xmlByPath = new Map<string, string>();
   let unpackedBytes = 0;
   const archive = new Unzip(entry => {
     if (!WORKBOOK_PART_PATH.test(entry.name)) {
@@ -26,7 +27,7 @@ function unpackParts(bytes: Buffer): Record<string, Buffer> {
       unpackedBytes += chunk.length;
       chunks.push(chunk);
       if (isFinal) {
-        partsByPath[entry.name] = Buffer.concat(chunks);
+        xmlByPath.set(entry.name, Buffer.concat(chunks).toString());
       }
     };
     entry.start();
@@ -40,15 +41,14 @@ function unpackParts(bytes: Buffer): Record<string, Buffer> {
       throw createFileError('workbook_too_large');
     }
   }
-  return partsByPath;
+  return xmlByPath;
 }
 
 /** read-excel-file allocates a sheet's whole grid, so one distant cell could exhaust the memory. */
-function countGridCells(part: Buffer): number {
-  if (!part.includes('sheetData')) {
+function countGridCells(xml: string): number {
+  if (!xml.includes('sheetData')) {
     return 0;
   }
-  const xml = part.toString();
   let rowCount = xml.match(/<(\w+:)?row\b/g)?.length ?? 0;
   let columnCount = 1;
   for (const [, columnLetters = '', rowNumber] of xml.matchAll(REFERENCE_ATTRIBUTE)) {
@@ -61,29 +61,46 @@ function countGridCells(part: Buffer): number {
   return rowCount * columnCount;
 }
 
-function formatPaddedNumbers(parts: Record<string, Buffer>): Record<string, Buffer> {
-  const formatByStyle = readPaddingFormats(parts['xl/styles.xml']?.toString() ?? '');
-  if (formatByStyle.size === 0) {
-    return parts;
-  }
-  return Object.fromEntries(
-    Object.entries(parts).map(([path, part]) => [
+/** Makes each cell hold what a spreadsheet application shows for it. */
+function convertCells(xmlByPath: Map<string, string>): Map<string, string> {
+  const formatByStyle = readPaddingFormats(xmlByPath.get('xl/styles.xml') ?? '');
+  return new Map(
+    Array.from(xmlByPath, ([path, xml]) => [
       path,
-      Buffer.from(applyPaddingFormats(part.toString(), formatByStyle)),
+      applyPaddingFormats(convertFormulaErrors(xml), formatByStyle),
     ]),
   );
 }
 
+/** Packs without compression, so that read-excel-file reads only what was measured. */
+function packParts(xmlByPath: Map<string, string>): Buffer {
+  const entries = Array.from(xmlByPath, ([path, xml]) => [path, Buffer.from(xml)] as const);
+  return Buffer.from(zipSync(Object.fromEntries(entries), { level: 0 }));
+}
+
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    const parts = formatPaddedNumbers(unpackParts(bytes));
-    const cellCount = Object.values(parts).reduce((total, part) => total + countGridCells(part), 0);
+    const xmlByPath = convertCells(unpackParts(bytes));
+    const cellCount = [...xmlByPath.values()].reduce(
+      (total, xml) => total + countGridCells(xml),
+      0,
+    );
     if (cellCount > MAX_WORKBOOK_CELL_COUNT) {
       throw createFileError('workbook_too_large');
     }
-    // Repacked without compression, so that the library reads only what was measured.
-    const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
+    const sheetPaths = listSheetPaths(xmlByPath);
+    // Tabs that share one part would multiply the work that the limits allow.
+    const existingPaths = sheetPaths.filter(path => xmlByPath.has(path));
+    if (new Set(existingPaths).size < existingPaths.length) {
+      throw createFileError('workbook_invalid');
+    }
+    const sheets = await readExcelFile(packParts(xmlByPath));
+    // A chart sheet has no `data`.
+    return sheets.map(({ sheet, data = [] }, index) => ({
+      name: sheet,
+      rows: data,
+      mergedRanges: readMergedRanges(xmlByPath.get(sheetPaths[index] ?? '') ?? ''),
+    }));
   } catch (error) {
     throw error instanceof InvalidFileError ? error : createFileError('workbook_invalid');
   }

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import {
   buildCsv,
@@ -58,6 +59,8 @@ const TEXT_BY_FORM = {
   'quoted cells': CLEAN_ROWS.map(row => `"${row.join('", "')}"`).join('\n'),
   'padded cells': CLEAN_TEXT.replaceAll(',', '\u00a0, '),
   'a dash for no value': CLEAN_TEXT.replace('003,', '003,—'),
+  'ditto marks': CLEAN_TEXT.replace(CLEAN_LINES[2], '同上,〃,Earth fill,K1+260,K2+000,002,Ditto'),
+  'a footer': `${CLEAN_TEXT}\n编制：张三,,复核：李四\nNote: stakes follow the 2026 design`,
   'a repeated header': CLEAN_LINES.toSpliced(3, 0, HEADER).join('\n'),
   'a repeated title and header': ['Title', ...CLEAN_LINES.toSpliced(3, 0, 'Title', HEADER)].join(
     '\n',
@@ -78,9 +81,67 @@ describe('a CSV file', () => {
   it.each(Object.entries(TEXT_BY_FORM))('gives the clean tree with %s', async (_form, text) => {
     expect(await describeFile(text)).toEqual(CLEAN_TREE);
   });
+
+  it('reads levels that have a code column and a name column each', async () => {
+    const text = [
+      '单位工程,,分项工程,,桩号',
+      '编号,名称,编号,名称',
+      '01,路基,0101,填方,K1+000~K2+000',
+    ].join('\n');
+
+    expect(await describeFile(text)).toEqual([
+      '路基: K1+000~K2+000',
+      '路基 > 填方: K1+000~K2+000 0101',
+    ]);
+  });
 });
 
 describe('a workbook', () => {
+  it('is read as LibreOffice saves it, with formulas and merged headers, names and stakes', async () => {
+    const bytes = await readFile(new URL('libreOfficeWorkbook.xlsx', import.meta.url));
+
+    expect(await describeFile(bytes)).toEqual([
+      '路基工程: K1+200~K3+420',
+      '路基工程 > 土石方: K1+200~K2+000',
+      '路基工程 > 土石方 > 土方路基: K1+200~K2+000 0101 碾压',
+      '路基工程 > 土石方 > 软基处理: K1+200~K2+000 0102 碾压',
+      '路基工程 > 排水工程: K2+000~K3+101',
+      '路基工程 > 排水工程 > 边沟: K2+000~K2+600 0103 砌筑',
+      '路基工程 > 排水工程 > 边沟: K2+600~K3+101 0104 砌筑',
+      '路基工程 > K3+420 盖板涵: K3+420~K3+420 0105',
+      '青山隧道: ZK50+233~K53+000',
+      '青山隧道 > 洞身衬砌: ZK50+233~K53+000',
+      '青山隧道 > 洞身衬砌 > 喷射混凝土: ZK50+233~K53+000 0201',
+      '青山隧道 > 洞身衬砌 > 仰拱: ZK50+233~K53+000 0202',
+    ]);
+  });
+
+  it('gives a merged stake cell to the rows that it covers and to no other', async () => {
+    const bytes = await buildWorkbook({
+      Items: [
+        ['Unit', 'Item', 'Stakes'],
+        ['Road', null, 'K0+000~K9+000'],
+        [null, 'Kerb', { value: 'K1+000~K2+000', rowSpan: 2 }],
+        [null, 'Drain', null],
+        [null, 'Fence', null],
+      ],
+    });
+
+    expect((await describeFile(bytes)).slice(2)).toEqual([
+      'Road > Drain: K1+000~K2+000',
+      'Road > Fence: K0+000~K9+000',
+    ]);
+  });
+
+  it('keeps a merged sub-unit when every row names the unit', async () => {
+    const rows = structuredClone(CLEAN_ROWS);
+    rows[1][1] = { value: 'Earthworks', rowSpan: 2 };
+    rows[2][1] = null;
+    const bytes = await buildWorkbook({ Items: rows });
+
+    expect(await describeFile(bytes)).toEqual(CLEAN_TREE);
+  });
+
   it('gives the clean tree after a cover sheet', async () => {
     const bytes = await buildWorkbook({ Cover: [['Contract 2']], Items: CLEAN_ROWS });
 

@@ -58,6 +58,12 @@ describe('identity', () => {
     expect(await describeFile(text)).toEqual(['Road: K0+000~K1+000', 'Road > Kerb: K0+000~K1+000']);
   });
 
+  it('puts an item whose sub-unit is a slash directly under the unit', async () => {
+    const lines = await describeFile(buildCsv('Road,Base,Kerb,K1+000', ',/,Sign,K2+000'));
+
+    expect(lines.at(-1)).toBe('Road > Sign: K2+000~K2+000');
+  });
+
   it('merges rows with the same path and stakes', async () => {
     expect(await planRows('Road,,,K1+000', ',,Kerb', ',,kerb,K01+000')).toHaveLength(2);
   });

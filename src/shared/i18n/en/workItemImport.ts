@@ -79,7 +79,8 @@ export const workItemImport = {
       'It’s damaged or isn’t an Excel workbook. Open it and save it again as .xlsx.',
     workbook_too_large:
       'The workbook is too large once opened. Copy just the filled rows and columns into a new workbook.',
-    not_utf8: 'It isn’t UTF-8 text, so names would be garbled. Save it as .xlsx or as “CSV\u00a0UTF-8”.',
+    not_utf8:
+      'It isn’t UTF-8 text, so names would be garbled. Save it as .xlsx or as “CSV\u00a0UTF-8”.',
     quote_unclosed: 'A quotation mark here has no partner. Remove it, or save the sheet as .xlsx.',
     too_many_rows: 'It has more than 20,000 rows. Split it and import each part.',
     header_missing:
@@ -89,6 +90,7 @@ export const workItemImport = {
       'Several sheets hold work items ({{value}}). Save each one that you need as its own file.',
     column_repeated: 'An earlier column means the same. Rename or delete the one you don’t need.',
     cell_is_date: 'Excel turned this into a date. Format the cell as Text and type it again.',
+    formula_error: 'The formula here has no usable result. Correct it, or type the value.',
     text_invalid: 'Some characters are garbled. Type this cell again.',
     text_too_long: 'This is over 200 characters. Shorten it.',
     name_missing: 'This row has no unit, sub-unit or item. Add a name or delete the row.',

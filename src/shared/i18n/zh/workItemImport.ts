@@ -81,6 +81,7 @@ export const workItemImport: Translations['workItemImport'] = {
     several_sheets: '多个工作表都含有工程划分（{{value}}）。请把需要的工作表分别另存为单独的文件。',
     column_repeated: '前面已有含义相同的列。请将不需要的一列改名或删除。',
     cell_is_date: 'Excel 把此内容转成了日期。请将单元格设为文本格式后重新输入。',
+    formula_error: '此处的公式没有有效结果。请更正公式，或直接输入内容。',
     text_invalid: '含有乱码。请重新输入此单元格。',
     text_too_long: '超过 200 个字符，请缩短。',
     name_missing: '此行没有单位、分部或分项工程名称。请补填名称或删除此行。',

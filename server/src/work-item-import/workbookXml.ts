@@ -1,0 +1,47 @@
+// Recovers from a workbook's XML what read-excel-file does not report.
+
+const ERROR_CELL_TYPE = /(<c [^<>]*?\bt=)"e"/g;
+const UNCALCULATED_CELL = /(<c [^<>]*[^/<>]>)<f\b[^<]*(?:<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+const SHEET_TAG = /<(?:\w+:)?sheet [^<>]*>/g;
+const RELATIONSHIP_TAG = /<Relationship [^<>]*>/g;
+const RELATIONSHIP_ID = /:id="([^"]*)/;
+const MERGED_RANGE = /mergeCell ref="([A-Z]+\d+):[A-Z]+(\d+)"/g;
+
+export function getAttribute(tag: string, name: string): string {
+  return tag.split(` ${name}="`)[1]?.split('"')[0] ?? '';
+}
+
+/** Turns a formula error, or a formula without a result, into text. Both would read as empty. */
+export function convertFormulaErrors(sheetXml: string): string {
+  return sheetXml
+    .replace(ERROR_CELL_TYPE, '$1"str"')
+    .replace(UNCALCULATED_CELL, (cellXml, tag: string) =>
+      getAttribute(tag, 't') === 'str'
+        ? cellXml
+        : `<c r="${getAttribute(tag, 'r')}" t="str"><v>#N/A</v></c>`,
+    );
+}
+
+/** Returns the archive path of each sheet, in the order of the workbook's tabs. */
+export function listSheetPaths(xmlByPath: Map<string, string>): string[] {
+  const sheetTags = xmlByPath.get('xl/workbook.xml')?.match(SHEET_TAG) ?? [];
+  const relationshipTags =
+    xmlByPath.get('xl/_rels/workbook.xml.rels')?.match(RELATIONSHIP_TAG) ?? [];
+  const targetById = new Map(
+    relationshipTags.map(tag => [getAttribute(tag, 'Id'), getAttribute(tag, 'Target')]),
+  );
+  return sheetTags.map(tag => {
+    const target = targetById.get(RELATIONSHIP_ID.exec(tag)?.[1] ?? '') ?? '';
+    return target.startsWith('/') ? target.slice(1) : `xl/${target}`;
+  });
+}
+
+/** Returns the last row number of each merged range by the address of its first cell. */
+export function readMergedRanges(sheetXml: string): Map<string, number> {
+  return new Map(
+    Array.from(sheetXml.matchAll(MERGED_RANGE), ([, address = '', lastRowNumber]) => [
+      address,
+      Number(lastRowNumber),
+    ]),
+  );
+}
