@@ -8,12 +8,19 @@ import { markPulledChanges, markProjectPulled } from '../outbox/outboxStore';
 import { listUnverifiedWrites, releaseVerifiedCopies, retainCopiesAsLost } from './lostCopies';
 import { applyChanges, deleteServerCopies } from './serverCopies';
 import type { SyncContext } from './SyncContext';
+import { throttleNotifications } from './throttleNotifications';
 
 const PAGE_SIZE = 250;
 /** SQLite blocks the JavaScript thread, so one transaction writes this many changes at most. */
 const BATCH_SIZE = 25;
 
-type ResetReason = NonNullable<ApiSchemas['ChangePage']['reset']>;
+type ChangePage = ApiSchemas['ChangePage'];
+type ResetReason = NonNullable<ChangePage['reset']>;
+
+interface FetchedPage extends ChangePage {
+  /** The unverified writes that were confirmed before this page was requested. */
+  confirmedItemIds: string[];
+}
 
 interface RecordPage {
   items: QualityRecord[];
@@ -32,8 +39,10 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 async function applyInBatches(database: LocalDatabase, changes: Change[]): Promise<void> {
+  // Parsing a large page, each batch and the screens' queries all get a turn of their own.
+  const shouldYield = changes.length > BATCH_SIZE;
+  if (shouldYield) await yieldToEventLoop();
   for (let offset = 0; offset < changes.length; offset += BATCH_SIZE) {
-    if (offset > 0) await yieldToEventLoop();
     const batch = changes.slice(offset, offset + BATCH_SIZE);
     database.transaction(transaction => {
       applyChanges(transaction, batch);
@@ -43,6 +52,7 @@ async function applyInBatches(database: LocalDatabase, changes: Change[]): Promi
         batch.map(change => change.id),
       );
     });
+    if (shouldYield) await yieldToEventLoop();
   }
 }
 
@@ -78,33 +88,33 @@ function resetProject(database: LocalDatabase, projectId: string, reason: ResetR
   });
 }
 
-/** Applies one page of the change feed and returns whether more follow. */
-async function pullChangePage(context: SyncContext, projectId: string): Promise<boolean> {
-  const { api, database, serverClock } = context;
-  const storedState = findPullState(database, projectId);
-  const listUnverifiedIds = (): string[] =>
-    listUnverifiedWrites(database, projectId).map(write => write.outboxItemId);
-  const expectedIds = listUnverifiedIds();
-  const page = await api.sendRequest<ApiSchemas['ChangePage']>(
-    'GET',
-    `/projects/${projectId}/changes`,
-    {
-      params: { cursor: storedState?.cursor, limit: PAGE_SIZE },
-    },
-  );
+function listUnverifiedIds(database: LocalDatabase, projectId: string): string[] {
+  return listUnverifiedWrites(database, projectId).map(write => write.outboxItemId);
+}
 
+async function fetchChangePage(
+  { api, database }: SyncContext,
+  projectId: string,
+  cursor?: string,
+): Promise<FetchedPage> {
+  const confirmedItemIds = listUnverifiedIds(database, projectId);
+  const page = await api.sendRequest<ChangePage>('GET', `/projects/${projectId}/changes`, {
+    params: { cursor, limit: PAGE_SIZE },
+  });
+  return { ...page, confirmedItemIds };
+}
+
+async function storeChangePage(
+  context: SyncContext,
+  projectId: string,
+  page: ChangePage,
+): Promise<void> {
+  const { database, serverClock } = context;
   if (page.reset) resetProject(database, projectId, page.reset);
   await applyInBatches(database, page.items);
 
-  // The feed has ended without a write that was confirmed before this request. The server was
-  // restored from a backup that is newer than the cursor, which therefore still looks valid.
-  if (!page.hasMore && listUnverifiedIds().some(id => expectedIds.includes(id))) {
-    resetProject(database, projectId, 'server_restored');
-    return true;
-  }
-
   // The cursor is stored last: after an interruption the page is applied again, with the same result.
-  const previousState = page.reset ? null : storedState;
+  const previousState = findPullState(database, projectId);
   const state: PullState = {
     projectId,
     cursor: page.nextCursor,
@@ -120,10 +130,34 @@ async function pullChangePage(context: SyncContext, projectId: string): Promise<
 
   const wasComplete = Boolean(previousState?.completedAt) && previousState?.remainingCount === 0;
   if (page.items.length > 0 || !wasComplete) context.notifyDataChanged();
-  return page.hasMore;
+}
+
+/** Stores the feed from the stored cursor to its end, and returns the last page. */
+async function storeChangePages(context: SyncContext, projectId: string): Promise<FetchedPage> {
+  const cursor = findPullState(context.database, projectId)?.cursor;
+  let page = await fetchChangePage(context, projectId, cursor);
+  while (page.hasMore) {
+    // The next page downloads while this one is stored. Its failure is thrown after that.
+    const nextPage = fetchChangePage(context, projectId, page.nextCursor);
+    nextPage.catch(() => undefined);
+    await storeChangePage(context, projectId, page);
+    page = await nextPage;
+  }
+  await storeChangePage(context, projectId, page);
+  return page;
 }
 
 export async function pullChanges(context: SyncContext, projectId: string): Promise<void> {
-  let hasMore = true;
-  while (hasMore) hasMore = await pullChangePage(context, projectId);
+  const { notifyDataChanged, flushNotification } = throttleNotifications(context);
+  const { confirmedItemIds } = await storeChangePages(
+    { ...context, notifyDataChanged },
+    projectId,
+  ).finally(flushNotification);
+
+  // If the feed has ended without a confirmed write, the server was restored from a backup that is
+  // newer than the cursor, which therefore still looks valid.
+  if (listUnverifiedIds(context.database, projectId).some(id => confirmedItemIds.includes(id))) {
+    resetProject(context.database, projectId, 'server_restored');
+    await pullChanges(context, projectId);
+  }
 }

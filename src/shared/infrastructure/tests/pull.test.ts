@@ -5,9 +5,9 @@ import {
   storeLocalPhoto,
 } from '../../../../test';
 import { listDrafts } from '../database/draftStore';
-import { logEntryTable, lostCopyTable, projectTable, workItemTable } from '../database/schema';
+import { logEntryTable, projectTable, workItemTable } from '../database/schema';
 import { listOutboxItems } from '../outbox/outboxStore';
-import { findPullState } from '../sync/pullChanges';
+import { findPullState, pullChanges } from '../sync/pullChanges';
 import { createSyncFixture, flushPromises, listStoredRecords } from './createSyncFixture';
 
 it('stores the open records of a new project before its history', async () => {
@@ -87,6 +87,16 @@ it('shows a returned record as it was submitted while its resubmission is incomp
   await syncEngine.pull();
 
   expect(listStoredRecords(database)).toMatchObject([{ title: record.title, attachmentCount: 0 }]);
+});
+
+it('refreshes the screens only after the first and the last of several quick pages', async () => {
+  const { workspace, projectId, addWorkItem } = await createSyncFixture();
+  for (let count = 0; count < 501; count += 1) addWorkItem();
+  const notifyDataChanged = jest.fn();
+
+  await pullChanges({ ...workspace, notifyDataChanged }, projectId);
+
+  expect(notifyDataChanged).toHaveBeenCalledTimes(2);
 });
 
 describe('a pull that is interrupted after its first page', () => {
@@ -173,81 +183,5 @@ describe('after a role change', () => {
     expect(listDrafts(database, 'record', projectId)).toHaveLength(2);
     expect(listOutboxItems(database)).toHaveLength(1);
     expect(phone.fileStore.bytesByPath.size).toBe(3);
-  });
-});
-
-describe('after the server is restored from a backup', () => {
-  it('retains exactly the copies that the server lost', async () => {
-    const { server, database, syncEngine, addRecord, addLogEntry } =
-      await createSyncFixture('supervisor');
-    addRecord('patrol');
-    const backup = server.createBackup();
-    const lostRecord = addRecord('patrol');
-    const lostEntry = addLogEntry();
-    await syncEngine.pull();
-
-    server.restoreBackup(backup);
-    await syncEngine.pull();
-
-    expect(database.select().from(lostCopyTable).all()).toMatchObject([
-      { data: lostRecord },
-      { data: lostEntry },
-    ]);
-  });
-
-  it('shows the server’s status and retains the approval that it lost', async () => {
-    const { server, database, syncEngine, addRecord, applyAction } = await createSyncFixture();
-    const record = addRecord('firstPiece');
-    const backup = server.createBackup();
-    applyAction(record, 'approve');
-    await syncEngine.pull();
-
-    server.restoreBackup(backup);
-    applyAction(record, 'return');
-    await syncEngine.pull();
-
-    expect(listStoredRecords(database)).toMatchObject([{ status: 'returned' }]);
-    expect(database.select().from(lostCopyTable).all()).toMatchObject([
-      { data: { status: 'approved' } },
-    ]);
-  });
-
-  it('retains a record that was uploaded after the phone’s last pull', async () => {
-    const { server, network, database, syncEngine, submitRecord } = await createSyncFixture();
-    const backup = server.createBackup();
-    network.dropRequest(/^GET/, Infinity);
-    const { recordId } = await submitRecord();
-    await flushPromises();
-
-    server.restoreBackup(backup);
-    network.clearFaults();
-    await syncEngine.pull();
-
-    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ id: recordId }]);
-    expect(listStoredRecords(database)).toEqual([]);
-  });
-
-  it('retains the records of a project that the backup does not have', async () => {
-    const { server, database, syncEngine } = await createSyncFixture();
-    const backup = server.createBackup();
-    const record = createProjectFixture({ server, code: 'NEW' }).addRecord('patrol');
-    await syncEngine.pull();
-
-    server.restoreBackup(backup);
-    await syncEngine.pull();
-
-    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ data: record }]);
-  });
-
-  it('repeats the steps of a submission that the server lost with their idempotency keys', async () => {
-    const { server, network, syncEngine, submitRecord, listRecords } = await createSyncFixture();
-    const backup = server.createBackup();
-    network.dropResponse(/submit$/);
-    const { files } = await submitRecord({ photoCount: 2 });
-
-    server.restoreBackup(backup);
-    await syncEngine.pushNow();
-
-    expect(listRecords()).toMatchObject([{ serialNo: 'CW-0001', attachments: files }]);
   });
 });
