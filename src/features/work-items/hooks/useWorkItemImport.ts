@@ -62,10 +62,16 @@ export function useWorkItemImport(projectId: string): WorkItemImport {
   const confirmation = useMutation({
     mutationKey,
     mutationFn: async ({ filePath }: ChosenFile) => {
-      await sendImportFile(workspace, { projectId, filePath, isDryRun: false });
+      const report = await sendImportFile(workspace, { projectId, filePath, isDryRun: false });
       await workspace.syncEngine.pull();
+      return report;
     },
-    onSuccess: () => {
+    onSuccess: ({ isApplied }, confirmedFile) => {
+      if (!isApplied) {
+        // The project changed after the preview, so that the file now has errors.
+        preview.mutate(confirmedFile);
+        return;
+      }
       // The response to a retry counts nothing as new when only the first response was lost.
       const count = countImportNodes(preview.data?.nodes ?? []).new;
       toast.showSuccess(t('workItemImport.imported', { count }));

@@ -104,6 +104,23 @@ describe('the work item import', () => {
     expect(screen.getByText('Lining')).toBeOnTheScreen();
   });
 
+  it('shows the errors of a confirmation that was not applied', async () => {
+    const { phone } = await openImport();
+    const importFile = jest.spyOn(phone.fileStore, 'importFile');
+    await pressButton('Choose file');
+    const [, filePath] = importFile.mock.lastCall!;
+    await phone.fileStore.writeBytes(
+      filePath,
+      encodeReport({
+        errors: [{ code: 'code_conflict', rowNumber: 3, columnLetter: 'F', value: '02' }],
+      }),
+    );
+
+    await pressButton('Import 2 work items');
+
+    expect(screen.getByText('Row 3 · cell F3')).toBeOnTheScreen();
+  });
+
   it('retries a file that was chosen offline', async () => {
     const { app } = await openImport();
     await app.goOffline();

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { Chip, Icon, Text } from '../../../../shared/ui';
 import type { ImportNode } from '../../domain/importPreview';
 import { formatWorkItemPath, formatWorkItemStakes } from '../../domain/workItemText';
@@ -50,9 +51,7 @@ export function ImportNodeRow({ node, ancestorNames, hasPath }: ImportNodeRowPro
           )}
           <Text variant="mono">{formatWorkItemStakes(node)}</Text>
         </View>
-        <Text variant="secondary">
-          {[rowLabel, path, node.workProcess].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="secondary">{joinParts(rowLabel, path, node.workProcess)}</Text>
         {node.adjustments.map(({ code, value }, index) => (
           <View key={index} className="flex-row gap-1.5 pt-0.5">
             <Icon icon={CornerDownRight} size={15} color="amber" />

@@ -20,7 +20,7 @@ function SampleColumn({ header, cells, isStakeColumn = false }: SampleColumnProp
       {cells.map((text, rowIndex) => (
         <View
           key={rowIndex}
-          className={`h-9 justify-center px-1.5 ${text ? 'border-t border-border' : ''}`}
+          className={`h-11 justify-center px-1.5 ${text ? 'border-t border-border' : ''}`}
         >
           <Text variant={isStakeColumn ? 'mono' : 'caption'}>{text}</Text>
         </View>
@@ -46,7 +46,7 @@ export function SampleSheet(): ReactElement {
         <SampleColumn
           isStakeColumn
           header={t('workItemImport.columns.range')}
-          cells={rows.map(row => row.stakes.join('~'))}
+          cells={rows.map(row => row.stakes.join('~\n'))}
         />
       </ScrollView>
     </ListCard>
