@@ -26,6 +26,11 @@ export function formatDecimal(value: number | null): string {
   return value === null ? '' : new Big(value).toFixed();
 }
 
+/** For display only: it has a true minus sign instead of a hyphen. */
+export function formatNumber(value: Big.BigSource): string {
+  return new Big(value).toFixed().replace('-', '−');
+}
+
 export function toggleSign(text: string): string {
   if (MINUS_SIGN_PATTERN.test(text)) return text.replace(MINUS_SIGN_PATTERN, '');
   return `-${text.trim().replace(/^\+/, '')}`;

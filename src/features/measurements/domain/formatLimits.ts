@@ -1,11 +1,8 @@
 import Big from 'big.js';
 import { t } from 'i18next';
 
+import { formatNumber } from '../../../shared/domain/decimals';
 import type { MeasurementDefinition } from './limits';
-
-function formatNumber(value: Big.BigSource): string {
-  return new Big(value).toFixed().replace('-', '−');
-}
 
 function formatOffset(offset: number): string {
   return offset > 0 ? `+${formatNumber(offset)}` : formatNumber(offset);

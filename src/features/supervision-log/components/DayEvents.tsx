@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { PagedListCard, Section, Text } from '../../../shared/ui';
 import { getActionLabel, RecordRow } from '../../records';
 import { formatEventTime, type LogDay, type LogEvent } from '../domain/logEvents';
@@ -14,11 +15,11 @@ import {
 
 function EventRow({ event, day }: { event: LogEvent; day: LogDay }): ReactElement {
   const { t } = useTranslation();
-  const details = [
+  const details = joinParts(
     event.action && getActionLabel(event.type, event.action),
     formatEventTime(event, day),
     event.outboxState && t(`sync.states.${event.outboxState}`),
-  ];
+  );
   return (
     <RecordRow
       record={{ ...event, id: event.recordId }}
@@ -30,7 +31,7 @@ function EventRow({ event, day }: { event: LogEvent; day: LogDay }): ReactElemen
               {' · '}
             </>
           )}
-          {details.filter(Boolean).join(' · ')}
+          {details}
         </>
       }
     />

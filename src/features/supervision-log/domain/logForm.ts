@@ -75,9 +75,12 @@ export function mergeWithEntry(
   entry: SupervisionLogEntry | null,
 ): LogFormValues {
   const base = getLogFields(entry);
+  // A value that this phone did not change must not undo the other phone's correction.
+  const selectValue = (key: 'weather' | 'temperatureC'): string =>
+    values[key] === values.base?.[key] ? base[key] || values[key] : values[key] || base[key];
   return {
-    weather: values.weather || base.weather,
-    temperatureC: values.temperatureC || base.temperatureC,
+    weather: selectValue('weather'),
+    temperatureC: selectValue('temperatureC'),
     activities: mergeTexts(base.activities, values.activities),
     problems: mergeTexts(base.problems, values.problems),
     actions: mergeTexts(base.actions, values.actions),

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
-import { formatDecimal } from '../../../shared/domain/decimals';
+import { formatNumber } from '../../../shared/domain/decimals';
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { SupervisionLogEntry } from '../../../shared/domain/models';
 
 export const WEATHER_KEYS = [
@@ -27,6 +28,8 @@ export function formatWeather(weather: string): string {
 
 /** `Cloudy · −5 °C`, or empty text when neither was entered. */
 export function formatConditions({ weather, temperatureC }: SupervisionLogEntry): string {
-  const temperature = formatDecimal(temperatureC).replace('-', '−');
-  return [formatWeather(weather), temperature && `${temperature} °C`].filter(Boolean).join(' · ');
+  return joinParts(
+    formatWeather(weather),
+    temperatureC !== null && `${formatNumber(temperatureC)} °C`,
+  );
 }

@@ -1,4 +1,5 @@
 import '../../../shared/i18n/language';
+import { createProjectFixture } from '../../../../test';
 import {
   addMonths,
   formatLogTime,
@@ -6,7 +7,7 @@ import {
   getLocalDate,
   listMonthWeeks,
 } from '../domain/logDates';
-import { getLogFields, logFormSchema, mergeTexts } from '../domain/logForm';
+import { getLogFields, logFormSchema, mergeTexts, mergeWithEntry } from '../domain/logForm';
 import { formatWeather } from '../domain/weather';
 
 describe('dates', () => {
@@ -73,6 +74,18 @@ it.each([
   ['Poured.', '', 'Poured.'],
 ])('merges %j and %j into %j', (savedText, localText, expected) => {
   expect(mergeTexts(savedText, localText)).toBe(expected);
+});
+
+describe('when another phone changed the weather from sunny to rain', () => {
+  it.each([
+    ['sunny', 'rain'],
+    ['fog', 'fog'],
+  ])('merges this phone’s %s into %s', (weather, expected) => {
+    const base = { ...getLogFields(null), weather: 'sunny' };
+    const entry = { ...createProjectFixture().addLogEntry(), weather: 'rain' };
+
+    expect(mergeWithEntry({ ...base, base, weather }, entry).weather).toBe(expected);
+  });
 });
 
 it('shows weather that is not a known key unchanged', () => {
