@@ -4,6 +4,8 @@ import type { PlannedAlert } from './alertQueries';
 
 /** Below the 50 pending alerts that AlertScheduler keeps, so that none is dropped unnoticed. */
 const MAX_FUTURE_ALERT_COUNT = 40;
+/** Keeps a backlog, as at the first sign-in, from filling the notification list. */
+const MAX_LATE_ALERT_COUNT = 5;
 /** How many alerts are remembered besides those that still apply. */
 const MAX_HISTORY_LENGTH = 200;
 
@@ -42,8 +44,9 @@ export class AlertSynchronizer {
 
   private async applyAlerts(plannedAlerts: PlannedAlert[]): Promise<void> {
     const nowMs = this.workspace.serverClock.getTimeMs();
+    const lateAlerts = plannedAlerts.filter(alert => alert.dueAtMs <= nowMs);
     const alerts = [
-      ...plannedAlerts.filter(alert => alert.dueAtMs <= nowMs),
+      ...lateAlerts,
       ...plannedAlerts.filter(alert => alert.dueAtMs > nowMs).slice(0, MAX_FUTURE_ALERT_COUNT),
     ];
     await this.cancelOtherAlerts(alerts);
@@ -51,9 +54,11 @@ export class AlertSynchronizer {
     const newAlerts = alerts.filter(alert => !history.has(alert.key));
     if (newAlerts.length === 0 || !(await this.obtainPermission())) return;
 
+    const shownLateAlerts = lateAlerts
+      .filter(alert => !alert.shouldSkipWhenLate && !history.has(alert.key))
+      .slice(-MAX_LATE_ALERT_COUNT);
     for (const alert of newAlerts) {
-      const isSkipped = alert.shouldSkipWhenLate && alert.dueAtMs <= nowMs;
-      if (!isSkipped) await this.scheduleAlert(alert);
+      if (alert.dueAtMs > nowMs || shownLateAlerts.includes(alert)) await this.scheduleAlert(alert);
       this.writeHistory(history.set(alert.key, alert.dueAtMs));
     }
   }

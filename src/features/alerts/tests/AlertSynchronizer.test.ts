@@ -71,6 +71,14 @@ describe('overdue instructions', () => {
     expect(await updateAlerts()).toEqual([]);
   });
 
+  it('shows at most five alerts of a backlog', async () => {
+    for (let dayCount = 1; dayCount <= 7; dayCount += 1) addInstruction(-dayCount * DAY_MS);
+    const { updateAlerts } = await openAlerts();
+    await updateAlerts();
+
+    expect(await updateAlerts()).toHaveLength(5);
+  });
+
   it('does not repeat a dismissed alert after a restart', async () => {
     addInstruction(-DAY_MS);
     await (await openAlerts()).updateAlerts();
