@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type {
   ApprovalAction,
   AttachedFile,
@@ -48,6 +49,11 @@ function isAccepted({ record, outboxState }: PrintableRecord): boolean {
   return record !== null && outboxState === null && ACCEPTED_STATUSES.includes(record.status);
 }
 
+/** Returns empty text unless the record was approved despite a failed item. */
+export function describeOverride({ record }: PrintableRecord): string {
+  return record?.actions.some(action => action.isOverride) ? t('approvals.timeline.override') : '';
+}
+
 function describeStatus({ content, record, outboxState }: PrintableRecord): string {
   return outboxState
     ? t(`sync.states.${outboxState}`)
@@ -74,23 +80,28 @@ function getRowFact(row: DetailRow, { describeLink }: PrintableRecord): Fact | n
   };
 }
 
+function getStatusFact(printable: PrintableRecord): Fact {
+  const overrideText = describeOverride(printable);
+  const acceptedTone = overrideText ? 'warning' : 'pass';
+  return {
+    label: t('documents.facts.status'),
+    text: joinParts(describeStatus(printable), overrideText),
+    font: 'strong',
+    tone: isAccepted(printable) ? acceptedTone : 'fail',
+  };
+}
+
 function createHeadTable(
   project: RoadProject,
   printable: PrintableRecord,
   rows: DetailRow[],
 ): TableBlock {
   const rowFacts = rows.flatMap(row => getRowFact(row, printable) ?? []);
-  const statusFact: Fact = {
-    label: t('documents.facts.status'),
-    text: describeStatus(printable),
-    font: 'strong',
-    tone: isAccepted(printable) ? 'pass' : 'fail',
-  };
   // The status shares the row of the title, which is the first fact.
   return createFactTable([
     ...listProjectFacts(project),
     ...rowFacts.slice(0, 1),
-    statusFact,
+    getStatusFact(printable),
     ...rowFacts.slice(1),
   ]);
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { formatDecimal } from '../../../shared/domain/decimals';
+import { formatDecimal, formatNumber } from '../../../shared/domain/decimals';
 import type { Checkpoint, Measurement } from '../../../shared/domain/models';
 import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
 import {
@@ -12,6 +12,8 @@ import {
 import { type DetailRow, formatDeviation, isTestItemPassed } from '../../records';
 import type { Cell, Span, TableBlock } from './documentModel';
 import { createCell, createNumberedTable, createTextTable } from './tables';
+
+const READING_GAP = ' '.repeat(4);
 
 type RowOfKind<Kind extends DetailRow['kind']> = Extract<DetailRow, { kind: Kind }>;
 
@@ -42,8 +44,8 @@ function createChecklistTable({ label, items }: RowOfKind<'checklist'>): TableBl
 function listReadingSpans(measurement: Measurement): Span[] {
   const spans = measurement.readings.map((reading): Span =>
     isReadingWithinLimits(measurement, reading)
-      ? { text: `${formatDecimal(reading)}   ` }
-      : { text: `${formatDecimal(reading)}*  `, tone: 'fail' },
+      ? { text: `${formatNumber(reading)}${READING_GAP}` }
+      : { text: `${formatNumber(reading)}*${READING_GAP}`, tone: 'fail' },
   );
   const legend: Span = { text: `\n* ${t('measurements.outsideLimits')}`, tone: 'fail' };
   return spans.some(span => span.tone) ? [...spans, legend] : spans;

@@ -4,7 +4,7 @@ import type { RoadProject, WorkItem } from '../../../shared/domain/models';
 import { formatFullDate } from '../../../shared/i18n/dateFormats';
 import { formatWorkItemPath, formatWorkItemStakes } from '../../work-items';
 import type { Cell, DocumentContent, DocumentIndex } from './documentModel';
-import { createRecordForm, type PrintableRecord } from './recordForm';
+import { createRecordForm, describeOverride, type PrintableRecord } from './recordForm';
 import { createCell, createMonoCell } from './tables';
 
 interface SummarySource {
@@ -17,11 +17,19 @@ interface SummarySource {
   warning?: string;
 }
 
-function createIndexRow({ alignment, content, record }: PrintableRecord): Cell[] {
+function createTitleCell(printable: PrintableRecord): Cell {
+  const cell = createCell(printable.content.title);
+  const overrideText = describeOverride(printable);
+  if (overrideText) cell.spans.push({ text: `\n${overrideText}`, font: 'strong', tone: 'warning' });
+  return cell;
+}
+
+function createIndexRow(printable: PrintableRecord): Cell[] {
+  const { alignment, content, record } = printable;
   return [
     createMonoCell(record?.serialNo ?? ''),
     createCell(t(`records.types.${content.type}.name`)),
-    createCell(content.title),
+    createTitleCell(printable),
     createMonoCell(alignment + content.stakeFrom),
     createCell(formatFullDate(content.occurredAt)),
   ];
@@ -46,6 +54,13 @@ function createIndex(
   };
 }
 
+/** Returns the dates of the earliest and the latest record. */
+function formatPeriod(records: PrintableRecord[]): string {
+  const timesMs = records.map(({ content }) => Date.parse(content.occurredAt));
+  const dates = [Math.min(...timesMs), Math.max(...timesMs)].map(timeMs => formatFullDate(timeMs));
+  return [...new Set(dates)].join(' – ');
+}
+
 export function createSummaryDocument(source: SummarySource): DocumentContent {
   const { project, workItem, records, volumeNumber, volumeCount } = source;
   const approvedRecords = records.filter(({ content }) => content.type !== 'instruction');
@@ -62,6 +77,7 @@ export function createSummaryDocument(source: SummarySource): DocumentContent {
         { label: t('records.fields.workItem'), text: formatWorkItemPath(source.workItemPath) },
         { label: t('documents.facts.workItemCode'), text: workItem.code, font: 'mono' },
         { label: t('records.fields.stakes'), text: formatWorkItemStakes(workItem), font: 'mono' },
+        { label: t('documents.summary.period'), text: formatPeriod(records) },
         { label: t('documents.volume'), text: volume },
         { label: t('documents.summary.approvedRecords'), text: String(approvedRecords.length) },
         { label: t('documents.summary.closedInstructions'), text: String(instructions.length) },

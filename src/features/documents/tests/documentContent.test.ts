@@ -28,6 +28,15 @@ async function readRecordForm(record: { id: string }) {
   return (await readDocument(fixture, { recordId: record.id })).content.forms[0];
 }
 
+function addOverriddenRecord() {
+  const testItems = [
+    { name: 'Thickness', unit: 'mm', designValue: 200, measured: 203, tolerance: 2 },
+  ];
+  const record = fixture.addRecord('completionTest', { extra: { testItems } });
+  fixture.applyAction(record, 'approve', { comment: 'Accepted by the designer' });
+  return record;
+}
+
 describe('a summary', () => {
   it('holds the accepted records of the whole subtree, with instructions as an appendix', async () => {
     fixture.addRecord('instruction', { status: 'closed' });
@@ -43,6 +52,26 @@ describe('a summary', () => {
       ['PI-0001', undefined],
       ['SI-0001', 'Appendix'],
     ]);
+  });
+
+  it('names an override in its index', async () => {
+    addOverriddenRecord();
+
+    const { content } = await readDocument(fixture, { workItemId: fixture.unit.id });
+
+    expect(JSON.stringify(content.cover?.index)).toMatch('Failed item overridden');
+  });
+
+  it('gives the period of its records on the cover', async () => {
+    fixture.addRecord('qualityCheck', { status: 'approved' });
+    fixture.addRecord('patrol', { occurredAt: '2027-02-01T02:00:00.000Z' });
+
+    const { content } = await readDocument(fixture, { workItemId: fixture.unit.id });
+
+    expect(content.cover?.facts).toContainEqual({
+      label: 'Period',
+      text: '1 Feb 2027 – 16 Mar 2027',
+    });
   });
 
   it('warns on its cover while the first sync is unfinished', async () => {
@@ -97,14 +126,14 @@ describe('a record', () => {
     ]);
   });
 
-  it('marks an override in the timeline', async () => {
-    const testItems = [
-      { name: 'Thickness', unit: 'mm', designValue: 200, measured: 203, tolerance: 2 },
-    ];
-    const record = fixture.addRecord('completionTest', { extra: { testItems } });
-    fixture.applyAction(record, 'approve', { comment: 'Accepted by the designer' });
+  it('names an override beside its status', async () => {
+    const rowTexts = listRowTexts(await readRecordForm(addOverriddenRecord()));
 
-    const rowTexts = listRowTexts(await readRecordForm(record));
+    expect(rowTexts.join()).toMatch('Status | Approved · Failed item overridden');
+  });
+
+  it('marks an override in the timeline', async () => {
+    const rowTexts = listRowTexts(await readRecordForm(addOverriddenRecord()));
 
     expect(rowTexts).toContain('1 | Thickness | mm | 200 | 2 | 203 | +3 | Fail');
     expect(rowTexts.at(-1)).toMatch('Failed item overridden\nAccepted by the designer');
@@ -115,7 +144,7 @@ describe('a record', () => {
     const record = fixture.addRecord('qualityCheck', { extra: { measurements } });
 
     expect(listRowTexts(await readRecordForm(record)).join()).toMatch(
-      '28   35*  \n* Outside the limits',
+      '28    35*    \n* Outside the limits',
     );
   });
 

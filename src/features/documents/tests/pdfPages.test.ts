@@ -74,6 +74,10 @@ describe('a summary', () => {
     expect(pageTexts).toEqual([1, 2, 3, 4, 5].map(number => `Page ${number} of 5`));
   });
 
+  it('names the time zone in the footer', () => {
+    expect(pages[0]?.texts.join(' ')).toContain('Time zone: Asia/Shanghai');
+  });
+
   it('gives the first page of each record in the index', () => {
     expect(pages[1]?.texts.filter(text => /^\d+$/.test(text))).toEqual(['3', '5']);
   });

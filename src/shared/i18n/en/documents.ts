@@ -2,7 +2,7 @@ export const documents = {
   title: 'QC documents',
   index: 'Index',
   pageOf: 'Page {{pageNumber}} of {{pageCount}}',
-  generated: 'Produced with Kilopost on {{time}} · Times are {{utcOffset}}',
+  generated: 'Produced with Kilopost on {{time}} · Time zone: {{timeZone}}',
   volume: 'Volume',
   volumeOf: 'Volume {{volumeNumber}} of {{volumeCount}}',
   list: {
@@ -100,6 +100,7 @@ export const documents = {
   },
   summary: {
     title: 'Quality records',
+    period: 'Period',
     approvedRecords: 'Approved records',
     closedInstructions: 'Closed instructions',
     appendix: 'Appendix',

@@ -4,7 +4,7 @@ export const documents: Translations['documents'] = {
   title: '质检资料',
   index: '目录',
   pageOf: '第 {{pageNumber}} 页，共 {{pageCount}} 页',
-  generated: '由 Kilopost 生成于 {{time}} · 时间均为 {{utcOffset}}',
+  generated: '由 Kilopost 生成于 {{time}} · 时区：{{timeZone}}',
   volume: '分册',
   volumeOf: '第 {{volumeNumber}} 册，共 {{volumeCount}} 册',
   list: {
@@ -101,6 +101,7 @@ export const documents: Translations['documents'] = {
   },
   summary: {
     title: '质检资料汇编',
+    period: '起止日期',
     approvedRecords: '已批准记录',
     closedInstructions: '已闭合的监理指令',
     appendix: '附录',

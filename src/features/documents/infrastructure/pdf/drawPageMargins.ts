@@ -1,9 +1,8 @@
-import dayjs from 'dayjs';
 import { t } from 'i18next';
 
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { formatFullDateTime } from '../../../../shared/i18n/dateFormats';
 import type { DocumentContent } from '../../domain/documentModel';
-import { formatUtcOffset } from '../../domain/formatUtcOffset';
 import type { FontSet } from './FontSet';
 import type { PageCanvas } from './PageCanvas';
 import type { PageFlow } from './PageFlow';
@@ -37,13 +36,14 @@ export function drawPageMargins(
   { cover, name, project, title }: DocumentContent,
   generatedAtMs: number,
 ): void {
-  const subject = [project.name, title, name].join(' · ');
+  const subject = joinParts(project.name, title, name);
   const origin = t('documents.generated', {
     time: formatFullDateTime(generatedAtMs),
-    utcOffset: formatUtcOffset(dayjs(generatedAtMs).utcOffset()),
+    // One UTC offset would be wrong for times across a daylight saving transition.
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   pages.forEach(({ canvas, form }, index) => {
-    const reference = [form?.partName, form?.reference].filter(Boolean).join(' · ');
+    const reference = joinParts(form?.partName, form?.reference);
     const pageText = t('documents.pageOf', { pageNumber: index + 1, pageCount: pages.length });
     if (index > 0 || !cover) drawMargin(canvas, fonts, HEADER, [subject, reference]);
     drawMargin(canvas, fonts, FOOTER, [origin, pageText]);
