@@ -60,7 +60,7 @@ export const AttendeeRow = memo(function AttendeeRow({
         />
       </View>
       {isSignatureOutdated && (
-        <Text variant="caption" color="amber" className="-mt-2.5 pb-2.5 pl-[62px] pr-3.5">
+        <Text variant="caption" color="amber" className="-mt-2.5 pb-2.5 pl-[66px] pr-3.5">
           {t('briefing.outdatedSignature')}
         </Text>
       )}
