@@ -82,7 +82,7 @@ export async function up(knex: Knex): Promise<void> {
           'projectName', projects.name,
           'serialNo', record.serial_no,
           'title', record.title,
-          'stakeFrom', record.stake_from,
+          'stakeFrom', work_items.alignment || record.stake_from,
           'status', record.status,
           'action', action.action,
           'actorName', action.actor_name,
@@ -91,6 +91,7 @@ export async function up(knex: Knex): Promise<void> {
         from app.deliverable_notifications as notification
         join public.approval_actions as action on action.id = notification.action_id
         join public.quality_records as record on record.id = action.record_id
+        join public.work_items on work_items.id = record.work_item_id
         join public.projects on projects.id = record.project_id
         where notification.user_id = users.id
         order by notification.id

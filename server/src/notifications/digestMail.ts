@@ -24,6 +24,7 @@ interface RecordNotification {
   projectName: string;
   serialNo: string;
   title: string;
+  /** With the work item's alignment, such as `AK0+120` on a ramp. */
   stakeFrom: string;
   status: keyof typeof CHIP_STYLE_BY_STATUS;
   action: Exclude<DigestEvent, 'issue' | 'sendBack'>;
@@ -48,7 +49,7 @@ function getEvent({ status, action }: RecordNotification): DigestEvent {
 
 function renderEntry(notification: RecordNotification, words: DigestWords): MailFragment {
   const event = words.events[getEvent(notification)];
-  const reference = `${notification.serialNo} · ${notification.stakeFrom}`;
+  const reference = formatSingleLine(`${notification.serialNo} · ${notification.stakeFrom}`);
   const title = formatSingleLine(notification.title);
   const source = formatSingleLine(`${notification.actorName} · ${notification.projectName}`);
   const comment = formatSingleLine(notification.comment);
@@ -57,7 +58,7 @@ function renderEntry(notification: RecordNotification, words: DigestWords): Mail
     html: `<div style="margin:0 0 10px;padding:14px 16px;border:1px solid #E2E8F0;border-radius:14px">
 <span style="margin:0 6px 0 0;padding:3px 10px;border-radius:12px;font-size:12px;font-weight:600;
   ${CHIP_STYLE_BY_STATUS[notification.status]}">${event}</span>
-<span style="font:13px Menlo,Consolas,monospace;color:#5B6B82;white-space:nowrap">${reference}</span>
+<span style="font:13px Menlo,Consolas,monospace;color:#5B6B82;white-space:nowrap">${escapeHtml(reference)}</span>
 <p style="margin:8px 0 0;font-weight:600">${escapeHtml(title)}</p>
 <p style="${MAIL_STYLES.secondary}">${escapeHtml(source)}</p>
 ${comment && `<p style="${MAIL_STYLES.quotation}">${escapeHtml(comment)}</p>`}
