@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { API_URL } from '../support/addresses';
-import { respondWithError, stallRequests } from '../support/apiFaults';
+import { respondWithError, respondWithRestore, stallRequests } from '../support/apiFaults';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { createProjectFixture } from '../support/projectFixture';
@@ -89,15 +88,7 @@ test('what only the phone holds', async ({ openPhone, captureScreen, t }) => {
   await phone.tapTab(t('common.tabs.profile'));
 
   await admin.saveResource('projects', { ...project, archived: true }, project.id);
-  await phone.page.route(
-    `${API_URL}/projects/*/changes*`,
-    async route => {
-      const response = await route.fetch();
-      const json = { ...(await response.json()), items: [], reset: 'server_restored' };
-      await route.fulfill({ response, json });
-    },
-    { times: 1 },
-  );
+  await respondWithRestore(phone);
   await phone.page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
   await phone.setOffline(false);
   await phone.expectText(t('profile.retained.cause'));

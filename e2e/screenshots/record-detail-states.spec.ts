@@ -1,10 +1,11 @@
 import type { Member } from '../../src/shared/domain/models';
-import { respondWithError } from '../support/apiFaults';
+import { respondWithError, respondWithRestore } from '../support/apiFaults';
 import { test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
 import { createProjectFixture } from '../support/projectFixture';
 import { applyAction, createSubmittedRecord } from '../support/recordBuilders';
-import { makeDecision } from '../support/recordDetail';
+import { makeDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
+import { chooseInField, openNewRecord } from '../support/recordEditor';
 
 const COMMENT = 'Roll the left edge again and add the density results.';
 
@@ -28,6 +29,12 @@ test('a record that changes during a decision', async ({ openPhone, captureScree
   await openProject(phone, fixture.project.name);
   await phone.tapText(record.title);
   await captureScreen(phone, 'record-detail--quality-check');
+
+  await returnAndResubmit();
+  await syncPhone(phone);
+  await phone.expectText(t('approvals.outdated.unreviewedTitle'));
+  await captureScreen(phone, 'record-detail--changed-while-reading');
+  await phone.tapButton(t('approvals.outdated.review'));
 
   await phone.setOffline(true);
   await phone.tapButton(t('approvals.actions.return.action'));
@@ -81,4 +88,31 @@ test('returned records', async ({ openPhone, captureScreen, t }) => {
   await phone.setOffline(false);
   await phone.expectText(t('errors.project_archived'));
   await captureScreen(phone, 'record-detail--archived');
+
+  await phone.setOffline(true);
+  await respondWithRestore(phone);
+  await phone.setOffline(false);
+  await phone.expectText(t('approvals.absent.missing.title'));
+  await captureScreen(phone, 'record-detail--not-on-phone');
+});
+
+test('a record that exists only in the outbox', async ({ openPhone, captureScreen, t }) => {
+  const { project, contractor, workItem } = await createProjectFixture();
+  const title = 'Lift 7 compaction';
+  const phone = await openPhone(contractor.email);
+  await openProject(phone, project.name);
+  await phone.setOffline(true);
+  await openNewRecord(phone, t, 'qualityCheck');
+  await chooseInField(phone, t('workItems.fieldLabel'), workItem.name);
+  await phone.fillInput(t('records.fields.title'), title);
+  await takePhoto(phone, t, 1);
+  await submitRecord(phone, t, 'submit');
+  await phone.tapText(title);
+  await phone.expectText(t('approvals.timeline.title'));
+  await captureScreen(phone, 'record-detail--waiting-to-upload');
+
+  await respondWithError(phone, '/attachments', 413, 'file_too_large');
+  await phone.setOffline(false);
+  await phone.expectText(t('errors.file_too_large'));
+  await captureScreen(phone, 'record-detail--submission-refused');
 });

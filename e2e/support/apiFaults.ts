@@ -30,3 +30,16 @@ export async function stallRequests(phone: Phone, pathGlob: string, passCount = 
     if (requestCount <= passCount) await route.continue();
   });
 }
+
+/** Answers one phone's next pull as a server does that was restored from an empty backup. */
+export async function respondWithRestore(phone: Phone) {
+  await phone.page.route(
+    `${API_URL}/projects/*/changes*`,
+    async route => {
+      const response = await route.fetch();
+      const json = { ...(await response.json()), items: [], reset: 'server_restored' };
+      await route.fulfill({ response, json });
+    },
+    { times: 1 },
+  );
+}
