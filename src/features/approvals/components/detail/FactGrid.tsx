@@ -5,7 +5,7 @@ import { Card, Text } from '../../../../shared/ui';
 import type { DetailRow } from '../../../records';
 
 export function FactGrid({ rows }: { rows: DetailRow[] }): ReactElement {
-  // Coordinates wrap onto a second line, so they go last.
+  // Coordinates need two lines or both columns, so they go last.
   const facts = rows
     .filter(row => row.kind === 'fact')
     .sort((first, second) => Number(first.key === 'location') - Number(second.key === 'location'));
@@ -13,7 +13,7 @@ export function FactGrid({ rows }: { rows: DetailRow[] }): ReactElement {
   return (
     <Card className="flex-row flex-wrap gap-y-3">
       {facts.map(({ key, label, text, isMonospaced }) => (
-        <View key={key} accessible className="w-1/2 gap-px pr-2">
+        <View key={key} accessible className="w-1/2 grow gap-px pr-2">
           <Text variant="secondary">{label}</Text>
           <Text selectable variant={isMonospaced ? 'monoLarge' : 'bodyMedium'}>
             {text}
