@@ -8,7 +8,7 @@ export const approvals: Translations['approvals'] = {
     withinLimits: '{{readingCount}} 点中 {{passCount}} 点合格',
     passed: '{{totalCount}} 项中 {{passCount}} 项合格',
     testResult: '实测 {{measured}}，要求 {{limits}}',
-    notSigned: '未签名',
+    notSigned: '未签字',
     raisedInstructions: '已签发的监理指令',
   },
   absent: {
@@ -58,7 +58,7 @@ export const approvals: Translations['approvals'] = {
     removed: '已删除',
     empty: '空',
     fromTo: '原为{{previous}}，现为{{current}}',
-    signedAt: '{{time}} 签名',
+    signedAt: '{{time}} 签字',
     parts: {
       checkpoint: '检查项',
       note: '备注',
@@ -67,7 +67,7 @@ export const approvals: Translations['approvals'] = {
       parameter: '工艺参数',
       treatment: '处理措施',
       testItem: '检测项目',
-      attendee: '接受交底人',
+      attendee: '参加人员',
       caption: '照片说明',
     },
     photo: {
@@ -107,7 +107,7 @@ export const approvals: Translations['approvals'] = {
   actions: {
     correct: '修改并重新提交',
     copy: '复制为新草稿',
-    copyHint: '不复制检查结果、实测值、签名和照片。',
+    copyHint: '不复制检查结果、实测值、签字和照片。',
     raiseInstruction: '签发监理指令',
     approve: {
       action: '批准',
