@@ -20,9 +20,6 @@ const MIN_COMMENT_LENGTH = 5;
 export type RecordAction = ActionOperation['action'];
 export type Decision = Exclude<RecordAction, 'reply'>;
 
-/** What an action means to the user: returning an instruction is sending it back. */
-export type ActionKind = RecordAction | 'sendBack';
-
 /** The values of a draft of kind `action`. Profile names the draft by `title`. */
 export interface ActionValues {
   title: string;
@@ -30,6 +27,7 @@ export interface ActionValues {
   files: AttachedFile[];
 }
 
+/** Returns the action's translation key: returning an instruction is sending it back. */
 export function getActionKind<Action extends RecordAction>(
   type: RecordType,
   action: Action,

@@ -13,7 +13,7 @@ export interface ValueChange extends Pick<RowValue, 'kind' | 'label' | 'part'> {
   current: string;
 }
 
-export interface FileChange {
+interface FileChange {
   kind: 'files';
   direction: 'added' | 'removed';
   fileKind: AttachedFile['kind'];

@@ -11,7 +11,7 @@ export interface SignInRequestState {
   error: Error | null;
 }
 
-export interface SignInRequest<Input> extends SignInRequestState {
+interface SignInRequest<Input> extends SignInRequestState {
   /** `onSuccess` runs only for the latest request of a mounted screen. */
   sendRequest: (input: Input, onSuccess?: () => void) => void;
   clearError: () => void;

@@ -5,7 +5,7 @@ import { emailSchema } from '../../../shared/domain/fieldSchemas';
 import type { Member } from '../../../shared/domain/models';
 import { ROLES } from './memberRules';
 
-export type InvitationFormValues = Pick<Member, 'inviteEmail' | 'role'>;
+type InvitationFormValues = Pick<Member, 'inviteEmail' | 'role'>;
 
 /** Checks for a duplicate on the phone too, so that it is refused while offline. */
 export function createInvitationSchema(otherMembers: Member[]): z.ZodType<InvitationFormValues> {
