@@ -16,8 +16,13 @@ export class Phone {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
+  /** A button, or a field that opens a sheet. */
   getButton(name: Name) {
-    return this.page.getByRole('button', { name, exact: true }).last();
+    const options = { name, exact: true };
+    return this.page
+      .getByRole('button', options)
+      .or(this.page.getByRole('combobox', options))
+      .last();
   }
 
   getInput(label: Name) {

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { checkAccessibility } from './checkAccessibility';
+
 const SETTLE_DELAY_MS = 400;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -14,8 +16,10 @@ export async function captureScreen(page: Page, name: string, language: string) 
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await writeScreenshot(page, 'dark', name);
+  await checkAccessibility(page, `dark/${name}`);
   await page.emulateMedia({ colorScheme: 'light' });
   await writeScreenshot(page, 'light', name);
+  await checkAccessibility(page, `light/${name}`);
 
   const viewport = page.viewportSize()!;
   await page.setViewportSize(NARROW_VIEWPORT);

@@ -12,13 +12,14 @@ export function getTopLayer() {
 }
 
 /** Presses the element, and waits for what follows from it. */
-export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
+export async function pressByRole(role: string | RegExp, name: string | RegExp): Promise<void> {
   const element = await getTopLayer().findByRole(role, { name });
   await flushUpdates(() => fireEvent.press(element));
 }
 
+/** Presses a button, or a field that opens a sheet. */
 export function pressButton(name: string | RegExp): Promise<void> {
-  return pressByRole('button', name);
+  return pressByRole(/^(button|combobox)$/, name);
 }
 
 /** Replaces the text of the input with this label. */

@@ -13,6 +13,6 @@ export function useTodoTabBadge(): BottomTabNavigationOptions {
   return {
     tabBarBadge: formatBadgeCount(count),
     tabBarBadgeStyle: { backgroundColor: palette.primary, color: palette['on-primary'] },
-    tabBarAccessibilityLabel: t('home.modules.label', { name: t('common.tabs.todo'), count }),
+    tabBarAccessibilityLabel: t('home.todo.tabLabel', { count }),
   };
 }

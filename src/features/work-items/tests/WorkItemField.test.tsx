@@ -26,7 +26,7 @@ it('shows the item and its path after one tap in the picker', async () => {
 
   await pressByRole('radio', /Pier caps/);
 
-  expect(screen.getByRole('button', { name: 'Work item' })).toHaveTextContent(
+  expect(screen.getByRole('combobox', { name: 'Work item' })).toHaveTextContent(
     'Pier capsRiver Bridge',
   );
 });

@@ -54,6 +54,8 @@ export const home = {
   },
   todo: {
     title: 'To-do',
+    tabLabel_one: '{{count}} to-do',
+    tabLabel_other: '{{count}} to-do items',
     section: 'My to-do',
     seeAll: 'See all {{count}}',
     downloadingTitle: 'Nothing so far',

@@ -41,6 +41,8 @@ export const home: Translations['home'] = {
   },
   todo: {
     title: '待办',
+    tabLabel_one: '{{count}} 待办',
+    tabLabel_other: '{{count}} 待办',
     section: '我的待办',
     seeAll: '查看全部 {{count}} 项',
     downloadingTitle: '暂未发现待办',

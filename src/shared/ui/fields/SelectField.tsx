@@ -29,6 +29,9 @@ export function SelectField({
   return (
     <Field {...fieldProps}>
       <Touchable
+        role="combobox"
+        // The open sheet is modal, so this control is reachable only while it is collapsed.
+        aria-expanded={false}
         aria-label={fieldProps.label}
         accessibilityValue={{ text: valueText || placeholder }}
         onPress={() => onPress()}
