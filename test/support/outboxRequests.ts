@@ -66,7 +66,7 @@ export function createSubmitRequest(
 }
 
 export function createActionRequest(
-  { id, projectId, title, version }: QualityRecord,
+  { id, projectId, title, version, actions }: QualityRecord,
   action: ActionOperation['action'],
   fields: Partial<ActionOperation> = {},
 ): OutboxRequest {
@@ -79,6 +79,7 @@ export function createActionRequest(
       entity: 'record',
       action,
       version,
+      lastActionId: actions.at(-1)?.id,
       comment: '',
       files: [],
       ...fields,

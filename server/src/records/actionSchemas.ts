@@ -24,6 +24,11 @@ const attachmentCaptionsSchema = z.preprocess(
 export const actionInputSchema = z
   .object({
     version: versionSchema,
+    lastActionId: idSchema.optional().meta({
+      description:
+        'The latest timeline entry that the caller saw; 409 if it is not the latest. Unlike ' +
+        '`version`, it does not repeat after the server is restored from a backup.',
+    }),
     comment: longTextSchema,
     attachmentIds: z
       .array(idSchema)

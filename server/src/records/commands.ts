@@ -106,5 +106,15 @@ export async function applyRecordAction(
     input.attachmentIds ?? null,
     JSON.stringify(input.attachmentCaptions),
   ]);
-  return getRecord(transaction, id);
+  const record = await getRecord(transaction, id);
+
+  // The record is locked from the action on, and an error rolls the action back.
+  const precedingActionId = record.actions.at(-2)?.id;
+  if (input.lastActionId && input.lastActionId !== precedingActionId) {
+    throw new ApiError(
+      'version_conflict',
+      `lastActionId must be ${precedingActionId ?? 'absent'}, received ${input.lastActionId}`,
+    );
+  }
+  return record;
 }

@@ -75,6 +75,27 @@ describe('deciding on a submitted record', () => {
     expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
   });
 
+  it('applies a decision whose lastActionId is the latest timeline entry', async () => {
+    const { supervisor, record } = await createReviewFixture();
+
+    const response = await postAction(supervisor, record, 'approve', {
+      lastActionId: record.actions.at(-1).id,
+    });
+
+    expect(response.body.status).toBe('approved');
+  });
+
+  it('returns 409 and changes nothing when lastActionId is another entry', async () => {
+    const { supervisor, record } = await createReviewFixture();
+
+    const response = await postAction(supervisor, record, 'approve', {
+      lastActionId: crypto.randomUUID(),
+    });
+
+    expectError(response, 409, 'version_conflict');
+    expect((await supervisor.get(`/records/${record.id}`)).body.status).toBe('submitted');
+  });
+
   it('returns 409 for a delayed approval of an earlier submission', async () => {
     const { contractor, supervisor, record } = await createReviewFixture();
     await applyAction(contractor, await returnRecord(supervisor, record), 'submit');

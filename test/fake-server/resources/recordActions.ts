@@ -8,6 +8,7 @@ import type {
   RecordType,
 } from '../../../src/shared/domain/models';
 import { getCallerName, requireRole } from '../access';
+import { createApiError } from '../errors';
 import type { Call, Handlers, WithDefaults } from '../operations';
 import { getNextVersion, listRows, saveRow } from '../rows';
 import { listRecordAttachments, submitFiles } from './recordFiles';
@@ -78,6 +79,10 @@ function applyAction(call: ActionCall, action: RequestedAction): QualityRecord {
   const comment = call.body.comment.trim();
   checkActor(call, record, action);
   const version = getNextVersion(call, 'record');
+  const { lastActionId } = call.body;
+  if (lastActionId && lastActionId !== record.actions.at(-1)?.id) {
+    throw createApiError('version_conflict');
+  }
   const status = requireNextStatus(call, record, action);
   checkActionRules(record, action, comment);
   const attachmentIds = submitActionFiles(call, action);

@@ -36,7 +36,8 @@ export function useActionForm({ record, action, onSent }: ActionFormOptions): Ac
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const toast = useToast();
-  const [version] = useState(record.version);
+  const [{ version, actions }] = useState(record);
+  const lastActionId = actions.at(-1)?.id;
   const [initialValues] = useState(() => {
     const blankValues: ActionValues = { title: record.title, comment: '', files: [] };
     return findUnsentValues(workspace.database, record.id, action) ?? blankValues;
@@ -62,7 +63,9 @@ export function useActionForm({ record, action, onSent }: ActionFormOptions): Ac
     onSubmit: fields => {
       if (isSent.current) return;
       try {
-        void announceOutcome(enqueueAction(workspace, record, { ...fields, action, version }));
+        void announceOutcome(
+          enqueueAction(workspace, record, { ...fields, action, version, lastActionId }),
+        );
       } catch (error) {
         setSendError(error as Error);
         return;

@@ -65,6 +65,8 @@ export interface ActionOperation {
   entity: 'record';
   action: Exclude<ActionName, 'submit' | 'resubmit'>;
   version: number;
+  /** The latest timeline entry of that version, since versions repeat after a server restore. */
+  lastActionId: string | undefined;
   comment: string;
   files: AttachedFile[];
 }

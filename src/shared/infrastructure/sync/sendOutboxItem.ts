@@ -88,9 +88,9 @@ function createActionInput(
 function sendAction(
   context: SyncContext,
   item: OutboxItem,
-  { action, version, comment, files }: ActionOperation,
+  { action, version, lastActionId, comment, files }: ActionOperation,
 ): Promise<object> {
-  const body = createActionInput(version, comment, files);
+  const body = { ...createActionInput(version, comment, files), lastActionId };
   return sendWithFiles(context, item, 'POST', `${getEntityPath(item)}/${action}`, body);
 }
 

@@ -1,5 +1,6 @@
-import { createProjectFixture } from '../../../../test';
+import { createActionRequest, createProjectFixture } from '../../../../test';
 import { lostCopyTable } from '../database/schema';
+import { listOutboxItems } from '../outbox/outboxStore';
 import { createSyncFixture, flushPromises, listStoredRecords } from './createSyncFixture';
 
 describe('after the server is restored from a backup', () => {
@@ -36,6 +37,23 @@ describe('after the server is restored from a backup', () => {
     expect(database.select().from(lostCopyTable).all()).toMatchObject([
       { data: { status: 'approved' } },
     ]);
+  });
+
+  it('refuses a queued approval when another submission has taken its version', async () => {
+    const { server, network, database, syncEngine, workspace, addRecord, applyAction } =
+      await createSyncFixture('supervisor');
+    const record = addRecord('firstPiece', { status: 'returned' });
+    const backup = server.createBackup();
+    network.isOffline = true;
+    workspace.enqueueWrite(createActionRequest(applyAction(record, 'submit'), 'approve'));
+    await syncEngine.push();
+
+    server.restoreBackup(backup);
+    applyAction(record, 'submit');
+    network.isOffline = false;
+    await syncEngine.syncNow();
+
+    expect(listOutboxItems(database)).toMatchObject([{ state: 'conflict' }]);
   });
 
   it('retains a record that was uploaded after the phone’s last pull', async () => {
