@@ -36,7 +36,7 @@ export const errors: Translations['errors'] = {
   project_archived: '项目已归档，其中的内容不能修改。',
   rate_limited: '尝试次数过多，请几分钟后重试。',
   record_in_use: '其他记录引用了该记录，不能删除。',
-  request_too_large: '文字和签名超过 2 MB 上限，请拆分为两条记录。',
+  request_too_large: '文字和签字超过 2 MB 上限，请拆分为两条记录。',
   self_decision: '该内容由您本人填写，须由其他监理审批。',
   unauthenticated: '登录已过期，请重新登录。',
   validation_failed: '部分内容未通过服务器校验，请检查后重试。',
