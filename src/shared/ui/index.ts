@@ -2,6 +2,7 @@ export * from './buttons/Button';
 export * from './buttons/FloatingButton';
 export * from './buttons/IconButton';
 export * from './buttons/Pill';
+export * from './buttons/ShowMoreButton';
 export * from './buttons/TextButton';
 export * from './feedback/Banner';
 export * from './feedback/EmptyView';

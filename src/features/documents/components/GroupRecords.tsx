@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { formatFullDate } from '../../../shared/i18n/dateFormats';
-import { Text, TextButton } from '../../../shared/ui';
+import { Text, ShowMoreButton } from '../../../shared/ui';
 import { RecordRow } from '../../records';
 import { listGroupRecords } from '../infrastructure/groupQueries';
 
@@ -15,7 +14,6 @@ interface GroupRecordsProps {
 }
 
 export function GroupRecords({ workItemId, recordCount }: GroupRecordsProps): ReactElement {
-  const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: records = [] } = useLocalQuery(
     ['documentGroupRecords', workItemId, limit],
@@ -36,8 +34,8 @@ export function GroupRecords({ workItemId, recordCount }: GroupRecordsProps): Re
         />
       ))}
       {recordCount > limit && (
-        <TextButton
-          label={t('common.showMoreOf', { count: recordCount - limit })}
+        <ShowMoreButton
+          hiddenCount={recordCount - limit}
           onPress={() => setLimit(limit + PAGE_SIZE)}
         />
       )}

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ListCard, TextButton } from '../../../shared/ui';
+import { ListCard, ShowMoreButton } from '../../../shared/ui';
 import type { ExpandableOutboxPage } from '../hooks/useOutboxPage';
 import { OutboxRow } from './OutboxRow';
 
@@ -10,14 +9,13 @@ export function OutboxCard({
   page,
   children,
 }: PropsWithChildren<{ page: ExpandableOutboxPage }>): ReactElement {
-  const { t } = useTranslation();
   return (
     <ListCard>
       {page.items.map(item => (
         <OutboxRow key={item.id} item={item} />
       ))}
       {page.totalCount > page.items.length && (
-        <TextButton label={t('profile.queue.showMore')} onPress={page.showMore} />
+        <ShowMoreButton hiddenCount={page.totalCount - page.items.length} onPress={page.showMore} />
       )}
       {children}
     </ListCard>

@@ -57,7 +57,7 @@ describe('the upload queue', () => {
     phone.network.isOffline = true;
     await renderApp(phone, 'Profile');
 
-    await pressButton('Show more');
+    await pressButton('Show more (1 left)');
 
     expect(screen.getByText('Pier 9 cap')).toBeOnTheScreen();
   });

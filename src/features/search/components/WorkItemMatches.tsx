@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, ListCard, Section, TextButton } from '../../../shared/ui';
+import { Icon, ListCard, Section, ShowMoreButton } from '../../../shared/ui';
 import { type WorkItemEntry, WorkItemRow } from '../../work-items';
 
 const COLLAPSED_MATCH_COUNT = 2;
@@ -30,10 +30,7 @@ export function WorkItemMatches({ entries }: { entries: WorkItemEntry[] }): Reac
           />
         ))}
         {hiddenCount > 0 && (
-          <TextButton
-            label={t('common.showMoreOf', { count: hiddenCount })}
-            onPress={() => setIsExpanded(true)}
-          />
+          <ShowMoreButton hiddenCount={hiddenCount} onPress={() => setIsExpanded(true)} />
         )}
       </ListCard>
     </Section>

@@ -16,7 +16,6 @@ export const profile = {
     changes_other: '{{count}} changes waiting to upload',
     refused_one: '{{count}} upload needs your attention',
     refused_other: '{{count}} uploads need your attention',
-    showMore: 'Show more',
   },
   status: {
     uploading: 'Uploading…',

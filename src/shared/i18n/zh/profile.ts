@@ -18,7 +18,6 @@ export const profile: Translations['profile'] = {
     changes_other: '{{count}} 项修改等待上传',
     refused_one: '{{count}} 项上传需要处理',
     refused_other: '{{count}} 项上传需要处理',
-    showMore: '显示更多',
   },
   status: {
     uploading: '正在上传…',

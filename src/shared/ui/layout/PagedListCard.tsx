@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { TextButton } from '../buttons/TextButton';
+import { ShowMoreButton } from '../buttons/ShowMoreButton';
 import { ListCard } from './Card';
 
 const PAGE_SIZE = 12;
@@ -14,14 +13,13 @@ interface PagedListCardProps<Item> {
 
 /** A ListCard inside a scroll view that mounts a long list one page at a time. */
 export function PagedListCard<Item>({ items, renderItem }: PagedListCardProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   return (
     <ListCard>
       {items.slice(0, limit).map(renderItem)}
       {items.length > limit && (
-        <TextButton
-          label={t('common.showMoreOf', { count: items.length - limit })}
+        <ShowMoreButton
+          hiddenCount={items.length - limit}
           onPress={() => setLimit(limit + PAGE_SIZE)}
         />
       )}
