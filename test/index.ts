@@ -1,6 +1,6 @@
 export { FakeServer, type TestUser } from './fake-server/FakeServer';
 export { createPhone, type FakePhone } from './fake-services/createPhone';
-export { DAY_MS, HOUR_MS, MINUTE_MS, START_TIME_MS } from './fake-services/FakeClock';
+export { DAY_MS, HOUR_MS, MINUTE_MS } from './fake-services/FakeClock';
 export { createProjectFixture, type ProjectFixture } from './support/createProjectFixture';
 export { flushUpdates } from './support/deviceControls';
 export { openTestWorkspace } from './support/openTestWorkspace';

@@ -1,6 +1,6 @@
 import type { Phone } from './Phone';
 
-export const DEMO_PROJECT_NAME = 'Qingshan Expressway';
+const DEMO_PROJECT_NAME = 'Qingshan Expressway';
 
 /** Opens a project from the project list, and waits until its history is on the phone. */
 export async function openProject(phone: Phone, projectName = DEMO_PROJECT_NAME) {

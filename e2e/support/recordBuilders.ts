@@ -6,9 +6,9 @@ import type { QualityRecord, RecordInput, StoredAttachment } from '../../src/sha
 import type { ApiUser } from './ApiUser';
 import type { ProjectFixture } from './projectFixture';
 
-export const PHOTO_PATH = path.join(__dirname, '../../dev/photos/embankment.jpg');
+const PHOTO_PATH = path.join(__dirname, '../../dev/photos/embankment.jpg');
 
-export async function uploadPhoto(author: ApiUser, record: QualityRecord) {
+async function uploadPhoto(author: ApiUser, record: QualityRecord) {
   const body = new FormData();
   body.append('id', randomUUID());
   body.append('projectId', record.projectId);

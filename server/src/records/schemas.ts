@@ -14,7 +14,7 @@ import { approvalActionSchema } from './actionSchemas.js';
 import { checkpointSchema, MAX_LIST_LENGTH } from './contentSchemas.js';
 import * as extras from './extraSchemas.js';
 
-export const recordTypeSchema = z
+const recordTypeSchema = z
   .enum([
     'briefing',
     'firstPiece',

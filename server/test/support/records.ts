@@ -17,7 +17,7 @@ const REQUIRED_EXTRA_BY_TYPE = {
 };
 
 /** Returns the least that a record of its type, by default a first piece, needs for submission. */
-export function buildRecordInput(author, { type = 'firstPiece', ...overrides } = {}) {
+function buildRecordInput(author, { type = 'firstPiece', ...overrides } = {}) {
   return {
     projectId: author.projectId,
     workItemId: author.workItemId,

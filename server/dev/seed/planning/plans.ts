@@ -26,7 +26,7 @@ export interface StagePlan {
   photoCaption?: string;
 }
 
-export type MeasurementPlan = z.input<typeof measurementDefinitionSchema> & {
+type MeasurementPlan = z.input<typeof measurementDefinitionSchema> & {
   readingRange: [min: number, max: number];
   decimalCount?: number;
 };

@@ -29,7 +29,7 @@ export function planPhoto(subject: PhotoSubject, caption = ''): FilePlan {
   return { kind: 'photo', subject, variantIndex: photoCount % PHOTO_VARIANT_COUNT, caption };
 }
 
-export function buildCheckpoints(
+function buildCheckpoints(
   labels: string[] = [],
   failures: Findings['failures'] = {},
 ): RecordContent['checkpoints'] {

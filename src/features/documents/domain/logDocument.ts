@@ -23,7 +23,7 @@ import {
   listProjectFacts,
 } from './tables';
 
-export interface PrintableLogEntry extends LocalLogEntry {
+interface PrintableLogEntry extends LocalLogEntry {
   records: LogEvent[];
   decisions: LogEvent[];
 }

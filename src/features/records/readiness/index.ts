@@ -6,6 +6,5 @@ export {
   type FirstPieceWarning,
   getFirstPieceWarning,
   getTeamReadiness,
-  type TeamReadiness,
 } from './readinessQueries';
 export type { Readiness, ReadinessState, ReadinessStep } from './readinessRules';

@@ -11,7 +11,7 @@ import { evaluateReadiness, type Readiness, type ReadinessStep } from './readine
 import { listStepCandidates } from './stepCandidates';
 
 /** A step's `record` is null when it is missing, or when its record exists only on this phone. */
-export type TeamReadiness = Readiness<ReadinessStep & { record: RecordSummary | null }>;
+type TeamReadiness = Readiness<ReadinessStep & { record: RecordSummary | null }>;
 
 export interface FirstPieceWarning {
   /** The process's approved sample on another work item. */

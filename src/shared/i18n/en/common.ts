@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   addPlus: 'Add the plus sign',
   alertChannel: 'Reminders',
   back: 'Back',

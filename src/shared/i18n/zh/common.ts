@@ -1,7 +1,6 @@
 import type { Translations } from '../en';
 
 export const common: Translations['common'] = {
-  add: '添加',
   addPlus: '输入加号',
   alertChannel: '提醒',
   back: '返回',
