@@ -39,6 +39,8 @@ export function ProjectTabs(): ReactElement {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar's height is fixed, so Android's large text would clip the five labels.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: palette['muted-foreground'],
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
