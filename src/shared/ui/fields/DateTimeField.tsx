@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../application/servicesContext';
+import { useWorkspace } from '../../application/workspaceContext';
 import { formatFullDate, formatFullDateTime } from '../../i18n/dateFormats';
 import { useSheet } from '../sheets/useSheet';
 import type { FieldProps } from './Field';
@@ -27,7 +28,8 @@ export function DateTimeField({
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { clock, views } = useServices();
+  const { views } = useServices();
+  const { serverClock } = useWorkspace();
   const dialog = useSheet();
   const formatValue = mode === 'date' ? formatFullDate : formatFullDateTime;
   return (
@@ -43,7 +45,7 @@ export function DateTimeField({
         isVisible={dialog.isVisible}
         title={fieldProps.label}
         mode={mode}
-        initialDate={new Date(value ?? clock.getTimeMs())}
+        initialDate={new Date(value ?? serverClock.getTimeMs())}
         maximumDate={maximumDate}
         onSelect={date => onChange(date.toISOString())}
         onClose={dialog.close}
