@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../domain/timeUnits';
+
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 

@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 
+import { MS_PER_MINUTE } from '../../../shared/domain/timeUnits';
 import { formatElapsedTime } from '../../../shared/i18n/dateFormats';
 import { describeError } from '../../../shared/i18n/describeError';
 import { hasErrorCode } from '../../../shared/infrastructure/api/errors';
 
 const SECONDS_PER_MINUTE = 60;
-const MS_PER_MINUTE = 60_000;
 
 /** Adds the wait to a rate limit, which lasts up to a day after many wrong codes. */
 export function describeSignInError(error: Error): string {

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../shared/application/servicesContext';
-
-const MS_PER_SECOND = 1_000;
+import { MS_PER_SECOND } from '../../../shared/domain/timeUnits';
 
 interface Countdown {
   remainingSeconds: number;

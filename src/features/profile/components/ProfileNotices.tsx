@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { MS_PER_MINUTE } from '../../../shared/domain/timeUnits';
 import { formatElapsedTime } from '../../../shared/i18n/dateFormats';
 import { Banner } from '../../../shared/ui';
 import { countRetainedCopies } from '../infrastructure/retainedCopies';
 
-const MS_PER_MINUTE = 60_000;
 const MAX_CLOCK_OFFSET_MS = 5 * MS_PER_MINUTE;
 
 export function ClockNotice(): ReactElement | null {

@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../../shared/domain/timeUnits';
+
 // A `date` is `YYYY-MM-DD` and a `month` is `YYYY-MM`. Neither passes through UTC.
 
 const DAYS_PER_WEEK = 7;
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 86_400_000;
 
 /** ISO timestamps. `endAt` is exclusive. */
 export interface TimeRange {

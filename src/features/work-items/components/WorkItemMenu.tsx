@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import {
   ConfirmSheet,
   MenuSheet,
@@ -35,7 +36,7 @@ export function WorkItemMenu({
       <MenuSheet
         {...sheetProps}
         title={workItem.name}
-        message={details.filter(Boolean).join(' · ')}
+        message={joinParts(...details)}
         actions={actions}
       />
       <ConfirmSheet

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useCurrentProject } from '../../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../../shared/application/useLocalQuery';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { ChoiceSheet, Text, TextButton, useSheet } from '../../../../shared/ui';
 import type { FieldBinding } from '../../components/editor/EditorForm';
 import { RecordLinkCard } from '../../components/RecordLinkCard';
@@ -28,13 +29,11 @@ export const BriefingLinkField = memo(function BriefingLinkField({
   const choices = briefings.map(({ id, title, serialNo, teamName, status, outboxState }) => ({
     value: id,
     label: title,
-    description: [
+    description: joinParts(
       serialNo,
       teamName,
       outboxState ? t(`sync.states.${outboxState}`) : getStatusLabel('briefing', status),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
   }));
 
   return (
