@@ -1,19 +1,17 @@
 // Runs the production server on a database and storage directory of its own, for the app's
 // simulation and first-sync benchmark. The parent process sends commands over IPC, and everything
 // is deleted when it disconnects.
-import { spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
-import { SMTPServer } from 'smtp-server';
 import { loadProject } from '../bench/loadProject.js';
 import type { Session } from '../src/auth/schemas.js';
 import { createOwnerDatabase, selectValue } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { createDatabase, dropDatabase, getDatabaseUrl } from './databaseServer.js';
+import { startMailSink } from './mailSink.js';
+import { startServerProcess, type ServerProcess } from './serverProcess.js';
 import { signInWithoutCode } from './signInWithoutCode.js';
 
 const AUTH_SECRET = randomBytes(32).toString('hex');
@@ -22,45 +20,33 @@ const APPLICATION_NAME = 'kilopost-api';
 const databaseName = `kilopost_temporary_${randomBytes(4).toString('hex')}`;
 const storageDirectory = await mkdtemp(path.join(tmpdir(), 'kilopost-storage-'));
 const ownerDatabase = createOwnerDatabase(getDatabaseUrl(databaseName));
-const smtpListener = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  onData: (stream, _session, callback) => stream.resume().on('end', () => callback()),
-})
-  // Killing the API resets its connections.
-  .on('error', () => undefined)
-  .listen(0, '127.0.0.1');
-let apiProcess: ChildProcess | undefined;
+const mailSink = await startMailSink();
+let apiStart: Promise<ServerProcess> | undefined;
 
 async function prepareDatabase(): Promise<void> {
   await createDatabase(databaseName);
   await migrateDatabase(ownerDatabase, []);
 }
 
-/** Kills a running API as a power cut would, and returns the new one's URL. */
-function restartApi(): Promise<string> {
-  apiProcess?.kill('SIGKILL');
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/server.ts'], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      DATABASE_URL: getDatabaseUrl(databaseName),
-      PGAPPNAME: APPLICATION_NAME,
-      SMTP_URL: `smtp://127.0.0.1:${(smtpListener.address() as AddressInfo).port}`,
-      MAIL_FROM: 'no-reply@example.com',
-      ADMIN_EMAILS: 'admin@example.com',
-      AUTH_SECRET,
-      STORAGE_DIRECTORY: storageDirectory,
-      PORT: '0',
-    },
+/** Sends SIGKILL, so the API gets no chance to shut down. A start in progress finishes first. */
+async function killApi(): Promise<void> {
+  const apiProcess = await apiStart?.catch(() => undefined);
+  await apiProcess?.stopProcess('SIGKILL');
+}
+
+/** Returns the new API's URL. */
+async function restartApi(): Promise<string> {
+  await killApi();
+  apiStart = startServerProcess('src/server.ts', {
+    DATABASE_URL: getDatabaseUrl(databaseName),
+    PGAPPNAME: APPLICATION_NAME,
+    SMTP_URL: mailSink.url,
+    MAIL_FROM: 'no-reply@example.com',
+    ADMIN_EMAILS: 'admin@example.com',
+    AUTH_SECRET,
+    STORAGE_DIRECTORY: storageDirectory,
   });
-  apiProcess = child;
-  return new Promise((resolve, reject) => {
-    child.once('exit', exitCode => reject(new Error(`the API exited with code ${exitCode}`)));
-    createInterface(child.stdout).on('line', line => {
-      if (!line.includes('"listening"')) return;
-      const { address } = JSON.parse(line) as { address: AddressInfo };
-      resolve(`http://127.0.0.1:${address.port}`);
-    });
-  });
+  return (await apiStart).url;
 }
 
 /** Terminates the API's connections to this database alone, and returns their count. */
@@ -86,7 +72,7 @@ async function loadRecords(projectCode: string, recordCount: number): Promise<vo
 }
 
 async function cleanUp(): Promise<void> {
-  apiProcess?.kill('SIGKILL');
+  await killApi();
   await rm(storageDirectory, { recursive: true, force: true, maxRetries: 3 });
   await dropDatabase(databaseName);
 }

@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 export interface ServerProcess {
   url: string;
   processId: number;
-  stopProcess(): Promise<void>;
+  stopProcess(signal?: NodeJS.Signals): Promise<void>;
 }
 
 /** Starts an entry point whose first line of output is JSON with its loopback `address`. */
@@ -32,8 +32,8 @@ export async function startServerProcess(
   return {
     url: `http://127.0.0.1:${address.port}`,
     processId: child.pid,
-    async stopProcess() {
-      child.kill();
+    async stopProcess(signal) {
+      child.kill(signal);
       await exit;
     },
   };
