@@ -2,7 +2,7 @@ import type { QualityRecord } from '../../src/shared/domain/models';
 import { expect, test } from '../support/fixtures';
 import { openProject } from '../support/homeNavigation';
 import { createProjectFixture } from '../support/projectFixture';
-import { makeDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
+import { submitDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
 import { chooseInField, openNewRecord } from '../support/recordEditor';
 
 const TITLE = 'Earth fill first piece';
@@ -37,7 +37,7 @@ test('a first piece written offline is returned, corrected and approved', async 
 
   await test.step('the supervisor returns it', async () => {
     await supervisorPhone.tapText(TITLE);
-    await makeDecision(supervisorPhone, t, 'return', RETURN_COMMENT);
+    await submitDecision(supervisorPhone, t, 'return', RETURN_COMMENT);
     await supervisorPhone.expectText(
       t('approvals.timeline.waitingForOther.returned', { name: contractor.name }),
     );

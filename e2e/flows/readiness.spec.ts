@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { openProject } from '../support/homeNavigation';
 import type { Phone } from '../support/Phone';
 import { createEmptyProjectFixture } from '../support/projectFixture';
-import { makeDecision, submitRecord, syncPhone } from '../support/recordDetail';
+import { submitDecision, submitRecord, syncPhone } from '../support/recordDetail';
 import { chooseInField, drawSignature } from '../support/recordEditor';
 
 const PROCESS = 'Embankment fill';
@@ -120,7 +120,7 @@ test('a second team goes from an empty project to cleared to start', async ({ op
     await getCell(contractorPhone, t, team, type, 'submitted').waitFor();
     await syncPhone(supervisorPhone);
     await getCell(supervisorPhone, t, team, type, 'submitted').click();
-    await makeDecision(supervisorPhone, t, returnComment ? 'return' : 'approve', returnComment);
+    await submitDecision(supervisorPhone, t, returnComment ? 'return' : 'approve', returnComment);
     await supervisorPhone.tapButton(t('common.back'));
     const state = returnComment ? 'returned' : 'approved';
     await getCell(supervisorPhone, t, team, type, state).waitFor();

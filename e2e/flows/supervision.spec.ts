@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
 import { createProjectFixture } from '../support/projectFixture';
-import { makeDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
+import { submitDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
 import { chooseInField, openNewRecord } from '../support/recordEditor';
 
 const PATROL_TITLE = 'Morning patrol';
@@ -50,7 +50,7 @@ test('a patrol leads to an instruction that is closed, and the log lists all of 
 
   await test.step('the supervisor sends it back', async () => {
     await syncPhone(supervisorPhone);
-    await makeDecision(supervisorPhone, t, 'sendBack', SEND_BACK_COMMENT);
+    await submitDecision(supervisorPhone, t, 'sendBack', SEND_BACK_COMMENT);
     await supervisorPhone.expectText(t('approvals.timeline.waitingForOther.issued'));
   });
 
@@ -68,7 +68,7 @@ test('a patrol leads to an instruction that is closed, and the log lists all of 
     await openProject(supervisorPhone, project.name);
     await supervisorPhone.tapText(INSTRUCTION_TITLE);
     await supervisorPhone.expectText(SECOND_REPLY);
-    await makeDecision(supervisorPhone, t, 'close');
+    await submitDecision(supervisorPhone, t, 'close');
     await supervisorPhone.tapButton(t('common.back'));
   });
 

@@ -4,7 +4,7 @@ import { test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
 import { createProjectFixture } from '../support/projectFixture';
 import { applyAction, createSubmittedRecord } from '../support/recordBuilders';
-import { makeDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
+import { submitDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
 import { chooseInField, openNewRecord } from '../support/recordEditor';
 
 const COMMENT = 'Roll the left edge again and add the density results.';
@@ -47,7 +47,7 @@ test('a record that changes during a decision', async ({ openPhone, captureScree
   await phone.waitForSheetToClose();
 
   await phone.setOffline(true);
-  await makeDecision(phone, t, 'approve', 'Checked on site with the laboratory.');
+  await submitDecision(phone, t, 'approve', 'Checked on site with the laboratory.');
   await returnAndResubmit();
   await phone.setOffline(false);
   await phone.expectText(t('approvals.conflict.message'));
@@ -56,7 +56,7 @@ test('a record that changes during a decision', async ({ openPhone, captureScree
   await phone.waitForSheetToClose();
 
   await respondWithError(phone, '/records/*/approve', 403, 'forbidden');
-  await makeDecision(phone, t, 'approve');
+  await submitDecision(phone, t, 'approve');
   await phone.expectText(t('errors.forbidden'));
   await captureScreen(phone, 'record-detail--refused');
 });

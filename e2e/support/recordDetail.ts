@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Phone } from './Phone';
 
 /** Opens a decision's sheet on a record's detail screen, and confirms it. */
-export async function makeDecision(
+export async function submitDecision(
   phone: Phone,
   t: TFunction,
   kind: 'approve' | 'return' | 'sendBack' | 'close',

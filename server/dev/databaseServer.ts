@@ -12,7 +12,7 @@ export function getDatabaseUrl(databaseName: string): string {
 }
 
 /** Runs `callback` on a short-lived connection with the login's own privileges. */
-export async function withOwnerDatabase<Result>(
+export async function runWithOwnerDatabase<Result>(
   databaseName: string,
   callback: (database: Knex) => Promise<Result>,
 ): Promise<Result> {
@@ -28,13 +28,13 @@ export async function createDatabase(
   databaseName: string,
   templateName = 'template0',
 ): Promise<void> {
-  await withOwnerDatabase('postgres', database =>
+  await runWithOwnerDatabase('postgres', database =>
     database.raw("create database ?? encoding 'UTF8' template ??", [databaseName, templateName]),
   );
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await withOwnerDatabase('postgres', database =>
+  await runWithOwnerDatabase('postgres', database =>
     database.raw('drop database if exists ?? with (force)', [databaseName]),
   );
 }

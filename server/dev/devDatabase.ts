@@ -4,7 +4,7 @@ import {
   createDatabase,
   DEV_DATABASE_URL,
   dropDatabase,
-  withOwnerDatabase,
+  runWithOwnerDatabase,
 } from './databaseServer.js';
 import { StartupError } from './startupError.js';
 
@@ -14,7 +14,7 @@ const SEED_COMMENTS = { started: 'Kilopost demo data, incomplete', complete: 'Ki
 /** Returns null when the database does not exist. */
 async function findDatabaseComment(databaseName: string): Promise<string | null> {
   try {
-    return await withOwnerDatabase('postgres', database =>
+    return await runWithOwnerDatabase('postgres', database =>
       selectValue<string | null>(
         database,
         `(select coalesce(shobj_description(oid, 'pg_database'), '')
@@ -54,7 +54,7 @@ export async function prepareDevDatabase(
   } else if (Object.values(SEED_COMMENTS).includes(comment)) {
     await dropDatabase(databaseName);
     await createDatabase(databaseName);
-  } else if (await withOwnerDatabase(databaseName, hasData)) {
+  } else if (await runWithOwnerDatabase(databaseName, hasData)) {
     throw new StartupError(
       `Database ${databaseName} holds data that the dev server did not seed. ` +
         'Set DATABASE_URL to a new or empty database.',

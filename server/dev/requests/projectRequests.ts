@@ -46,7 +46,10 @@ function buildWorkProcessRequest(project: SampleProject): ApiRequest {
 }
 
 /** Returns a builder of the admin's request about a resource that `saveOperationId` has created. */
-function referToCreated(saveOperationId: string, buildRequest: RequestBuilder): RequestBuilder {
+function createDependentBuilder(
+  saveOperationId: string,
+  buildRequest: RequestBuilder,
+): RequestBuilder {
   return async project => {
     const request = await buildRequest(project);
     await callOperation(project.apiUrl, saveOperationId, request);
@@ -80,19 +83,19 @@ export const PROJECT_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
       endStake: 'K5+000',
     }),
   saveMember: buildMemberRequest,
-  removeMember: referToCreated('saveMember', buildMemberRequest),
-  resendInvitation: referToCreated('saveMember', buildMemberRequest),
+  removeMember: createDependentBuilder('saveMember', buildMemberRequest),
+  resendInvitation: createDependentBuilder('saveMember', buildMemberRequest),
   saveWorkItem: buildWorkItemRequest,
-  deleteWorkItem: referToCreated('saveWorkItem', buildWorkItemRequest),
+  deleteWorkItem: createDependentBuilder('saveWorkItem', buildWorkItemRequest),
   importWorkItems: ({ users, projectId }) => ({
     token: users.admin.token,
     id: projectId,
     file: Buffer.from(`Unit,Sub-unit,Item,From,To\n${randomUUID()},Fill,Layer 1,K1+000,K1+200\n`),
   }),
   saveWorkTeam: buildWorkTeamRequest,
-  deleteWorkTeam: referToCreated('saveWorkTeam', buildWorkTeamRequest),
+  deleteWorkTeam: createDependentBuilder('saveWorkTeam', buildWorkTeamRequest),
   saveWorkProcess: buildWorkProcessRequest,
-  deleteWorkProcess: referToCreated('saveWorkProcess', buildWorkProcessRequest),
+  deleteWorkProcess: createDependentBuilder('saveWorkProcess', buildWorkProcessRequest),
   async saveLogEntry({ ownerDatabase, users, projectId }) {
     const unusedDate = await selectValue<string>(
       ownerDatabase,

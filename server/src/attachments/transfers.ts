@@ -45,7 +45,7 @@ export async function storeAttachment(
     }
   });
 
-  return fileStorage.withTemporaryDirectory(async directory => {
+  return fileStorage.runWithTemporaryDirectory(async directory => {
     const originalPath = path.join(directory, 'original');
     const metadata = await receiveFile(file, originalPath, fields);
     const reducedPhotos = fields.kind === 'photo' ? await createReducedPhotos(originalPath) : [];

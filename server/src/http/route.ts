@@ -72,11 +72,11 @@ export function defineRoute<Params, Query, Body, Result = void>(
     operation: definition,
     async execute(request, response, services) {
       const result = await runAsCaller(services, request, caller => {
-        const handle = (): Promise<unknown> =>
+        const runHandler = (): Promise<unknown> =>
           definition.handle({ ...parseRouteInput(definition, request), ...caller, services });
         return definition.method === 'get'
-          ? handle()
-          : runIdempotently(caller.transaction, request, handle);
+          ? runHandler()
+          : runIdempotently(caller.transaction, request, runHandler);
       });
       sendResult(response, definition, result);
     },

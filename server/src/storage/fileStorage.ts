@@ -20,7 +20,9 @@ export interface ReadableFile {
 
 export interface FileStorage {
   /** Runs `callback` with an empty directory, which is deleted afterwards. */
-  withTemporaryDirectory<Result>(callback: (directory: string) => Promise<Result>): Promise<Result>;
+  runWithTemporaryDirectory<Result>(
+    callback: (directory: string) => Promise<Result>,
+  ): Promise<Result>;
   /** Moves a file out of a temporary directory. Once it resolves, the file survives a power loss. */
   storeFile(temporaryPath: string, key: string): Promise<void>;
   getFile(key: string): Promise<ReadableFile>;
@@ -46,7 +48,7 @@ export async function createDiskStorage(rootDirectory: string): Promise<FileStor
   const getFilePath = (key: string): string => path.join(fileRoot, key.slice(0, 2), key);
 
   return {
-    async withTemporaryDirectory(callback) {
+    async runWithTemporaryDirectory(callback) {
       const directory = await mkdtemp(path.join(temporaryRoot, 'upload-'));
       try {
         return await callback(directory);

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { WorkItem } from '../work-items/schemas.js';
 import { createCellError } from './cells.js';
 import { InvalidFileError } from './errors.js';
-import { formatRange, getRange, getRangeKey, spanRanges, type StakeRange } from './ranges.js';
+import {
+  formatRange,
+  getRange,
+  getRangeKey,
+  getEnclosingRange,
+  type StakeRange,
+} from './ranges.js';
 import type { Adjustment, ImportError, ImportNode } from './schemas.js';
 import { buildSheetTree, getNameKey, getOwnStakes, isParsed, type SheetNode } from './sheetTree.js';
 import type { ParsedStakes, StakeResult } from './stakes.js';
@@ -38,7 +44,7 @@ function deriveStakes(node: SheetNode): StakeResult | null {
     return ownStakes;
   }
   const childStakes = node.children.nodes.flatMap(child => deriveStakes(child) ?? []);
-  const range = spanRanges(childStakes.filter(isParsed).map(stakes => stakes.range));
+  const range = getEnclosingRange(childStakes.filter(isParsed).map(stakes => stakes.range));
   if (range) {
     return { range, adjustments: [{ code: 'stakes_spanned', value: '' }] };
   }

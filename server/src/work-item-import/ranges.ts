@@ -50,7 +50,7 @@ export function hasOverlap(first: StakeRange, second: StakeRange): boolean {
 }
 
 /** Ramps count from their own zero, so they extend a span only when nothing is on the main line. */
-export function spanRanges(ranges: StakeRange[]): StakeRange | null {
+export function getEnclosingRange(ranges: StakeRange[]): StakeRange | null {
   const spannedRanges = ranges.some(isOnMainLine) ? ranges.filter(isOnMainLine) : ranges;
   if (spannedRanges.length === 0) {
     return null;

@@ -9,7 +9,7 @@ import {
   MEMBERS,
   SIGNED_IN_USERS,
   SUPERVISORS,
-  toSampleProject,
+  createSampleProject,
 } from '../support/sampleProjects.js';
 import { expectAllowedCallers } from '../support/sql.js';
 import { ownerDatabase, services } from '../support/testServer.js';
@@ -123,7 +123,7 @@ const ACCESS_RULES = [
 
 const fixture = await createProjectFixture();
 const { contractor } = fixture;
-const project = toSampleProject(fixture);
+const project = createSampleProject(fixture);
 const callers = await createCallers(fixture);
 
 const photo = await runSampleRequest(project, 'uploadAttachment');

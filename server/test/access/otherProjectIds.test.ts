@@ -4,7 +4,7 @@ import { buildSampleRequest, runSampleRequest } from '../../dev/requests/index.j
 import { buildRecordRequest } from '../../dev/requests/recordRequests.js';
 import { replaceField } from '../support/fieldPaths.js';
 import { createProjectFixture, createResource } from '../support/projects.js';
-import { ROLES, toSampleProject } from '../support/sampleProjects.js';
+import { ROLES, createSampleProject } from '../support/sampleProjects.js';
 import { apiUrl, ownerDatabase } from '../support/testServer.js';
 
 // The callers hold the same role in both projects, so no policy hides the other project's rows.
@@ -14,8 +14,8 @@ for (const role of ROLES) {
   await createResource(otherFixture.admin, '/members', { inviteEmail: fixture[role].email, role });
   await fixture[role].get('/projects').expect(200);
 }
-const project = toSampleProject(fixture);
-const otherProject = { ...toSampleProject(otherFixture), users: project.users };
+const project = createSampleProject(fixture);
+const otherProject = { ...createSampleProject(otherFixture), users: project.users };
 
 async function getErrorCode(operationId, request, fieldPath, id) {
   const changedRequest = replaceField(request, fieldPath.split('.'), id);

@@ -8,7 +8,7 @@ import {
   MEMBERS,
   SIGNED_IN_USERS,
   SUPERVISORS,
-  toSampleProject,
+  createSampleProject,
 } from '../support/sampleProjects.js';
 import { apiUrl } from '../support/testServer.js';
 
@@ -84,7 +84,7 @@ const ALLOWED_EDITORS = {
 };
 
 const fixture = await createProjectFixture();
-const project = toSampleProject(fixture);
+const project = createSampleProject(fixture);
 const projectCallers = await createCallers(fixture);
 
 function assignStatus(callerNames, status) {

@@ -8,12 +8,12 @@ import {
   MEMBERS,
   SIGNED_IN_USERS,
   SUPERVISORS,
-  toSampleProject,
+  createSampleProject,
 } from '../support/sampleProjects.js';
 
 const fixture = await createProjectFixture();
 const { admin, contractor } = fixture;
-const project = toSampleProject(fixture);
+const project = createSampleProject(fixture);
 export const callers = await createCallers(fixture);
 
 async function createRow(operationId) {

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { createDatabase, withOwnerDatabase } from '../../dev/databaseServer.js';
+import { createDatabase, runWithOwnerDatabase } from '../../dev/databaseServer.js';
 import { prepareDevDatabase, setSeedState } from '../../dev/devDatabase.js';
 import { generateDatabaseName } from '../support/databaseNames.js';
 
 async function createDatabaseWithTable(seedState) {
   const databaseName = generateDatabaseName();
   await createDatabase(databaseName);
-  await withOwnerDatabase(databaseName, async database => {
+  await runWithOwnerDatabase(databaseName, async database => {
     await database.raw('create table notes (id integer)');
     if (seedState) {
       await setSeedState(database, databaseName, seedState);
@@ -16,7 +16,7 @@ async function createDatabaseWithTable(seedState) {
 }
 
 function hasTable(databaseName) {
-  return withOwnerDatabase(databaseName, database => database.schema.hasTable('notes'));
+  return runWithOwnerDatabase(databaseName, database => database.schema.hasTable('notes'));
 }
 
 describe('prepareDevDatabase', () => {

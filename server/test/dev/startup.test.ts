@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 /** Holds a loopback port for the current test, and closes every connection to it. */
-async function occupyPort() {
+async function reservePort() {
   const listener = createServer(socket => socket.destroy()).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => listener.close());
@@ -21,7 +21,7 @@ function runDevEntry(environment) {
 
 describe('the dev entry', () => {
   it('exits with one line when PostgreSQL is unreachable', async () => {
-    const DATABASE_URL = `postgres://postgres@127.0.0.1:${await occupyPort()}/kilopost_dev`;
+    const DATABASE_URL = `postgres://postgres@127.0.0.1:${await reservePort()}/kilopost_dev`;
 
     await expect(runDevEntry({ DATABASE_URL })).rejects.toMatchObject({
       code: 1,
@@ -31,7 +31,7 @@ describe('the dev entry', () => {
   });
 
   it('exits with one line when its port is in use', async () => {
-    const port = await occupyPort();
+    const port = await reservePort();
 
     await expect(runDevEntry({ PORT: String(port) })).rejects.toMatchObject({
       code: 1,

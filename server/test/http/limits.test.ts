@@ -4,7 +4,7 @@ import { buildRecordRequest } from '../../dev/requests/recordRequests.js';
 import { replaceField } from '../support/fieldPaths.js';
 import { createProjectFixture } from '../support/projects.js';
 import { PASSING_TEST_ITEM } from '../support/records.js';
-import { toSampleProject } from '../support/sampleProjects.js';
+import { createSampleProject } from '../support/sampleProjects.js';
 import { apiUrl } from '../support/testServer.js';
 
 const MAX_JSON_BYTES = 2 * 1_048_576;
@@ -25,7 +25,7 @@ describe.each([
   ['extra.measurements.0.readings', 200, 'firstPiece', 96.5],
 ])('%s, limited to %i entries', (fieldPath, maxCount, type, entry) => {
   async function saveRecord(entries) {
-    const request = buildRecordRequest(toSampleProject(fixture), type);
+    const request = buildRecordRequest(createSampleProject(fixture), type);
     const changedRequest = replaceField(request, ['body', ...fieldPath.split('.')], entries);
     const { status, bytes } = await sendRequest(apiUrl, 'saveRecord', changedRequest);
     return { status, fields: JSON.parse(bytes).fields };

@@ -6,7 +6,7 @@ import { buildRecordRequest } from '../../dev/requests/recordRequests.js';
 import { apiErrorBodySchema } from '../../src/http/errors.js';
 import { replaceField } from '../support/fieldPaths.js';
 import { createProjectFixture } from '../support/projects.js';
-import { toSampleProject } from '../support/sampleProjects.js';
+import { createSampleProject } from '../support/sampleProjects.js';
 import { apiUrl } from '../support/testServer.js';
 import { getMalformedValues } from './malformedValues.js';
 import { OPERATION_VARIANTS } from './openApiFields.js';
@@ -16,7 +16,7 @@ const SEED = Number(process.env.PROPERTY_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.PROPERTY_RUNS_PER_FIELD ?? 3);
 const TIMEOUT_MS = RUNS_PER_FIELD * 20_000;
 
-const project = toSampleProject(await createProjectFixture());
+const project = createSampleProject(await createProjectFixture());
 
 /** Parsing adds defaults and strips unknown fields, so equality proves the exact shape. */
 function expectDocumentedResponse(operationId, { status, bytes }) {

@@ -5,7 +5,7 @@ import {
   createProjectFixture,
   createResource,
   listResources,
-  putNew,
+  putNewResource,
 } from '../support/projects.js';
 
 const DATE = '2025-03-01';
@@ -61,7 +61,7 @@ describe('PUT /log-entries/:id', () => {
   it('returns duplicate_log_entry for a second id on one date', async () => {
     const { supervisor } = await createLogFixture();
 
-    const response = await putNew(supervisor, '/log-entries', { date: DATE });
+    const response = await putNewResource(supervisor, '/log-entries', { date: DATE });
 
     expectError(response, 409, 'duplicate_log_entry');
   });
@@ -70,7 +70,9 @@ describe('PUT /log-entries/:id', () => {
     const { admin } = await createLogFixture();
     const otherSupervisor = await addMember(admin, 'supervisor');
 
-    expect((await putNew(otherSupervisor, '/log-entries', { date: DATE })).status).toBe(200);
+    expect((await putNewResource(otherSupervisor, '/log-entries', { date: DATE })).status).toBe(
+      200,
+    );
   });
 
   it('returns 403 for an edit by another supervisor', async () => {
@@ -83,7 +85,11 @@ describe('PUT /log-entries/:id', () => {
   it.each(['admin', 'contractor'])('returns 403 to role %s', async role => {
     const fixture = await createProjectFixture();
 
-    expectError(await putNew(fixture[role], '/log-entries', { date: DATE }), 403, 'forbidden');
+    expectError(
+      await putNewResource(fixture[role], '/log-entries', { date: DATE }),
+      403,
+      'forbidden',
+    );
   });
 
   it('accepts the current date of UTC+14 from an author there', async () => {
@@ -97,13 +103,13 @@ describe('PUT /log-entries/:id', () => {
     const { supervisor } = await createProjectFixture();
     const input = { date: getCurrentDate(840), utcOffsetMinutes: -720 };
 
-    expectFieldErrors(await putNew(supervisor, '/log-entries', input), 'date');
+    expectFieldErrors(await putNewResource(supervisor, '/log-entries', input), 'date');
   });
 
   it.each(['2025-02-30', '0000-01-01', '2025-03-01T00:00:00Z'])('refuses date %s', async date => {
     const { supervisor } = await createProjectFixture();
 
-    expectFieldErrors(await putNew(supervisor, '/log-entries', { date }), 'date');
+    expectFieldErrors(await putNewResource(supervisor, '/log-entries', { date }), 'date');
   });
 });
 

@@ -7,7 +7,7 @@ import {
   createProjectFixture,
   createResource,
   listResources,
-  putNew,
+  putNewResource,
 } from '../support/projects.js';
 import { createSubmittedRecord, getRecord } from '../support/records.js';
 
@@ -32,7 +32,7 @@ describe('PUT /members/:id', () => {
   it('returns 409 for an address that is already a member', async () => {
     const { admin, contractor } = await createProjectFixture();
 
-    const response = await putNew(admin, '/members', {
+    const response = await putNewResource(admin, '/members', {
       inviteEmail: contractor.email,
       role: 'admin',
     });

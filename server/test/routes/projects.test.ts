@@ -9,7 +9,7 @@ import {
   createProjectFixture,
   createResource,
   listResources,
-  putNew,
+  putNewResource,
 } from '../support/projects.js';
 import { createDraft, postAction, putNewRecord } from '../support/records.js';
 
@@ -29,7 +29,7 @@ describe('PUT /projects/:id', () => {
   });
 
   it('returns 403 to a user who may not create projects', async () => {
-    const response = await putNew(await createUser(), '/projects', buildProjectInput());
+    const response = await putNewResource(await createUser(), '/projects', buildProjectInput());
 
     expectError(response, 403, 'forbidden');
   });
@@ -41,7 +41,7 @@ describe('PUT /projects/:id', () => {
       buildProjectInput({ code: 'QS-1' }),
     );
 
-    const response = await putNew(
+    const response = await putNewResource(
       await createProjectCreator(),
       '/projects',
       buildProjectInput({ code: ' qs-1 ' }),
@@ -53,7 +53,10 @@ describe('PUT /projects/:id', () => {
   it('compares stakes as metres', async () => {
     const input = buildProjectInput({ startStake: 'K10+000', endStake: 'K9+999' });
 
-    expectFieldErrors(await putNew(await createProjectCreator(), '/projects', input), 'endStake');
+    expectFieldErrors(
+      await putNewResource(await createProjectCreator(), '/projects', input),
+      'endStake',
+    );
   });
 
   it('adds 1 to the version on an edit', async () => {
@@ -143,16 +146,20 @@ describe('an archived project', () => {
     ['an edit', ({ admin, project }) => admin.put(`/projects/${project.id}`, project)],
     [
       'an invitation',
-      ({ admin }) => putNew(admin, '/members', { inviteEmail: generateEmail(), role: 'admin' }),
+      ({ admin }) =>
+        putNewResource(admin, '/members', { inviteEmail: generateEmail(), role: 'admin' }),
     ],
     ['a role change', ({ admin, contractor }) => changeRole(admin, contractor, 'supervisor')],
-    ['a work item', ({ admin }) => putNew(admin, '/work-items', buildWorkItemInput())],
-    ['a work team', ({ admin }) => putNew(admin, '/work-teams', { name: 'Team 1' })],
-    ['a work process', ({ admin }) => putNew(admin, '/work-processes', { name: 'Paving' })],
+    ['a work item', ({ admin }) => putNewResource(admin, '/work-items', buildWorkItemInput())],
+    ['a work team', ({ admin }) => putNewResource(admin, '/work-teams', { name: 'Team 1' })],
+    ['a work process', ({ admin }) => putNewResource(admin, '/work-processes', { name: 'Paving' })],
     ['a record', ({ contractor }) => putNewRecord(contractor)],
     ['a submission', ({ contractor, draft }) => postAction(contractor, draft, 'submit')],
     ['an upload', ({ contractor, draft }) => postAttachment(contractor, { recordId: draft.id })],
-    ['a log entry', ({ supervisor }) => putNew(supervisor, '/log-entries', { date: '2025-03-01' })],
+    [
+      'a log entry',
+      ({ supervisor }) => putNewResource(supervisor, '/log-entries', { date: '2025-03-01' }),
+    ],
   ])('refuses %s', async (_description, sendWrite) => {
     expectError(await sendWrite(await createArchivedFixture()), 422, 'project_archived');
   });

@@ -4,7 +4,7 @@ import {
   createProjectFixture,
   createResource,
   listResources,
-  putNew,
+  putNewResource,
 } from '../support/projects.js';
 import { createDraft, createSubmittedRecord } from '../support/records.js';
 
@@ -51,7 +51,7 @@ describe.each([
     async name => {
       const { editor } = await createEntryFixture();
 
-      expectError(await putNew(editor, path, { name }), 409, 'duplicate_name');
+      expectError(await putNewResource(editor, path, { name }), 409, 'duplicate_name');
     },
   );
 

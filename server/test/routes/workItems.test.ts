@@ -5,12 +5,12 @@ import {
   createProjectFixture,
   createResource,
   listResources,
-  putNew,
+  putNewResource,
 } from '../support/projects.js';
 import { createDraft, createSubmittedRecord } from '../support/records.js';
 
 function putNewWorkItem(user, overrides) {
-  return putNew(user, '/work-items', buildWorkItemInput(overrides));
+  return putNewResource(user, '/work-items', buildWorkItemInput(overrides));
 }
 
 describe('PUT /work-items/:id', () => {

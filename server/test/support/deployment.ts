@@ -7,7 +7,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { afterAll } from 'vitest';
-import { dropDatabase, getDatabaseUrl, withOwnerDatabase } from '../../dev/databaseServer.js';
+import { dropDatabase, getDatabaseUrl, runWithOwnerDatabase } from '../../dev/databaseServer.js';
 import { generateDatabaseName } from './databaseNames.js';
 import { startSmtpServer } from './smtpServer.js';
 
@@ -23,7 +23,7 @@ export const outputDirectory = path.join(rootDirectory, 'dist');
 const cleanups = [];
 
 function executeAsSuperuser(sql) {
-  return withOwnerDatabase('postgres', database => database.raw(sql));
+  return runWithOwnerDatabase('postgres', database => database.raw(sql));
 }
 
 await runProgram('npm', ['run', 'build', '--', '--noCheck', '--outDir', outputDirectory]);

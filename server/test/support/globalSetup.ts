@@ -1,16 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { createDatabase, dropDatabase, withOwnerDatabase } from '../../dev/databaseServer.js';
+import { createDatabase, dropDatabase, runWithOwnerDatabase } from '../../dev/databaseServer.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
 
 /** Migrates the template that each test file copies, and afterwards drops it and every copy. */
 export default async function createTemplateDatabase(project) {
   const templateName = `kilopost_test_${randomBytes(4).toString('hex')}`;
   await createDatabase(templateName);
-  await withOwnerDatabase(templateName, database => migrateDatabase(database, []));
+  await runWithOwnerDatabase(templateName, database => migrateDatabase(database, []));
   project.provide('templateName', templateName);
 
   return async () => {
-    const databaseNames = await withOwnerDatabase('postgres', database =>
+    const databaseNames = await runWithOwnerDatabase('postgres', database =>
       database('pg_database').whereLike('datname', `${templateName}%`).pluck('datname'),
     );
     // Each drop forces a checkpoint. In sequence, the first would write all the others to disk.

@@ -16,11 +16,11 @@ export async function failDelivery(email) {
 
 /** Moves the queue's timestamps back, which has the effect of `minutes` passing. */
 export async function advanceQueueTime(minutes) {
-  const subtractFrom = column =>
+  const subtractMinutes = column =>
     ownerDatabase.raw('?? - make_interval(mins => ?)', [column, minutes]);
   await ownerDatabase('invitation_mails').update({
-    due_at: subtractFrom('due_at'),
-    sent_at: subtractFrom('sent_at'),
+    due_at: subtractMinutes('due_at'),
+    sent_at: subtractMinutes('sent_at'),
   });
-  await ownerDatabase('users').update({ next_digest_at: subtractFrom('next_digest_at') });
+  await ownerDatabase('users').update({ next_digest_at: subtractMinutes('next_digest_at') });
 }

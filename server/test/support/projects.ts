@@ -3,12 +3,12 @@ import { createUser, generateEmail } from './client.js';
 import { ownerDatabase } from './testServer.js';
 
 /** Sends PUT to a new id under `collectionPath`. */
-export function putNew(user, collectionPath, input) {
+export function putNewResource(user, collectionPath, input) {
   return user.put(`${collectionPath}/${randomUUID()}`, { projectId: user.projectId, ...input });
 }
 
 export async function createResource(user, collectionPath, input) {
-  const response = await putNew(user, collectionPath, input).expect(200);
+  const response = await putNewResource(user, collectionPath, input).expect(200);
   return response.body;
 }
 

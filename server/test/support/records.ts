@@ -1,4 +1,4 @@
-import { createResource, putNew } from './projects.js';
+import { createResource, putNewResource } from './projects.js';
 
 export const PASSING_TEST_ITEM = {
   name: 'Thickness',
@@ -31,7 +31,7 @@ function buildRecordInput(author, { type = 'firstPiece', ...overrides } = {}) {
 }
 
 export function putNewRecord(author, overrides) {
-  return putNew(author, '/records', buildRecordInput(author, overrides));
+  return putNewResource(author, '/records', buildRecordInput(author, overrides));
 }
 
 export function createDraft(author, overrides) {

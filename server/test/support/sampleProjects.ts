@@ -20,7 +20,7 @@ export const SIGNED_IN_USERS = [
 ];
 
 /** Describes a project fixture to the request builders of dev/requests. */
-export function toSampleProject({ admin, contractor, supervisor }) {
+export function createSampleProject({ admin, contractor, supervisor }) {
   return {
     apiUrl,
     ownerDatabase,

@@ -12,7 +12,7 @@ const FIRST_ATTEMPT_TIMEOUT_MS = 6_000;
 export type WriteOutcome =
   { status: 'confirmed' | 'queued' | 'conflict' } | { status: 'refused'; code: FailureCode };
 
-async function waitAtMost(promise: Promise<void>, timeoutMs: number): Promise<void> {
+async function waitWithTimeout(promise: Promise<void>, timeoutMs: number): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<void>(resolve => {
     timer = setTimeout(resolve, timeoutMs);
@@ -38,13 +38,13 @@ export async function sendWrite(
   const { syncEngine } = workspace;
   const hasFiles = getOperationFiles(request.payload).length > 0;
   const push = hasFiles ? syncEngine.push() : syncEngine.pushItemsWithoutFiles();
-  await waitAtMost(push, FIRST_ATTEMPT_TIMEOUT_MS);
+  await waitWithTimeout(push, FIRST_ATTEMPT_TIMEOUT_MS);
 
   const item = findOutboxItem(workspace.database, itemId);
   if (!item) return { status: 'confirmed' };
   if (item.state === 'pending') return { status: 'queued' };
   if (item.state !== 'failed') {
-    await waitAtMost(syncEngine.pull(), FIRST_ATTEMPT_TIMEOUT_MS);
+    await waitWithTimeout(syncEngine.pull(), FIRST_ATTEMPT_TIMEOUT_MS);
     return { status: 'conflict' };
   }
   if (failedItems.length === 0) {

@@ -24,19 +24,23 @@ export function DocumentView({ content }: { content: DocumentContent }): ReactEl
       fileSharer.shareFile({ path, fileName, mimeType: MIME_TYPES.pdf }),
     onError: error => toast.showError(error),
   });
-  const generateAgain = (): void => void query.refetch();
+  const regenerateDocument = (): void => void query.refetch();
 
   if (query.isPending || query.isFetching) return <GenerationProgress fraction={progress} />;
   if (query.isError) {
     return (
-      <ErrorView title={t('documents.viewer.failed')} error={query.error} onRetry={generateAgain} />
+      <ErrorView
+        title={t('documents.viewer.failed')}
+        error={query.error}
+        onRetry={regenerateDocument}
+      />
     );
   }
   const { missingPhotos, path } = query.data;
   return (
     <>
       {missingPhotos.length > 0 && (
-        <MissingPhotosNotice missingPhotos={missingPhotos} onRetry={generateAgain} />
+        <MissingPhotosNotice missingPhotos={missingPhotos} onRetry={regenerateDocument} />
       )}
       <View className="flex-1 border-t border-border">
         <PdfViewer path={path} />

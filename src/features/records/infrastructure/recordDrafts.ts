@@ -30,7 +30,7 @@ export function writeRecordDraft(
  * Runs `deleteLocalCopy`. Where an interrupted submission left a hidden draft on the server, the
  * same transaction queues its deletion.
  */
-export function abandonRecord(
+export function deleteUnsubmittedCopies(
   workspace: Workspace,
   { id, values, baseVersion }: RecordDraft,
   deleteLocalCopy: (transaction: LocalDatabase) => void,
@@ -56,5 +56,7 @@ export function abandonRecord(
 
 /** Deletes a new record's draft, or discards the changes to a returned record. */
 export function discardRecordDraft(workspace: Workspace, draft: RecordDraft): void {
-  abandonRecord(workspace, draft, transaction => deleteDraft(transaction, 'record', draft.id));
+  deleteUnsubmittedCopies(workspace, draft, transaction =>
+    deleteDraft(transaction, 'record', draft.id),
+  );
 }

@@ -7,7 +7,7 @@ import { copyAttachedFiles } from '../../attachments';
 import { findProject } from '../../projects';
 import { getRecordFormValues, type RecordFormValues } from '../domain/recordForm';
 import { canEditRecord } from '../domain/workflow';
-import { abandonRecord, type RecordDraft, writeRecordDraft } from './recordDrafts';
+import { deleteUnsubmittedCopies, type RecordDraft, writeRecordDraft } from './recordDrafts';
 import { getRecordState } from './recordQueries';
 
 function getSubmittedDraft({
@@ -75,7 +75,7 @@ export async function recoverAsNewDraft(
     values: { ...keptDraft.values, files },
     baseVersion: null,
   };
-  abandonRecord(workspace, keptDraft, transaction => {
+  deleteUnsubmittedCopies(workspace, keptDraft, transaction => {
     writeRecordDraft(transaction, newDraft, serverClock.getTimestamp());
     deleteOutboxItem(transaction, item.id);
   });
@@ -83,7 +83,7 @@ export async function recoverAsNewDraft(
 }
 
 export function discardSubmission(workspace: Workspace, item: OutboxItem): void {
-  abandonRecord(workspace, getSubmittedDraft(item), transaction =>
+  deleteUnsubmittedCopies(workspace, getSubmittedDraft(item), transaction =>
     deleteOutboxItem(transaction, item.id),
   );
 }

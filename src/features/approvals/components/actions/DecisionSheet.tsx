@@ -37,21 +37,21 @@ export function DecisionSheet({
 }: DecisionSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(true);
-  const close = (): void => setIsVisible(false);
+  const closeSheet = (): void => setIsVisible(false);
   const { form, isOutdated, storageError } = useActionForm({
     record,
     action: decision,
     onSent: () => {
-      close();
+      closeSheet();
       onSent();
     },
   });
-  const sheetProps = { isVisible, onClose: close, onHidden };
+  const sheetProps = { isVisible, onClose: closeSheet, onHidden };
 
   if (isOutdated) {
     const { comment } = form.values;
     const reviewLatestVersion = (): void => {
-      close();
+      closeSheet();
       onReviewLatest();
     };
     return (

@@ -23,7 +23,7 @@ export function NextRecordBar({ recordId }: { recordId: string }): ReactElement 
   );
   if (next === undefined) return null;
 
-  const leaveRecord = (): void => {
+  const closeRecordScreen = (): void => {
     if (!navigation.isFocused()) return;
     navigation.dispatch(
       next
@@ -48,7 +48,7 @@ export function NextRecordBar({ recordId }: { recordId: string }): ReactElement 
         className="min-w-28"
         icon={next ? ArrowRight : Check}
         label={t(next ? 'approvals.next.open' : 'common.done')}
-        onPress={leaveRecord}
+        onPress={closeRecordScreen}
       />
     </ActionBar>
   );

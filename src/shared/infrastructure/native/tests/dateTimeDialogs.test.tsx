@@ -30,7 +30,10 @@ function createProps(overrides?: Partial<DateTimeDialogProps>): DateTimeDialogPr
 
 describe('AndroidDateTimeDialog', () => {
   /** Answers each picker in turn with a date or by calling the named callback. */
-  async function answerPickers(answers: (Date | 'onDismiss' | 'onError')[], props = createProps()) {
+  async function mockPickerResults(
+    answers: (Date | 'onDismiss' | 'onError')[],
+    props = createProps(),
+  ) {
     for (const answer of answers) {
       (DateTimePickerAndroid.open as jest.Mock).mockImplementationOnce(options =>
         answer instanceof Date ? options.onValueChange({}, answer) : options[answer](),
@@ -42,7 +45,7 @@ describe('AndroidDateTimeDialog', () => {
   }
 
   it('asks for the date and then the time', async () => {
-    const { onSelect } = await answerPickers([morning, evening]);
+    const { onSelect } = await mockPickerResults([morning, evening]);
 
     expect(DateTimePickerAndroid.open).toHaveBeenLastCalledWith(
       expect.objectContaining({ mode: 'time', value: morning }),
@@ -51,13 +54,13 @@ describe('AndroidDateTimeDialog', () => {
   });
 
   it('asks only for the date in date mode', async () => {
-    const { onSelect } = await answerPickers([morning], createProps({ mode: 'date' }));
+    const { onSelect } = await mockPickerResults([morning], createProps({ mode: 'date' }));
 
     expect(onSelect).toHaveBeenCalledWith(morning);
   });
 
   it('limits the time to maximumDate', async () => {
-    const { onSelect } = await answerPickers(
+    const { onSelect } = await mockPickerResults(
       [morning, evening],
       createProps({ maximumDate: morning }),
     );
@@ -66,7 +69,7 @@ describe('AndroidDateTimeDialog', () => {
   });
 
   it.each(['onDismiss', 'onError'] as const)('selects nothing after %s', async answer => {
-    const { onSelect } = await answerPickers([morning, answer]);
+    const { onSelect } = await mockPickerResults([morning, answer]);
 
     expect(onSelect).not.toHaveBeenCalled();
   });
