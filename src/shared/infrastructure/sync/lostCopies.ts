@@ -2,13 +2,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Change } from '../../domain/models';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import {
-  drawingTable,
-  logEntryTable,
-  lostCopyTable,
-  recordDocumentTable,
-  unverifiedWriteTable,
-} from '../database/schema';
+import { lostCopyTable, recordDocumentTable, unverifiedWriteTable } from '../database/schema';
 
 type CopyData = NonNullable<Change['data']>;
 
@@ -27,42 +21,23 @@ export function listUnverifiedWrites(
     .all();
 }
 
-/** Presumes the project's evidence lost. The resync then releases each copy that the server has. */
-export function retainCopiesAsLost(database: LocalDatabase, projectId: string): void {
-  const retainCopy = (entity: Change['entity'], copy: CopyData): void => {
-    database
-      .insert(lostCopyTable)
-      .values({ id: copy.id, projectId, entity, data: copy })
-      .onConflictDoNothing()
-      .run();
-  };
-  // These come first, because a pull may have replaced their server copies since the restore.
+export function retainCopy(database: LocalDatabase, copy: typeof lostCopyTable.$inferInsert): void {
+  database.insert(lostCopyTable).values(copy).onConflictDoNothing().run();
+}
+
+export function retainUnverifiedWrites(database: LocalDatabase, projectId: string): void {
   for (const write of listUnverifiedWrites(database, projectId)) {
-    if (EVIDENCE_ENTITIES.includes(write.entity)) retainCopy(write.entity, write.data);
+    if (EVIDENCE_ENTITIES.includes(write.entity)) retainCopy(database, write);
   }
+}
 
-  const { id, data } = recordDocumentTable;
+export function retainRecords(database: LocalDatabase, ids: string[]): void {
+  const { id, projectId, data } = recordDocumentTable;
   const records = database
-    .select({
-      id,
-      projectId: recordDocumentTable.projectId,
-      entity: sql<'record'>`'record'`.as('entity'),
-      data,
-    })
+    .select({ id, projectId, entity: sql<'record'>`'record'`.as('entity'), data })
     .from(recordDocumentTable)
-    .where(eq(recordDocumentTable.projectId, projectId));
+    .where(inArray(id, ids));
   database.insert(lostCopyTable).select(records).onConflictDoNothing().run();
-
-  const entries = database
-    .select()
-    .from(logEntryTable)
-    .where(eq(logEntryTable.projectId, projectId));
-  for (const entry of entries.all()) retainCopy('logEntry', entry);
-  const drawings = database
-    .select()
-    .from(drawingTable)
-    .where(eq(drawingTable.projectId, projectId));
-  for (const drawing of drawings.all()) retainCopy('drawing', drawing);
 }
 
 function containsCopy(serverData: CopyData, copy: CopyData): boolean {

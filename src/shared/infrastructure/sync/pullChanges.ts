@@ -3,19 +3,20 @@ import { eq } from 'drizzle-orm';
 import type { ApiSchemas, Change, QualityRecord } from '../../domain/models';
 import { OPEN_STATUSES } from '../../domain/recordFields';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { type PullState, pullStateTable, unverifiedWriteTable } from '../database/schema';
-import { markPulledChanges, markProjectPulled } from '../outbox/outboxStore';
-import { listUnverifiedWrites, releaseVerifiedCopies, retainCopiesAsLost } from './lostCopies';
-import { applyChanges, deleteServerCopies } from './serverCopies';
+import { type PullState, pullStateTable } from '../database/schema';
+import { markPulledChanges } from '../outbox/outboxStore';
+import { listUnverifiedWrites, releaseVerifiedCopies } from './lostCopies';
+import { resetProject } from './resetProject';
+import { applyChanges } from './serverCopies';
 import type { SyncContext } from './SyncContext';
 import { throttleNotifications } from './throttleNotifications';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const PAGE_SIZE = 250;
 /** SQLite blocks the JavaScript thread, so one transaction writes this many changes at most. */
 const BATCH_SIZE = 25;
 
 type ChangePage = ApiSchemas['ChangePage'];
-type ResetReason = NonNullable<ChangePage['reset']>;
 
 interface FetchedPage extends ChangePage {
   /** The unverified writes that were confirmed before this page was requested. */
@@ -32,10 +33,6 @@ export function findPullState(database: LocalDatabase, projectId: string): PullS
     database.select().from(pullStateTable).where(eq(pullStateTable.projectId, projectId)).get() ??
     null
   );
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 async function applyInBatches(database: LocalDatabase, changes: Change[]): Promise<void> {
@@ -76,18 +73,6 @@ export async function pullOpenRecords(
   } while (cursor !== null);
 }
 
-/** Deletes the cursor with the copies, so that an interrupted resync starts from the beginning. */
-function resetProject(database: LocalDatabase, projectId: string, reason: ResetReason): void {
-  database.transaction(transaction => {
-    if (reason === 'server_restored') retainCopiesAsLost(transaction, projectId);
-    deleteServerCopies(transaction, projectId);
-    for (const table of [pullStateTable, unverifiedWriteTable]) {
-      transaction.delete(table).where(eq(table.projectId, projectId)).run();
-    }
-    markProjectPulled(transaction, projectId);
-  });
-}
-
 function listUnverifiedIds(database: LocalDatabase, projectId: string): string[] {
   return listUnverifiedWrites(database, projectId).map(write => write.outboxItemId);
 }
@@ -110,7 +95,7 @@ async function storeChangePage(
   page: ChangePage,
 ): Promise<void> {
   const { database, serverClock } = context;
-  if (page.reset) resetProject(database, projectId, page.reset);
+  if (page.reset) await resetProject(database, projectId, page.reset);
   await applyInBatches(database, page.items);
 
   // The cursor is stored last: after an interruption the page is applied again, with the same result.
@@ -121,6 +106,7 @@ async function storeChangePage(
     receivedCount: page.hasMore ? (previousState?.receivedCount ?? 0) + page.items.length : 0,
     remainingCount: page.hasMore ? page.remainingCount : 0,
     completedAt: page.hasMore ? (previousState?.completedAt ?? null) : serverClock.getTimestamp(),
+    pendingReset: null,
   };
   database
     .insert(pullStateTable)
@@ -132,10 +118,19 @@ async function storeChangePage(
   if (page.items.length > 0 || !wasComplete) context.notifyDataChanged();
 }
 
+/** Also finishes an interrupted reset, which the server may not report again. */
+async function fetchFirstPage(context: SyncContext, projectId: string): Promise<FetchedPage> {
+  const state = findPullState(context.database, projectId);
+  // The old cursor is sent even then, because only it can reveal a restore since the interruption.
+  const page = await fetchChangePage(context, projectId, state?.cursor);
+  if (!state?.pendingReset || page.reset === 'server_restored') return page;
+  await resetProject(context.database, projectId, state.pendingReset);
+  return fetchChangePage(context, projectId);
+}
+
 /** Stores the feed from the stored cursor to its end, and returns the last page. */
 async function storeChangePages(context: SyncContext, projectId: string): Promise<FetchedPage> {
-  const cursor = findPullState(context.database, projectId)?.cursor;
-  let page = await fetchChangePage(context, projectId, cursor);
+  let page = await fetchFirstPage(context, projectId);
   while (page.hasMore) {
     // The next page downloads while this one is stored. Its failure is thrown after that.
     const nextPage = fetchChangePage(context, projectId, page.nextCursor);
@@ -157,7 +152,7 @@ export async function pullChanges(context: SyncContext, projectId: string): Prom
   // If the feed has ended without a confirmed write, the server was restored from a backup that is
   // newer than the cursor, which therefore still looks valid.
   if (listUnverifiedIds(context.database, projectId).some(id => confirmedItemIds.includes(id))) {
-    resetProject(context.database, projectId, 'server_restored');
+    await resetProject(context.database, projectId, 'server_restored');
     await pullChanges(context, projectId);
   }
 }

@@ -1,8 +1,10 @@
 import { inArray, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { QualityRecord } from '../../domain/models';
 import { getNameKey } from '../../domain/names';
 import { CONTRACTOR_TYPES, listBriefedNames } from '../../domain/recordFields';
+import { createPlaceholders } from '../database/createPlaceholders';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import {
   approvedRangeTable,
@@ -27,6 +29,21 @@ function getStoredVersions(database: LocalDatabase, ids: string[]): Map<string, 
   return new Map(rows.map(row => [row.id, row.version]));
 }
 
+/** Skips the rows whose primary key is already stored. */
+function insertRows<Table extends SQLiteTable>(
+  database: LocalDatabase,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): void {
+  if (rows.length === 0) return;
+  const statement = database
+    .insert<SQLiteTable>(table)
+    .values(createPlaceholders(table))
+    .onConflictDoNothing()
+    .prepare();
+  for (const row of rows) statement.run(row);
+}
+
 /** An approved briefing is immutable, so its rows are only ever added. */
 function storeBriefedWorkers(database: LocalDatabase, record: QualityRecord): void {
   if (record.type !== 'briefing' || record.status !== 'approved') return;
@@ -37,7 +54,7 @@ function storeBriefedWorkers(database: LocalDatabase, record: QualityRecord): vo
     teamKey: getNameKey(record.extra.teamName),
     workerKey: getNameKey(name),
   }));
-  if (rows.length > 0) database.insert(briefedWorkerTable).values(rows).onConflictDoNothing().run();
+  insertRows(database, briefedWorkerTable, rows);
 }
 
 /** Approval is final, so a range only grows. A briefing is not work on the road. */
@@ -57,11 +74,12 @@ function extendApprovedRanges(database: LocalDatabase, summaries: RecordSummary[
     fromMeters: sql`min(${fromMeters}, excluded.from_meters)`,
     toMeters: sql`max(${toMeters}, excluded.to_meters)`,
   };
-  database
+  const statement = database
     .insert(approvedRangeTable)
-    .values(rows)
+    .values(createPlaceholders(approvedRangeTable))
     .onConflictDoUpdate({ target: [workItemId, bucketIndex], set })
-    .run();
+    .prepare();
+  for (const row of rows) statement.run(row);
 }
 
 /**
@@ -91,9 +109,9 @@ export function storeRecords(database: LocalDatabase, records: QualityRecord[]):
     actions.map(action => ({ ...action, projectId })),
   );
   const summaries = newRecords.map(summarizeRecord);
-  database.insert(recordSummaryTable).values(summaries).run();
-  database.insert(recordDocumentTable).values(documentRows).run();
-  database.insert(recordActionTable).values(actionRows).onConflictDoNothing().run();
+  insertRows(database, recordSummaryTable, summaries);
+  insertRows(database, recordDocumentTable, documentRows);
+  insertRows(database, recordActionTable, actionRows);
   extendApprovedRanges(database, summaries);
   for (const record of newRecords) storeBriefedWorkers(database, record);
 }

@@ -1,17 +1,15 @@
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Change, RoadProject } from '../../domain/models';
 import { getStakeMeters } from '../../domain/stakes';
+import { createPlaceholders } from '../database/createPlaceholders';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import {
-  approvedRangeTable,
-  briefedWorkerTable,
   drawingTable,
   logEntryTable,
   memberTable,
   projectTable,
-  recordActionTable,
-  recordDocumentTable,
   recordSummaryTable,
   workItemTable,
   workProcessTable,
@@ -30,28 +28,33 @@ const RESOURCE_TABLES = {
 
 type ResourceChange = Exclude<Change, { entity: 'record' }>;
 
-function applyResourceChange(database: LocalDatabase, change: ResourceChange): void {
-  const table = RESOURCE_TABLES[change.entity];
-  if (change.data === null) {
-    database.delete(table).where(eq(table.id, change.id)).run();
-    return;
-  }
-  const row =
-    change.entity === 'workItem'
-      ? {
-          ...change.data,
-          fromMeters: getStakeMeters(change.data.stakeFrom),
-          toMeters: getStakeMeters(change.data.stakeTo),
-        }
-      : change.data;
+function createResourceRow(data: NonNullable<ResourceChange['data']>): Record<string, unknown> {
+  if (!('stakeFrom' in data)) return data;
+  return {
+    ...data,
+    fromMeters: getStakeMeters(data.stakeFrom),
+    toMeters: getStakeMeters(data.stakeTo),
+  };
+}
+
+function applyResourceChanges(
+  database: LocalDatabase,
+  entity: ResourceChange['entity'],
+  changes: ResourceChange[],
+): void {
+  const table = RESOURCE_TABLES[entity];
+  const values = createPlaceholders(table);
   // A page of a pull can be older than the response to a push that overtook it.
-  const setWhere =
-    'version' in table && 'version' in row ? lte(table.version, row.version) : undefined;
-  database
-    .insert(table)
-    .values(row)
-    .onConflictDoUpdate({ target: table.id, set: row, setWhere })
-    .run();
+  const setWhere = 'version' in table ? lte(table.version, sql.placeholder('version')) : undefined;
+  const upsertStatement = database
+    .insert<SQLiteTable>(table)
+    .values(values)
+    .onConflictDoUpdate({ target: table.id, set: values, setWhere })
+    .prepare();
+  for (const { id, data } of changes) {
+    if (data === null) database.delete(table).where(eq(table.id, id)).run();
+    else upsertStatement.run(createResourceRow(data));
+  }
 }
 
 /** Writes server copies only. Call it inside a transaction. */
@@ -60,8 +63,11 @@ export function applyChanges(database: LocalDatabase, changes: Change[]): void {
     change.entity === 'record' && change.data ? [change.data] : [],
   );
   if (records.length > 0) storeRecords(database, records);
-  for (const change of changes) {
-    if (change.entity !== 'record') applyResourceChange(database, change);
+
+  const resourceChanges = changes.filter(change => change.entity !== 'record');
+  for (const entity of new Set(resourceChanges.map(change => change.entity))) {
+    const entityChanges = resourceChanges.filter(change => change.entity === entity);
+    applyResourceChanges(database, entity, entityChanges);
   }
 }
 
@@ -90,16 +96,4 @@ export function unlistProject(database: LocalDatabase, projectId: string): void 
     .set({ isListed: false })
     .where(eq(projectTable.id, projectId))
     .run();
-}
-
-export function deleteServerCopies(database: LocalDatabase, projectId: string): void {
-  const tables = [
-    ...Object.values(RESOURCE_TABLES),
-    recordSummaryTable,
-    recordDocumentTable,
-    recordActionTable,
-    briefedWorkerTable,
-    approvedRangeTable,
-  ];
-  for (const table of tables) database.delete(table).where(eq(table.projectId, projectId)).run();
 }

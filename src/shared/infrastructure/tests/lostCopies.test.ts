@@ -22,6 +22,38 @@ describe('after the server is restored from a backup', () => {
     ]);
   });
 
+  it('retains more lost records than one batch of the reset holds', async () => {
+    const { server, database, syncEngine, addRecord } = await createSyncFixture('supervisor');
+    const backup = server.createBackup();
+    for (let count = 0; count < 101; count += 1) addRecord('patrol');
+    await syncEngine.pull();
+
+    server.restoreBackup(backup);
+    await syncEngine.pull();
+
+    expect(database.select().from(lostCopyTable).all()).toHaveLength(101);
+    expect(listStoredRecords(database)).toEqual([]);
+  });
+
+  it('finishes an interrupted reset although the cursor is still valid', async () => {
+    const { server, phone, network, syncEngine, submitRecord, restartWorkspace } =
+      await createSyncFixture();
+    const backup = server.createBackup();
+    network.dropRequest(/^GET/, Infinity);
+    const { recordId } = await submitRecord();
+    await flushPromises();
+    server.restoreBackup(backup);
+    network.clearFaults();
+    phone.sqlite.failingStatementPattern = /^delete from "record_documents"/;
+    await syncEngine.pull();
+    phone.sqlite.failingStatementPattern = null;
+
+    const { database } = await restartWorkspace();
+
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ id: recordId }]);
+    expect(listStoredRecords(database)).toEqual([]);
+  });
+
   it('shows the server’s status and retains the approval that it lost', async () => {
     const { server, database, syncEngine, addRecord, applyAction } = await createSyncFixture();
     const record = addRecord('firstPiece');

@@ -160,6 +160,19 @@ describe('after a role change', () => {
     expect(database.select().from(workItemTable).all()).toHaveLength(2);
   });
 
+  it('finishes an interrupted reset although the role is changed back', async () => {
+    const { phone, database, syncEngine, contractor, changeRole } = await createSyncFixture();
+    changeRole(contractor, 'supervisor');
+    phone.sqlite.failingStatementPattern = /^delete from "members"/;
+    await syncEngine.pull();
+    phone.sqlite.failingStatementPattern = null;
+
+    changeRole(contractor, 'contractor');
+    await syncEngine.pull();
+
+    expect(database.select().from(workItemTable).all()).toHaveLength(2);
+  });
+
   it('keeps drafts, refused submissions and their photos', async () => {
     const {
       phone,

@@ -46,7 +46,8 @@ CREATE TABLE `pull_states` (
 	`cursor` text NOT NULL,
 	`received_count` integer NOT NULL,
 	`remaining_count` integer NOT NULL,
-	`completed_at` text
+	`completed_at` text,
+	`pending_reset` text
 );
 --> statement-breakpoint
 CREATE TABLE `unverified_writes` (

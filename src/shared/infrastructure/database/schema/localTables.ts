@@ -1,6 +1,6 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Change } from '../../../domain/models';
+import type { ApiSchemas, Change } from '../../../domain/models';
 import type { OutboxFailure, OutboxOperation, OutboxState } from '../../outbox/operations';
 
 // What exists only on this phone. A change to the shape of a JSON column needs a migration.
@@ -51,6 +51,8 @@ export const unverifiedWriteTable = sqliteTable('unverified_writes', {
   outboxItemId: text().notNull(),
 });
 
+export type ResetReason = NonNullable<ApiSchemas['ChangePage']['reset']>;
+
 export const pullStateTable = sqliteTable('pull_states', {
   projectId: text().primaryKey(),
   cursor: text().notNull(),
@@ -59,6 +61,8 @@ export const pullStateTable = sqliteTable('pull_states', {
   remainingCount: integer().notNull(),
   /** When the phone last held every change, or null before that. */
   completedAt: text(),
+  /** Set while a reset has deleted only some of the project's copies. */
+  pendingReset: text().$type<ResetReason>(),
 });
 
 /** Server copies that the server no longer has after it was restored from a backup. */
