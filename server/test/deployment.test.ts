@@ -23,7 +23,6 @@ import {
   getRecord,
   returnRecord,
 } from './support/records.js';
-import { databaseUrl } from './support/testServer.js';
 
 const RECORD_TITLE = 'Pier 3 rebar 钢筋';
 
