@@ -53,24 +53,43 @@ async function applyInBatches(database: LocalDatabase, changes: Change[]): Promi
   }
 }
 
+/** Returns the last page, which is the one for which `fetchNextPage` returns null. */
+async function storePages<Page>(
+  firstPage: Page,
+  fetchNextPage: (page: Page) => Promise<Page> | null,
+  storePage: (page: Page) => Promise<void>,
+): Promise<Page> {
+  let page = firstPage;
+  while (true) {
+    // The next page downloads while this one is stored. Its failure is thrown after that.
+    const nextPage = fetchNextPage(page);
+    nextPage?.catch(() => undefined);
+    await storePage(page);
+    if (nextPage === null) return page;
+    page = await nextPage;
+  }
+}
+
 /** Stores the records that wait for somebody, so that the to-do list works before history arrives. */
 export async function pullOpenRecords(
   { api, database, notifyDataChanged }: SyncContext,
   projectId: string,
 ): Promise<void> {
-  let cursor: string | null = null;
-  do {
-    const params = { status: OPEN_STATUSES.join(','), limit: PAGE_SIZE, cursor };
-    const page: RecordPage = await api.sendRequest('GET', `/projects/${projectId}/records`, {
-      params,
+  const fetchPage = (cursor?: string): Promise<RecordPage> =>
+    api.sendRequest('GET', `/projects/${projectId}/records`, {
+      params: { status: OPEN_STATUSES.join(','), limit: PAGE_SIZE, cursor },
     });
-    await applyInBatches(
-      database,
-      page.items.map(data => ({ entity: 'record', id: data.id, data })),
-    );
-    notifyDataChanged();
-    cursor = page.nextCursor;
-  } while (cursor !== null);
+  await storePages(
+    await fetchPage(),
+    page => (page.nextCursor === null ? null : fetchPage(page.nextCursor)),
+    async page => {
+      await applyInBatches(
+        database,
+        page.items.map(data => ({ entity: 'record', id: data.id, data })),
+      );
+      notifyDataChanged();
+    },
+  );
 }
 
 function listUnverifiedIds(database: LocalDatabase, projectId: string): string[] {
@@ -130,16 +149,11 @@ async function fetchFirstPage(context: SyncContext, projectId: string): Promise<
 
 /** Stores the feed from the stored cursor to its end, and returns the last page. */
 async function storeChangePages(context: SyncContext, projectId: string): Promise<FetchedPage> {
-  let page = await fetchFirstPage(context, projectId);
-  while (page.hasMore) {
-    // The next page downloads while this one is stored. Its failure is thrown after that.
-    const nextPage = fetchChangePage(context, projectId, page.nextCursor);
-    nextPage.catch(() => undefined);
-    await storeChangePage(context, projectId, page);
-    page = await nextPage;
-  }
-  await storeChangePage(context, projectId, page);
-  return page;
+  return storePages(
+    await fetchFirstPage(context, projectId),
+    page => (page.hasMore ? fetchChangePage(context, projectId, page.nextCursor) : null),
+    page => storeChangePage(context, projectId, page),
+  );
 }
 
 export async function pullChanges(context: SyncContext, projectId: string): Promise<void> {
