@@ -28,6 +28,8 @@ export function ScreenList<Item>({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
+      // A hardware keyboard can then scroll content that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Otherwise a row inserted at the top is scrolled out of view.

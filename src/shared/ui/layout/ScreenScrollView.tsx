@@ -24,6 +24,8 @@ export function ScreenScrollView({
   return (
     <ScrollView
       ref={ref}
+      // A hardware keyboard can then scroll content that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={{
