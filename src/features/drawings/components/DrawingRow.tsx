@@ -1,4 +1,4 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ export function DrawingRow({ drawing, onPress }: DrawingRowProps): ReactElement 
               <RevisionReference drawing={drawing} />
               {drawing.isSaved && !drawing.outboxState && (
                 <View role="img" aria-label={t('drawings.offline.saved')}>
-                  <Icon icon={Smartphone} size={14} color="green" />
+                  <Icon icon={CircleArrowDown} size={14} color="green" />
                 </View>
               )}
             </View>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Settings from 'lucide-react-native/icons/settings';
 import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,7 @@ const MEMBER_LINKS = [
   { route: 'WorkTeams', icon: HardHat, tone: 'blue', title: 'workTeams.title', hint: 'workTeams' },
   {
     route: 'WorkProcesses',
-    icon: ListChecks,
+    icon: Workflow,
     tone: 'blue',
     title: 'workProcesses.title',
     hint: 'workProcesses',

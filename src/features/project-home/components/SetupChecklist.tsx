@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactElement 
   const projectId = useCurrentProject().id;
   const links: Record<SetupStep['key'], { icon: IconSource; onPress: () => void }> = {
     workItems: { icon: ListTree, onPress: () => navigate('WorkItems', { projectId }) },
-    workProcesses: { icon: ListChecks, onPress: () => navigate('WorkProcesses', { projectId }) },
+    workProcesses: { icon: Workflow, onPress: () => navigate('WorkProcesses', { projectId }) },
     members: { icon: UserRoundPlus, onPress: () => navigate('Members', { projectId }) },
     drawings: {
       icon: DraftingCompass,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRefresh } from '../../../shared/application/useRefresh';
+import { useSyncStatus } from '../../../shared/application/useSyncStatus';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   Avatar,
@@ -27,9 +28,13 @@ export function ProjectListScreen({ navigation }: MainScreenProps<'ProjectList'>
   const { t } = useTranslation();
   const { canCreateProjects, displayName } = useAccount();
   const refresh = useRefresh();
+  const isOffline = useSyncStatus('isOffline');
+  const hasProjectList = useSyncStatus('hasProjectList');
   const query = useProjectEntries();
   const activeEntries = query.data?.filter(entry => !entry.project.archived) ?? [];
   const archivedEntries = query.data?.filter(entry => entry.project.archived) ?? [];
+  // With no project on the phone, the banner's "You can keep working" would be untrue.
+  const isBlockedOffline = isOffline && !hasProjectList && query.data?.length === 0;
   const openCreation = (): void => navigation.navigate('ProjectCreation');
 
   return (
@@ -50,7 +55,7 @@ export function ProjectListScreen({ navigation }: MainScreenProps<'ProjectList'>
           <Avatar name={displayName} />
         </Touchable>
       </ScreenHeader>
-      <SyncBanner />
+      {!isBlockedOffline && <SyncBanner />}
       <QueryView query={query}>
         {entries =>
           entries.length === 0 ? (

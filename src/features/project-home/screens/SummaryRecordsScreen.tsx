@@ -35,7 +35,7 @@ export function SummaryRecordsScreen({ route }: MainScreenProps<'SummaryRecords'
   return (
     <Screen>
       <ScreenHeader
-        title={t(`home.summary.${figure}`)}
+        title={t(`home.summary.${selection}`)}
         subtitle={query.data && t('home.summary.recordCount', { count: query.data.totalCount })}
       />
       <SyncBanner />
@@ -44,7 +44,7 @@ export function SummaryRecordsScreen({ route }: MainScreenProps<'SummaryRecords'
           {PASS_RATE_SELECTIONS.map(option => (
             <Pill
               key={option}
-              label={t(`home.summary.selections.${option}`)}
+              label={t(`home.summary.${option}`)}
               isSelected={option === selection}
               onPress={() => setSelection(option)}
             />

@@ -30,7 +30,9 @@ interface SearchResultsProps {
 function NoResultsView({ searchQuery, onSearchTextChange }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const stake = searchQuery.kind === 'text' && suggestStake(searchQuery.words.join(''));
-  if (!stake) return <NoMatchView onClear={() => onSearchTextChange('')} />;
+  if (!stake) {
+    return <NoMatchView clearLabel={t('search.restart')} onClear={() => onSearchTextChange('')} />;
+  }
   return (
     <EmptyView
       icon={Milestone}

@@ -42,7 +42,7 @@ export const common = {
     restore: 'Restore',
     restoreHint: 'Offer it for new records again.',
     restored: 'Restored',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'No submitted record uses it. This can’t be undone.',
     deleted: 'Deleted',
   },

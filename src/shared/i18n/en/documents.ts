@@ -4,10 +4,11 @@ export const documents = {
   pageOf: 'Page {{pageNumber}} of {{pageCount}}',
   generated: 'Produced with Kilopost on {{time}} · Time zone: {{timeZone}}',
   volume: 'Volume',
+  volumeName: '{{name}} ({{volume}})',
   volumeOf: 'Volume {{volumeNumber}} of {{volumeCount}}',
   list: {
-    recordCount_one: '{{count}} approved record',
-    recordCount_other: '{{count}} approved records',
+    recordCount_one: '{{count}} record on file',
+    recordCount_other: '{{count}} records on file',
     search: 'Work item, stake or record',
     openHint: 'Opens the summary PDF',
     showRecords_one: 'Show the record',
@@ -33,7 +34,7 @@ export const documents = {
   missingPhotos: {
     title_one: '{{count}} photo isn’t on this phone',
     title_other: '{{count}} photos aren’t on this phone',
-    message: 'The PDF says so where each one belongs. Try again when you have a signal.',
+    message: 'The PDF shows a note in place of each one. Try again when you have a signal.',
   },
   warnings: {
     notApproved: 'NOT APPROVED · {{status}}',

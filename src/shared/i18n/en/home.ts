@@ -24,15 +24,12 @@ export const home = {
     approved: 'Approved',
     overdue: 'Overdue',
     passedFirstTime: 'Passed first time',
+    notPassedFirstTime: 'Returned or rejected',
     noValue: '–',
     openRoute: 'Open the route',
     emptyHint: 'Figures appear once the first record is reviewed.',
     recordCount_one: '{{count}} record',
     recordCount_other: '{{count}} records',
-    selections: {
-      passedFirstTime: 'Passed first time',
-      notPassedFirstTime: 'Returned or rejected',
-    },
     empty: {
       approved: {
         title: 'Nothing approved yet',
@@ -76,7 +73,7 @@ export const home = {
     },
     actions: {
       issued: 'Reply',
-      returned: 'Correct',
+      returned: 'To correct',
       submitted: 'Review',
       replied: 'Verify reply',
       inspect: 'Inspect',

@@ -54,7 +54,7 @@ export const measurements = {
     designValue: 'Use 0 if you read deviations. It can be filled in later.',
     extremeLowerLimit: 'One reading below this fails the whole item.',
     minusSign: 'A limit below the design value needs a minus sign.',
-    keyItem: 'Key items need a {{keyPercentage}}% pass rate, others {{generalPercentage}}%',
+    keyItem: 'Needs a {{keyPercentage}}% pass rate, not {{generalPercentage}}%',
     preview: 'Each reading: {{limits}}',
     relative: 'Offsets from the design value, like −10 and 15.',
     representativeLowerLimit: 'The mean, less an allowance for scatter, must reach this.',

@@ -219,6 +219,7 @@ export const records = {
   checklist: {
     progress: 'Checklist · {{answeredCount}} of {{totalCount}}',
     add: 'Add point',
+    emptyHint: 'Optional. Each point is marked Pass, Fail or N/A.',
     point: 'Inspection point {{number}}',
     pointPlaceholder: 'What was checked',
     note: 'Note on point {{number}}',

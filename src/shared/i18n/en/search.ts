@@ -7,5 +7,6 @@ export const search = {
   workItems: 'Work items',
   records: 'Records, latest first',
   recordsAtStake: 'Records that cover {{stake}}',
+  restart: 'New search',
   searchStake: 'Search {{stake}}',
 };

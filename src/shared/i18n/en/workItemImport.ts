@@ -57,7 +57,7 @@ export const workItemImport = {
     decimals_widened: 'Widened to whole metres from {{value}}',
     stakes_from_name: 'Stakes read from the name',
     stakes_inherited: 'No stakes, so it takes its parent’s',
-    stakes_spanned: 'No stakes, so it spans its children',
+    stakes_spanned: 'No stakes, so it spans its parts',
     name_repeated: 'No name, so it repeats the one above',
     subunit_empty: 'No sub-unit, so it sits directly under the unit',
     rows_merged: 'Listed more than once, added once',

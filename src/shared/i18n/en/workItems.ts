@@ -29,7 +29,7 @@ export const workItems = {
     restoreHint: 'Offer it for new records again.',
   },
   deletion: {
-    title: 'Delete {{name}}?',
+    title: 'Delete “{{name}}”?',
     message: 'No record uses it. This can’t be undone.',
   },
   toasts: {

@@ -6,10 +6,11 @@ export const documents: Translations['documents'] = {
   pageOf: '第 {{pageNumber}} 页，共 {{pageCount}} 页',
   generated: '由 Kilopost 生成于 {{time}} · 时区：{{timeZone}}',
   volume: '分册',
+  volumeName: '{{name}}（{{volume}}）',
   volumeOf: '第 {{volumeNumber}} 册，共 {{volumeCount}} 册',
   list: {
-    recordCount_one: '{{count}} 条已批准记录',
-    recordCount_other: '{{count}} 条已批准记录',
+    recordCount_one: '已收录 {{count}} 条记录',
+    recordCount_other: '已收录 {{count}} 条记录',
     search: '工程部位、桩号或记录',
     openHint: '打开汇总 PDF',
     showRecords_one: '查看 {{count}} 条记录',

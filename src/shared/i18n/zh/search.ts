@@ -8,5 +8,6 @@ export const search: Translations['search'] = {
   workItems: '工程部位',
   records: '记录（最新在前）',
   recordsAtStake: '覆盖 {{stake}} 的记录',
+  restart: '重新搜索',
   searchStake: '搜索 {{stake}}',
 };

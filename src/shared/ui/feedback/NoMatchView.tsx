@@ -8,9 +8,15 @@ interface NoMatchViewProps {
   onClear: () => void;
   /** True when the screen has filters as well as a search field. */
   hasFilters?: boolean;
+  /** Replaces the button's label on a screen that lists nothing once it is cleared. */
+  clearLabel?: string;
 }
 
-export function NoMatchView({ onClear, hasFilters = false }: NoMatchViewProps): ReactElement {
+export function NoMatchView({
+  onClear,
+  hasFilters = false,
+  clearLabel,
+}: NoMatchViewProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyView
@@ -19,7 +25,7 @@ export function NoMatchView({ onClear, hasFilters = false }: NoMatchViewProps): 
       title={t('common.noMatch.title')}
       hint={t(hasFilters ? 'common.noMatch.filterHint' : 'common.noMatch.searchHint')}
       action={{
-        label: t(hasFilters ? 'common.clearFilters' : 'common.showAll'),
+        label: clearLabel ?? t(hasFilters ? 'common.clearFilters' : 'common.showAll'),
         variant: 'secondary',
         onPress: onClear,
       }}

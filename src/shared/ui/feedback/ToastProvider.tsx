@@ -36,7 +36,7 @@ export function useToast(): Toaster {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-/** Shows one toast at a time over the header's title, between its buttons. */
+/** Shows one toast at a time. It spans the header between its buttons, covering the title. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<ToastMessage | null>(null);
@@ -60,13 +60,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={toaster}>
       {children}
       {message && (
-        <View
-          className="pointer-events-none absolute inset-x-14 items-center"
-          style={{ top: insets.top + GAP }}
-        >
+        <View className="pointer-events-none absolute inset-x-12" style={{ top: insets.top + GAP }}>
           <View
             role="status"
-            className="min-h-touch max-w-full flex-row items-center gap-2 rounded-sheet border border-summary-track bg-summary px-4 py-2.5"
+            className="min-h-touch flex-row items-center justify-center gap-2 rounded-card border border-summary-track bg-summary px-4 py-2.5"
           >
             <Icon
               icon={message.isError ? CircleAlert : CircleCheck}

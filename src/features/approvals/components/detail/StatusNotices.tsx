@@ -91,7 +91,7 @@ export function StatusNotices({ detail }: { detail: RecordDetail }): ReactElemen
       )}
       {record && <ScheduleBanner record={record} />}
       {record && !detail.outboxItem && <ReasonBanner record={record} />}
-      {isOrphaned && (
+      {isOrphaned && !project.archived && (
         <Banner
           icon={UserX}
           tone="gray"

@@ -75,7 +75,7 @@ export function TestItemRow({ item }: { item: ItemOf<'testItems'> }): ReactEleme
     },
     {
       label: t('inspections.testItems.deviation'),
-      text: formatDeviation(item),
+      text: `${formatDeviation(item)} ${item.unit}`.trim(),
       isFlagged: !isPassed,
     },
   ];

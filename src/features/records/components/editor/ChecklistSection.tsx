@@ -99,6 +99,7 @@ export function ChecklistSection({ form }: SectionProps): ReactElement {
           : t('records.checklist.progress', { answeredCount, totalCount })
       }
       addLabel={t('records.checklist.add')}
+      emptyHint={t('records.checklist.emptyHint')}
       blankItem={BLANK_CHECKPOINT}
       Row={CheckpointRow}
     />

@@ -12,6 +12,7 @@ import {
   Field,
   IconButton,
   Section,
+  Text,
   type TextBinding,
   useSheet,
   useToast,
@@ -33,6 +34,7 @@ interface ItemListSectionProps<Item> extends SectionProps {
   path: string;
   title: string;
   addLabel: string;
+  emptyHint?: string;
   blankItem: Item;
   Row: ComponentType<ItemRowProps<Item>>;
 }
@@ -65,12 +67,13 @@ function isSameSegment<Item>(
 // The cast restores the type parameter, which `memo` drops.
 const MemoizedItemSegment = memo(ItemSegment, isSameSegment) as typeof ItemSegment;
 
-/** A list that is only a heading and an Add link until it has an item. */
+/** A list that is only a heading, an Add link and `emptyHint` until it has an item. */
 export function ItemListSection<Item>({
   form,
   path,
   title,
   addLabel,
+  emptyHint,
   blankItem,
   Row,
 }: ItemListSectionProps<Item>): ReactElement {
@@ -90,6 +93,11 @@ export function ItemListSection<Item>({
     return (
       <Section title={title} action={{ label: addLabel, onPress: addItem }}>
         <Field error={listError}>
+          {items.length === 0 && emptyHint !== undefined && (
+            <Text variant="secondary" className="-mt-1.5">
+              {emptyHint}
+            </Text>
+          )}
           {items.length > 0 && (
             <View>
               {items.map((item, index) => (
@@ -109,7 +117,7 @@ export function ItemListSection<Item>({
         </Field>
       </Section>
     );
-  }, [Row, addLabel, blankItem, errors, items, path, setFieldValue, title, toast]);
+  }, [Row, addLabel, blankItem, emptyHint, errors, items, path, setFieldValue, title, toast]);
 }
 
 /** Returns the props that connect a text input to one field of a row's item. */
