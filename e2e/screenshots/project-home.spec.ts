@@ -12,7 +12,7 @@ test('a supervisor', async ({ openPhone, t, captureScreen }) => {
   await captureScreen(phone, 'project-home--scrolled');
 
   await phone.tapText(t('home.summary.passedFirstTime'));
-  await phone.tapText(t('home.summary.selections.notPassedFirstTime'));
+  await phone.tapText(t('home.summary.notPassedFirstTime'));
   await phone.page
     .getByRole('button', { name: /Bridge 2, pier 2 footing/ })
     .locator('img')

@@ -98,6 +98,7 @@ test('supervision records', async ({ openPhone, captureScreen, t }) => {
   await openProject(phone);
 
   await openRecord(phone, t, 'patrol', 'Soft spots in lift 4');
+  await phone.page.locator('img:visible').nth(1).waitFor();
   await captureScreen(phone, 'record-detail--patrol');
   await returnToHome(phone, t);
 

@@ -5,6 +5,10 @@ import { checkAccessibility } from './checkAccessibility';
 const SETTLE_DELAY_MS = 400;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
+function waitForToastToClose(page: Page) {
+  return page.locator('[role="status"]').waitFor({ state: 'detached' });
+}
+
 async function writeScreenshot(page: Page, directoryName: string, name: string) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({ path: `screenshots/${directoryName}/${name}.png` });
@@ -12,6 +16,7 @@ async function writeScreenshot(page: Page, directoryName: string, name: string) 
 
 /** Writes `<screen>--<state>.png` to zh/ for Chinese, and otherwise to light/, dark/ and narrow/. */
 export async function captureScreen(page: Page, name: string, language: string) {
+  await waitForToastToClose(page);
   if (language === 'zh') return writeScreenshot(page, 'zh', name);
 
   await page.emulateMedia({ colorScheme: 'dark' });
