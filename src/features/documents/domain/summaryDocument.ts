@@ -68,7 +68,7 @@ export function createSummaryDocument(source: SummarySource): DocumentContent {
   const volume = volumeCount > 1 ? t('documents.volumeOf', { volumeNumber, volumeCount }) : '';
   return {
     title: t('documents.summary.title'),
-    name: volume ? `${workItem.name} (${volume})` : workItem.name,
+    name: volume ? t('documents.volumeName', { name: workItem.name, volume }) : workItem.name,
     project,
     cover: {
       subject: workItem.name,

@@ -31,7 +31,7 @@ export const drawings: Translations['drawings'] = {
     saved: '已保存到本机',
   },
   viewer: {
-    checkedAt: '状态核对于 {{time}}',
+    checkedAt: '状态核对：{{time}}',
     notChecked: '状态尚未核对',
     supersededTitle: '此版已作废，不得用于施工。',
     openCurrent: '打开现行的 {{revision}} 版',
@@ -51,7 +51,7 @@ export const drawings: Translations['drawings'] = {
     newRevision: '上传新版',
     adminOnly: '只有项目管理员可以上传图纸。',
     choosePdf: '选择 PDF',
-    choosePdfHint: '每个文件对应一个图号，最大 50 MB',
+    choosePdfHint: '每个文件对应一个图号，最大 50\u00a0MB',
     checkingPdf: '正在检查文件',
     changePdf: '更换',
     uploading: '正在上传',

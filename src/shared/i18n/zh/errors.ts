@@ -18,7 +18,7 @@ export const errors: Translations['errors'] = {
   duplicate_name: '本项目已有相同的名称。',
   duplicate_project_code: '该编号已被其他项目使用。',
   file_invalid: '文件已损坏，或不是照片或 PDF。',
-  file_too_large: '文件过大。照片上限 2 MB，PDF 上限 50 MB。',
+  file_too_large: '文件过大。照片上限 2\u00a0MB，PDF 上限 50\u00a0MB。',
   forbidden: '您在本项目的角色无权进行此操作。',
   idempotency_key_reused: '服务器无法核对本次上传，请打开后重新提交。',
   internal_error: '服务器出现问题，请稍后重试。',

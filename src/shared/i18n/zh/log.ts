@@ -72,7 +72,7 @@ export const log: Translations['log'] = {
     future: '不能提前填写日志。',
   },
   errors: {
-    empty: '请填写现场情况。',
+    empty: '请填写施工情况。',
     temperatureRange: '气温应在 −{{limit}} 至 {{limit}} °C 之间。',
   },
 };

@@ -1,7 +1,7 @@
 import type { Translations } from '../en';
 
 export const measurements: Translations['measurements'] = {
-  addItem: '添加项目',
+  addItem: '添加实测项目',
   designValueOf: '{{name}}，设计值',
   editHint: '编辑名称和限值',
   mean: '平均值',
@@ -14,7 +14,7 @@ export const measurements: Translations['measurements'] = {
   sheetTitle: '实测项目',
   unnamed: '新项目',
   sections: {
-    readings: { title: '实测数据', hint: '选填。输入实测值后即时判定是否合格。' },
+    readings: { title: '实测项目', hint: '选填。输入实测值后即时判定是否合格。' },
     definitions: { title: '实测项目', hint: '现场需要实测的项目及其限值。' },
   },
   results: {

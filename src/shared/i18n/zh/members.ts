@@ -41,7 +41,7 @@ export const members: Translations['members'] = {
   removal: {
     member: {
       action: '移出项目',
-      title: '移除 {{name}}？',
+      title: '将 {{name}} 移出项目？',
       message: '对方将无法访问该项目，其记录和审批意见会保留。',
       done: '成员已移除',
     },

@@ -3,7 +3,7 @@ import type { Translations } from '../en';
 export const passkeys: Translations['passkeys'] = {
   title: '通行密钥',
   summary: '无需等待验证码即可登录',
-  explanation: '通行密钥让您用面容、指纹或锁屏密码登录。',
+  explanation: '用面容、指纹或锁屏密码即可登录。',
   codeFallback: '您仍可随时使用邮箱验证码登录。',
   sharedPhoneWarning: '共用手机请勿添加，能解锁手机的人都能以您的身份登录。',
   listTitle: '我的通行密钥 · {{passkeyCount}}',

@@ -32,7 +32,7 @@ export const workItems: Translations['workItems'] = {
   },
   deletion: {
     title: '删除“{{name}}”？',
-    message: '没有记录使用它。删除后无法恢复。',
+    message: '没有关联的记录，删除后无法恢复。',
   },
   toasts: {
     added: '工程部位已添加',

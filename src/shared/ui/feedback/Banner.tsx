@@ -9,6 +9,8 @@ import { usePalette } from '../theme/themeContext';
 import type { Tone } from '../theme/tokens';
 
 const BANNER_CLASS_NAME = 'min-h-touch flex-row items-center gap-2.5 rounded-button px-3.5 py-2.5';
+/** Full-width punctuation includes its own spacing, so no space follows it. */
+const FULL_WIDTH_SENTENCE_END = /[。？！]$/;
 
 interface BannerProps {
   icon: IconSource;
@@ -30,7 +32,7 @@ export function Banner({ icon, tone, title, message, onPress }: BannerProps): Re
             {title}
           </Text>
         ) : null}
-        {title && message ? ' ' : null}
+        {title && message && !FULL_WIDTH_SENTENCE_END.test(title) ? ' ' : null}
         {message}
       </Text>
     </>
