@@ -2,7 +2,12 @@ export { FirstPieceWarning } from './components/FirstPieceWarning';
 export { RecordCard } from './components/RecordCard';
 export { RecordLinkCard } from './components/RecordLinkCard';
 export { RecordRow } from './components/RecordRow';
-export { OverdueChip, RECORD_STATUS_STYLES, RecordStatusChip } from './components/RecordStatusChip';
+export {
+  OVERDUE_STYLE,
+  OverdueChip,
+  RECORD_STATUS_STYLES,
+  RecordStatusChip,
+} from './components/RecordStatusChip';
 export { RecordSummaryRow } from './components/RecordSummaryRow';
 export { SignatureImage } from './components/SignatureImage';
 export type { DetailRow } from './domain/detailRows';
@@ -19,6 +24,7 @@ export {
   listAllowedActions,
   type RequestedAction,
 } from './domain/workflow';
+export { useIsRecordRowNarrow } from './hooks/useIsRecordRowNarrow';
 export { useRecordOpening } from './hooks/useRecordOpening';
 export { listMissingSteps } from './infrastructure/draftSubmission';
 export { createAwaitingCondition } from './infrastructure/awaitingCondition';

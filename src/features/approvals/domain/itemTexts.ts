@@ -5,11 +5,6 @@ import type { ApiSchemas } from '../../../shared/domain/models';
 
 export type TestItem = ApiSchemas['TestItem'];
 
-/** Replaces spaces with no-break spaces, so that a date and time wrap as a whole. */
-export function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00a0');
-}
-
 export function formatQuantity(value: number, unit: string): string {
   return `${formatDecimal(value)} ${unit}`.trim();
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { preventLineBreaks } from '../../../shared/domain/preventLineBreaks';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { formatStake } from '../../../shared/domain/stakes';
 import {
@@ -11,8 +12,15 @@ import {
   formatRelativeDay,
 } from '../../../shared/i18n/dateFormats';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
-import { Text } from '../../../shared/ui';
-import { findRecordSummary, isOverdue, OverdueChip, RecordRow } from '../../records';
+import { Icon, Text } from '../../../shared/ui';
+import {
+  findRecordSummary,
+  isOverdue,
+  OVERDUE_STYLE,
+  OverdueChip,
+  RecordRow,
+  useIsRecordRowNarrow,
+} from '../../records';
 import type { RecordTodo } from '../domain/todoItems';
 
 function describeTask(
@@ -31,20 +39,35 @@ function describeTask(
   if (item.group === 'issued' && record.dueAt)
     return t('supervision.due', { day: formatRelativeDay(record.dueAt, nowMs) });
   const duration = formatElapsedTime(record.statusChangedAt, nowMs);
-  return `${t(`home.todo.actions.${item.group}`)} · ${t('home.todo.waiting', { duration })}`;
+  const waitingText = preventLineBreaks(t('home.todo.waiting', { duration }));
+  return `${t(`home.todo.actions.${item.group}`)} · ${waitingText}`;
 }
 
 /** Reads its own record, so that a long to-do list loads only the rows on screen. */
 export function RecordTodoRow({ item, nowMs }: { item: RecordTodo; nowMs: number }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsRecordRowNarrow();
   const { data: record } = useLocalQuery(['todoRecord', item.id], database =>
     findRecordSummary(database, item.id),
   );
   if (!record) return <View className="h-16" />;
+  const task = describeTask(item, record, nowMs, t);
+  if (isNarrow && isOverdue(record, nowMs)) {
+    const subtitle = (
+      <>
+        <Text variant="secondary" color={OVERDUE_STYLE.tone} className="font-semibold">
+          {`${t('records.overdue')}\n`}
+        </Text>
+        {task}
+      </>
+    );
+    const icon = <Icon icon={OVERDUE_STYLE.icon} size={18} color={OVERDUE_STYLE.tone} />;
+    return <RecordRow record={record} subtitle={subtitle} trailing={icon} />;
+  }
   return (
     <RecordRow
       record={record}
-      subtitle={describeTask(item, record, nowMs, t)}
+      subtitle={task}
       trailing={
         isOverdue(record, nowMs) ? (
           <OverdueChip />

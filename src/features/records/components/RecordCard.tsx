@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { preventLineBreaks } from '../../../shared/domain/preventLineBreaks';
 import { formatStakeRange } from '../../../shared/domain/stakes';
 import {
   formatRelativeDateTime,
@@ -81,7 +82,8 @@ function ScheduleLine({ entry, nowMs }: ScheduleLineProps): ReactElement | null 
     );
   }
   if (endAt && endAt > occurredAt) {
-    const text = `${formatTime(occurredAt)} – ${formatTime(endAt)} · ${formatTimeSpan(occurredAt, endAt)}`;
+    const duration = preventLineBreaks(formatTimeSpan(occurredAt, endAt));
+    const text = `${formatTime(occurredAt)} – ${formatTime(endAt)} · ${duration}`;
     return <CardLine icon={Clock} text={text} />;
   }
   return null;

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { formatStake } from '../../../shared/domain/stakes';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
 import { Chip, Icon, Text } from '../../../shared/ui';
 import { getStatusLabel } from '../domain/recordLabels';
 import { isOverdue } from '../domain/recordTimes';
+import { useIsRecordRowNarrow } from '../hooks/useIsRecordRowNarrow';
 import { RecordRow } from './RecordRow';
 import { OVERDUE_STYLE, RECORD_STATUS_STYLES } from './RecordStatusChip';
-
-/** On a narrower screen a chip leaves too little room for the title. */
-const MIN_WIDTH_FOR_CHIP = 350;
 
 interface RecordSummaryRowProps {
   record: RecordSummary;
@@ -21,8 +18,7 @@ interface RecordSummaryRowProps {
 /** A RecordRow with the serial number, stake and status, for lists that mix types. */
 export function RecordSummaryRow({ record, nowMs }: RecordSummaryRowProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasChip = width / fontScale >= MIN_WIDTH_FOR_CHIP;
+  const hasChip = !useIsRecordRowNarrow();
   const status = isOverdue(record, nowMs)
     ? { ...OVERDUE_STYLE, label: t('records.overdue') }
     : { ...RECORD_STATUS_STYLES[record.status], label: getStatusLabel(record.type, record.status) };

@@ -19,7 +19,7 @@ export function SupervisionCounts({
   const navigation = useNavigation();
   return (
     <Section title={t('stakeMap.page.supervision')}>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {SUPERVISION_TYPES.map(type => {
           const openCount = sumRecordCounts(counts, type, OPEN_STATUSES);
           return (
@@ -32,7 +32,7 @@ export function SupervisionCounts({
                   workItemId: workItem.id,
                 })
               }
-              className="flex-1 rounded-card border border-border bg-card py-2.5 pl-3"
+              className="grow rounded-card border border-border bg-card px-3 py-2.5"
             >
               <Text variant="heading">{sumRecordCounts(counts, type)}</Text>
               <Text variant="secondary">{t(`records.types.${type}.module`)}</Text>

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { preventLineBreaks } from '../../../shared/domain/preventLineBreaks';
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { formatRelativeDay } from '../../../shared/i18n/dateFormats';
 import {
@@ -51,10 +52,8 @@ function describeRecords(
 ): ReactNode {
   const [record] = records;
   if (record && records.length === 1) {
-    return renderSerialLine(
-      record.serialNo,
-      `${getStatusLabel(type, record.status)} · ${formatRelativeDay(record.statusChangedAt, nowMs)}`,
-    );
+    const day = preventLineBreaks(formatRelativeDay(record.statusChangedAt, nowMs));
+    return renderSerialLine(record.serialNo, `${getStatusLabel(type, record.status)} · ${day}`);
   }
   return COUNTED_STATUSES.map(status => ({
     status,
@@ -119,8 +118,8 @@ export function WorkItemStepRow({ page, step, nowMs }: WorkItemStepRowProps): Re
         {type === 'teamFirstPiece' && records.length > 0 && (
           <View className="gap-2 rounded-input bg-muted px-3 py-2.5">
             {records.map(record => (
-              <View key={record.id} className="flex-row items-center gap-2">
-                <Text variant="note" numberOfLines={1} className="flex-1">
+              <View key={record.id} className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+                <Text variant="note" numberOfLines={2} className="shrink grow">
                   {record.teamName}
                 </Text>
                 <RecordStatusChip type={type} status={record.status} />

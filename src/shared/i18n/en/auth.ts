@@ -25,7 +25,7 @@ export const auth = {
   },
   setup: {
     title: 'Welcome to Kilopost',
-    message: 'Tell the site who you are. You’re signed in as',
+    message: 'Tell the site who you are.\nYou’re signed in as',
     continue: 'Continue',
   },
   account: {

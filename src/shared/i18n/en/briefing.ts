@@ -8,7 +8,7 @@ export const briefing = {
   qualityRequirements: 'Quality requirements',
   safetyMeasures: 'Safety measures',
   addText: 'Add method, quality and safety',
-  signedCount: '{{signedCount}} signed',
+  signedCount: '{{signedCount}}\u00a0signed',
   outdatedSignature: 'Signed before the text changed',
   signatureOf: 'Signature of {{name}}',
   attendees: {

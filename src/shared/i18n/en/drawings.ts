@@ -50,7 +50,7 @@ export const drawings = {
     newRevision: 'New revision',
     adminOnly: 'Only a project admin can upload drawings.',
     choosePdf: 'Choose a PDF',
-    choosePdfHint: 'One drawing number per file, up to 50 MB',
+    choosePdfHint: 'One drawing number per file, up to 50\u00a0MB',
     checkingPdf: 'Checking the file',
     changePdf: 'Change',
     uploading: 'Uploading',

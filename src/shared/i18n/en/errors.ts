@@ -16,7 +16,8 @@ export const errors = {
   duplicate_name: 'That name is already in use on this project.',
   duplicate_project_code: 'Another project already uses this code.',
   file_invalid: 'A file is damaged or isn’t a photo or PDF.',
-  file_too_large: 'A file is too large. The limit is 2 MB for a photo and 50 MB for a PDF.',
+  file_too_large:
+    'A file is too large. The limit is 2\u00a0MB for a photo and 50\u00a0MB for a PDF.',
   forbidden: 'Your role on this project doesn’t allow this.',
   idempotency_key_reused: 'The server couldn’t match this upload. Open it and send it again.',
   internal_error: 'The server had a problem. Try again in a moment.',

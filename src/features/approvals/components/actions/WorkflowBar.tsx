@@ -8,7 +8,7 @@ import type { RequestedAction } from '../../../records';
 import type { RecordDetail } from '../../domain/recordDetail';
 import { useWorkflowButtons } from '../../hooks/useWorkflowButtons';
 
-/** Below this width, three controls fit only without their icons. */
+/** Below this width, buttons that share the bar fit only without their icons. */
 const MIN_ICON_WIDTH = 370;
 
 interface WorkflowBarProps {
@@ -23,9 +23,8 @@ export function WorkflowBar({ detail, onStart }: WorkflowBarProps): ReactElement
   const { width, fontScale } = useWindowDimensions();
   const { main, secondary, menuActions } = useWorkflowButtons(detail, onStart);
   if (!main && !secondary) return null;
-  const iconOverride = main &&
-    secondary &&
-    width / fontScale < MIN_ICON_WIDTH && { icon: undefined };
+  const isBarShared = Boolean(main && secondary) || menuActions.length > 0;
+  const iconOverride = isBarShared && width / fontScale < MIN_ICON_WIDTH && { icon: undefined };
 
   return (
     <>

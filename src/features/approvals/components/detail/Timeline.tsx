@@ -22,7 +22,7 @@ import {
 } from '../../../../shared/ui';
 import { AttachmentGallery } from '../../../attachments';
 import { getActionLabel } from '../../../records';
-import { preventLineBreaks } from '../../domain/itemTexts';
+import { preventLineBreaks } from '../../../../shared/domain/preventLineBreaks';
 import { describeNextActor, type RecordDetail } from '../../domain/recordDetail';
 import { getActionFiles } from '../../domain/submissions';
 import { getActionStyle } from '../actionStyles';

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_WIDTH_FOR_CHIP = 350;
+
+/** Whether a trailing chip would leave too little width for a RecordRow's title. */
+export function useIsRecordRowNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_WIDTH_FOR_CHIP;
+}
