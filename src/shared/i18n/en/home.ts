@@ -24,7 +24,7 @@ export const home = {
     approved: 'Approved',
     overdue: 'Overdue',
     passedFirstTime: 'Passed first time',
-    notPassedFirstTime: 'Returned or rejected',
+    notPassedFirstTime: 'Failed first time',
     noValue: '–',
     openRoute: 'Open the route',
     emptyHint: 'Figures appear once the first record is reviewed.',
