@@ -69,6 +69,17 @@ export async function up(knex: Knex): Promise<void> {
         select 'extra.endAt', 'must be after startAt'
         where target.type = 'standby'
           and (target.extra ->> 'endAt')::timestamptz <= (target.extra ->> 'startAt')::timestamptz
+        union all
+        -- Screens and PDFs present each link as what its name says, so it has to be that.
+        select 'extra.' || link.extra_key, 'must refer to ' || link.description
+        from (values
+          ('briefingRecordId', target.briefing_record_id, '{briefing}', false, 'a briefing'),
+          ('sampleRecordId', target.sample_record_id, '{firstPiece}', true, 'an approved firstPiece'),
+          ('sourceRecordId', target.source_record_id, '{patrol,standby}', false, 'a patrol or standby')
+        ) as link (extra_key, record_id, allowed_types, requires_approval, description)
+        join public.quality_records as linked on linked.id = link.record_id
+        where linked.type <> all (link.allowed_types::text[])
+          or (link.requires_approval and linked.status <> 'approved')
       ) as errors (field_path, message);
 
       if field_errors is not null then

@@ -12,7 +12,13 @@ import { createApiError } from '../errors';
 import type { Call, Handlers, WithDefaults } from '../operations';
 import { getNextVersion, listRows, saveRow } from '../rows';
 import { listRecordAttachments, submitFiles } from './recordFiles';
-import { checkActionRules, checkActor, hasFailedTestItem, requireNextStatus } from './recordRules';
+import {
+  checkActionRules,
+  checkActor,
+  checkLinks,
+  hasFailedTestItem,
+  requireNextStatus,
+} from './recordRules';
 import { requireRecord } from './records';
 
 type ActionCall = Call<WithDefaults<ApiSchemas['ActionInput']>>;
@@ -85,6 +91,7 @@ function applyAction(call: ActionCall, action: RequestedAction): QualityRecord {
   }
   const status = requireNextStatus(call, record, action);
   checkActionRules(record, action, comment);
+  if (action === 'submit') checkLinks(call.state.record, record);
   const attachmentIds = submitActionFiles(call, action);
 
   const timelineEntry: ApprovalAction = {

@@ -64,6 +64,21 @@ function checkSubmission({ type, extra }: QualityRecord): void {
   }
 }
 
+const LINK_RULES: Record<string, (linked: QualityRecord) => boolean> = {
+  briefingRecordId: ({ type }) => type === 'briefing',
+  sampleRecordId: ({ type, status }) => type === 'firstPiece' && status === 'approved',
+  sourceRecordId: ({ type }) => type === 'patrol' || type === 'standby',
+};
+
+export function checkLinks(records: Map<string, QualityRecord>, { extra }: QualityRecord): void {
+  for (const [key, value] of Object.entries(extra)) {
+    const linkedRecord = records.get(String(value));
+    if (linkedRecord && LINK_RULES[key]?.(linkedRecord) === false) {
+      throw createFieldError(`extra.${key}`, 'must refer to a record of another type or status');
+    }
+  }
+}
+
 function checkApproval(record: QualityRecord, commentLength: number): void {
   const hasPhoto = record.attachments.some(({ kind, isRemoved }) => kind === 'photo' && !isRemoved);
   if (record.type === 'concealedWork' && !hasPhoto) throw createApiError('photo_required');
