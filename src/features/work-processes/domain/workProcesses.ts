@@ -11,7 +11,7 @@ export function canEditWorkProcesses({ role, archived }: RoadProject): boolean {
   return !archived && (role === 'admin' || role === 'supervisor');
 }
 
-/** `5 checkpoints · 4 measured items` */
+/** `5 inspection points · 4 measured items` */
 export function describeProcess({ checkpoints, measurements }: ProcessContent): string {
   return [
     t('workProcesses.checkpointCount', { count: checkpoints.length }),

@@ -58,7 +58,7 @@ describe('adding a process', () => {
     await openEditor();
 
     await typeInto('Process name', 'Kerbs');
-    await typeInto('Checkpoint 1', 'Bed is firm\r\nJoints are filled\n');
+    await typeInto('Inspection point 1', 'Bed is firm\r\nJoints are filled\n');
     await pressButton('Save');
 
     expect(listServerProcesses()).toMatchObject([

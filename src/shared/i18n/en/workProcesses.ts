@@ -5,8 +5,8 @@ export const workProcesses = {
   field: 'Work process',
   processCount_one: '{{count}} process',
   processCount_other: '{{count}} processes',
-  checkpointCount_one: '{{count}} checkpoint',
-  checkpointCount_other: '{{count}} checkpoints',
+  checkpointCount_one: '{{count}} inspection point',
+  checkpointCount_other: '{{count}} inspection points',
   measurementCount_one: '{{count}}\u00a0measured item',
   measurementCount_other: '{{count}}\u00a0measured items',
   search: 'Search processes',
@@ -49,9 +49,9 @@ export const workProcesses = {
   checkpoints: {
     title: 'Checklist',
     hint: 'Each is marked pass, fail or not applicable on site.',
-    add: 'Add a checkpoint',
-    row: 'Checkpoint {{number}}',
-    remove: 'Remove checkpoint {{number}}',
+    add: 'Add an inspection point',
+    row: 'Inspection point {{number}}',
+    remove: 'Remove inspection point {{number}}',
   },
   parameterNames: {
     title: 'Method parameters',
