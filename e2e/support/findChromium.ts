@@ -8,7 +8,7 @@ const MACOS_PATHS = [
 ];
 
 export function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = COMMAND_NAMES.flatMap(name =>
     directories.map(directory => path.join(directory, name)),
   );
