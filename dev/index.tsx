@@ -8,6 +8,7 @@ import { signInWithoutCode } from './devApi';
 import { loadFonts } from './loadFonts';
 import { PreviewShell } from './panel/PreviewShell';
 import { createBrowserServices } from './services/createBrowserServices';
+import { simulateFontScale } from './simulateFontScale';
 import { SIGN_IN_PARAMETER } from './testLogins';
 
 const MIN_WIDTH_FOR_PANEL = 900;
@@ -27,6 +28,7 @@ async function startPreview(): Promise<void> {
     registerRootComponent(PreviewShell);
     return;
   }
+  simulateFontScale();
   const services = createBrowserServices();
   registerRootComponent(() => <App services={services} />);
 }

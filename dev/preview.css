@@ -7,3 +7,8 @@ textarea {
 div:has(> input[role='switch']:checked) > div:last-of-type {
   background-color: white !important;
 }
+
+/* Initials and column headings set allowFontScaling={false}, which leaves no mark in the DOM. */
+[aria-hidden='true'] > [dir] {
+  --font-scale: 1;
+}

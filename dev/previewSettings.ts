@@ -1,11 +1,13 @@
 const STORAGE_KEY = 'previewSettings';
 
-/** What the panel simulates. The app's frame reads it from localStorage. */
+/** What the panel and the end-to-end tests simulate. The app's frame reads it from localStorage. */
 export interface PreviewSettings {
   apiUrl: string;
   isOffline: boolean;
   isCameraDenied: boolean;
   isLocationDenied: boolean;
+  isDatabaseFailing: boolean;
+  hasLargeText: boolean;
 }
 
 const DEFAULT_SETTINGS: PreviewSettings = {
@@ -13,6 +15,8 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   isOffline: false,
   isCameraDenied: false,
   isLocationDenied: false,
+  isDatabaseFailing: false,
+  hasLargeText: false,
 };
 
 function readStoredSettings(): Partial<PreviewSettings> {

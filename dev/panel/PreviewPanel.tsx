@@ -1,3 +1,4 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mail from 'lucide-react-native/icons/mail';
@@ -23,6 +24,7 @@ const SWITCHES = [
   { key: 'isOffline', title: 'No signal', icon: CloudOff },
   { key: 'isCameraDenied', title: 'Deny the camera', icon: CameraOff },
   { key: 'isLocationDenied', title: 'Deny location', icon: MapPinOff },
+  { key: 'hasLargeText', title: 'Large text', icon: ALargeSmall },
 ] as const;
 
 interface PreviewPanelProps {

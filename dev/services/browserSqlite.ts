@@ -3,6 +3,7 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { SqliteClient } from '../../src/shared/application/ports/SqliteClient';
+import { readPreviewSettings } from '../previewSettings';
 import { createSqlJsClient } from './createSqlJsClient';
 
 const PERSIST_DELAY_MS = 100;
@@ -25,9 +26,18 @@ async function loadClient(name: string): Promise<SqliteClient> {
   });
 }
 
+function addSimulatedFailure(client: SqliteClient): SqliteClient {
+  return {
+    prepareSync(sql) {
+      if (readPreviewSettings().isDatabaseFailing) throw new Error('SQLITE_IOERR: disk I/O error');
+      return client.prepareSync(sql);
+    },
+  };
+}
+
 /** SQLite in memory, copied to IndexedDB shortly after each write. */
 export function openBrowserSqliteClient(name: string): Promise<SqliteClient> {
-  const client = clientsByName.get(name) ?? loadClient(name);
+  const client = clientsByName.get(name) ?? loadClient(name).then(addSimulatedFailure);
   clientsByName.set(name, client);
   return client;
 }
