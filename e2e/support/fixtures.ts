@@ -1,4 +1,9 @@
-import { type BrowserContext, expect, test as baseTest } from '@playwright/test';
+import {
+  type BrowserContext,
+  type ConsoleMessage,
+  expect,
+  test as baseTest,
+} from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import { SIGN_IN_PARAMETER } from '../../dev/testLogins';
@@ -6,6 +11,21 @@ import { en } from '../../src/shared/i18n/en';
 import { zh } from '../../src/shared/i18n/zh';
 import { captureScreen } from './captureScreen';
 import { Phone } from './Phone';
+
+/** Console warnings and errors that the app does not cause. Any other one fails the test. */
+const IGNORED_CONSOLE_MESSAGES = [
+  // Chromium logs each refused or aborted request, which the app handles.
+  'Failed to load resource',
+  // react-native-web, about a prop that React Navigation passes.
+  'props.pointerEvents is deprecated',
+];
+
+function isConsoleProblem(message: ConsoleMessage) {
+  return (
+    ['warning', 'error'].includes(message.type()) &&
+    !IGNORED_CONSOLE_MESSAGES.some(prefix => message.text().startsWith(prefix))
+  );
+}
 
 interface Fixtures {
   language: 'en' | 'zh';
@@ -33,6 +53,7 @@ export const test = baseTest.extend<Fixtures>({
   openPhone: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
+    const consoleProblems: string[] = [];
     await use(async email => {
       const context = await browser.newContext();
       contexts.push(context);
@@ -41,18 +62,17 @@ export const test = baseTest.extend<Fixtures>({
       const page = await context.newPage();
       page.on('pageerror', error => uncaughtErrors.push(error));
       page.on('console', message => {
-        const isNetworkError = message.text().startsWith('Failed to load resource');
-        if (message.type() === 'error' && !isNetworkError) console.error(message.text());
+        if (isConsoleProblem(message)) consoleProblems.push(message.text());
       });
       await page.goto(email ? `/?${new URLSearchParams({ [SIGN_IN_PARAMETER]: email })}` : '/');
       return new Phone(page);
     });
     await Promise.all(contexts.map(context => context.close()));
-    expect(uncaughtErrors).toEqual([]);
+    expect(uncaughtErrors, 'uncaught errors').toEqual([]);
+    expect(consoleProblems, 'console warnings and errors').toEqual([]);
   },
 
-  captureScreen: ({ language }, use) =>
-    use((phone, name) => captureScreen(phone.page, name, language)),
+  captureScreen: ({ language }, use) => use((phone, name) => captureScreen(phone, name, language)),
 });
 
 export { expect };
