@@ -8,12 +8,13 @@ import type { ProjectFixture } from './projectFixture';
 
 const PHOTO_PATH = path.join(__dirname, '../../dev/photos/embankment.jpg');
 
-async function uploadPhoto(author: ApiUser, record: QualityRecord) {
+async function uploadPhoto(author: ApiUser, record: QualityRecord, caption: string) {
   const body = new FormData();
   body.append('id', randomUUID());
   body.append('projectId', record.projectId);
   body.append('recordId', record.id);
   body.append('kind', 'photo');
+  body.append('caption', caption);
   body.append('file', await openAsBlob(PHOTO_PATH));
   return author.sendRequest<StoredAttachment>('POST', '/attachments', body);
 }
@@ -34,8 +35,9 @@ export async function createSubmittedRecord(
   {
     author = contractor,
     photoCount = 0,
+    caption = '',
     ...fields
-  }: Partial<RecordInput> & { author?: ApiUser; photoCount?: number } = {},
+  }: Partial<RecordInput> & { author?: ApiUser; photoCount?: number; caption?: string } = {},
 ) {
   const body = {
     type: 'firstPiece',
@@ -48,6 +50,6 @@ export async function createSubmittedRecord(
     ...fields,
   } as RecordInput;
   const draft = await author.saveResource('records', body);
-  for (let index = 0; index < photoCount; index++) await uploadPhoto(author, draft);
+  for (let index = 0; index < photoCount; index++) await uploadPhoto(author, draft, caption);
   return applyAction(author, draft, 'submit');
 }
