@@ -9,23 +9,35 @@ import Route from 'lucide-react-native/icons/route';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTodoTabBadge, HomeScreen, TodoScreen } from '../../features/project-home';
 import { DrawingsScreen } from '../../features/drawings';
 import { ProfileScreen } from '../../features/profile';
+import { HomeScreen, TodoScreen, useTodoCount } from '../../features/project-home';
 import { RouteScreen } from '../../features/stake-map';
 import type { ProjectTabParams } from '../../shared/navigation/routes';
-import { type IconSource, usePalette } from '../../shared/ui';
+import { formatBadgeCount, type IconSource, usePalette } from '../../shared/ui';
 
 const TAB_BAR_HEIGHT = 58;
+const BADGE_STYLE: TextStyle = {
+  top: -2,
+  end: -9,
+  height: 16,
+  minWidth: 16,
+  fontSize: 10,
+  fontWeight: '600',
+  lineHeight: 16,
+};
 
 const Tabs = createBottomTabNavigator<ProjectTabParams>();
 
-function createTabOptions(title: string, Glyph: IconSource): BottomTabNavigationOptions {
+function createTabOptions(title: string, Glyph: IconSource, count = 0): BottomTabNavigationOptions {
+  const badge = count > 0 ? formatBadgeCount(count) : undefined;
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    tabBarAccessibilityLabel: badge ? `${badge} ${title}` : title,
+    tabBarBadge: badge,
     tabBarIcon: ({ color }) => <Glyph size={22} color={color} />,
   };
 }
@@ -34,13 +46,14 @@ export function ProjectTabs(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const todoBadge = useTodoTabBadge();
+  const todoCount = useTodoCount();
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
         // The bar's height is fixed, so Android's large text would clip the five labels.
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: BADGE_STYLE,
         tabBarInactiveTintColor: palette['muted-foreground'],
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
@@ -55,7 +68,7 @@ export function ProjectTabs(): ReactElement {
       <Tabs.Screen
         name="Todo"
         component={TodoScreen}
-        options={{ ...createTabOptions(t('common.tabs.todo'), ListTodo), ...todoBadge }}
+        options={createTabOptions(t('common.tabs.todo'), ListTodo, todoCount)}
       />
       <Tabs.Screen
         name="Route"

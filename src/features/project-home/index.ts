@@ -1,5 +1,5 @@
 export { PhotoPrefetchEffect } from './components/PhotoPrefetchEffect';
-export { useTodoTabBadge } from './hooks/useTodoTabBadge';
+export { useTodoCount } from './hooks/useTodoCount';
 export { HomeScreen } from './screens/HomeScreen';
 export { ProjectListScreen } from './screens/ProjectListScreen';
 export { SummaryRecordsScreen } from './screens/SummaryRecordsScreen';

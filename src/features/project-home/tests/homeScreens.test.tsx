@@ -77,7 +77,7 @@ describe('Home', () => {
       projectId: fixture.projectId,
     });
 
-    expect(screen.getByLabelText('1 to-do')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 To-do')).toBeOnTheScreen();
   });
 
   it('does not say that nothing waits before the project has downloaded', async () => {

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useWindowLayout } from '../layout/useWindowLayout';
 import { Icon, type IconSource } from '../primitives/Icon';
 import { Spinner } from '../primitives/Spinner';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { ColorName } from '../theme/tokens';
+
+/** With large text on a phone, the label needs the icon's space. */
+const MIN_SCALED_WIDTH_FOR_ICON = 300;
 
 export type ButtonVariant = 'primary' | 'secondary' | 'destructive';
 
@@ -37,6 +41,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { color, className: variantClassName } = VARIANTS[variant];
+  const hasIcon = useWindowLayout().scaledWidth >= MIN_SCALED_WIDTH_FOR_ICON && icon !== undefined;
   return (
     <Touchable
       aria-label={label}
@@ -45,7 +50,7 @@ export function Button({
       onPress={() => onPress()}
       className={`min-h-button flex-row items-center justify-center gap-2 rounded-button px-4 py-2 ${variantClassName} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
-      {isLoading ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} />}
+      {isLoading ? <Spinner color={color} /> : hasIcon && <Icon icon={icon} color={color} />}
       <Text variant="cardTitle" color={color} className="shrink text-center">
         {label}
       </Text>

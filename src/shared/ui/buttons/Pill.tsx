@@ -26,10 +26,10 @@ export function Pill({
     <Touchable
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
-      className="min-h-touch justify-center"
+      className="min-h-touch min-w-touch justify-center"
     >
       <View
-        className={`min-h-9 max-w-56 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+        className={`min-h-9 max-w-56 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
       >
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} className="shrink">
@@ -53,7 +53,7 @@ export function PillRow({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-gutter"
+        contentContainerClassName="gap-2 px-gutter pb-1"
       >
         {children}
       </ScrollView>

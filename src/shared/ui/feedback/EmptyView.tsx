@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button, type ButtonAction, type ButtonVariant } from '../buttons/Button';
 import { TextButton } from '../buttons/TextButton';
+import { useWindowLayout } from '../layout/useWindowLayout';
 import type { IconSource } from '../primitives/Icon';
-import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
-import { usePalette } from '../theme/themeContext';
 import type { Tone } from '../theme/tokens';
-
-const HALO_ALPHA_HEX = '73';
+import { EmptyIllustration } from './EmptyIllustration';
 
 interface EmptyViewProps {
   icon: IconSource;
@@ -29,16 +27,18 @@ export function EmptyView({
   action,
   secondaryAction,
 }: EmptyViewProps): ReactElement {
-  const palette = usePalette();
+  const { isShort } = useWindowLayout();
   return (
-    <View className="grow items-center justify-center px-8 pb-16 pt-8">
-      <View
-        className="mb-5 h-36 w-36 items-center justify-center rounded-full"
-        style={{ backgroundColor: palette[`${tone}-fill`] + HALO_ALPHA_HEX }}
-      >
-        <IconTile icon={icon} tone={tone} shape="hero" />
-      </View>
-      <Text variant="heading" className="text-center">
+    <ScrollView
+      // A hardware keyboard can then scroll content that has no controls.
+      tabIndex={0}
+      // Inside a list the content always fits, and a drag must reach the list's refresh control.
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={`grow items-center justify-center px-8 ${isShort ? 'py-6' : 'pb-16 pt-8'}`}
+    >
+      {!isShort && <EmptyIllustration icon={icon} tone={tone} />}
+      <Text variant="heading" className={`text-center ${isShort ? '' : 'mt-5'}`}>
         {title}
       </Text>
       <Text color="muted-foreground" className="mt-1.5 max-w-80 text-center">
@@ -46,6 +46,6 @@ export function EmptyView({
       </Text>
       {action && <Button {...action} className="mt-5 min-w-36" />}
       {secondaryAction && <TextButton {...secondaryAction} className="mt-2" />}
-    </View>
+    </ScrollView>
   );
 }

@@ -1,9 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -13,17 +12,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequiredContext } from '../../application/useRequiredContext';
 import { describeError } from '../../i18n/describeError';
-import { Icon } from '../primitives/Icon';
-import { Text } from '../primitives/Text';
-import { GAP } from '../theme/tokens';
+import { Toast } from './Toast';
+import { findActiveHost, type ToastHost, ToastHostContext, type ToastMessage } from './toastHosts';
 
 const SUCCESS_DURATION_MS = 2_500;
 const ERROR_DURATION_MS = 6_000;
-
-interface ToastMessage {
-  text: string;
-  isError: boolean;
-}
 
 interface Toaster {
   showSuccess: (text: string) => void;
@@ -36,44 +29,43 @@ export function useToast(): Toaster {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-/** Shows one toast at a time. It spans the header between its buttons, covering the title. */
+/** Shows one toast at a time: above an open sheet, in the screen's header, or else at the top. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
+  const [hosts, setHosts] = useState<ToastHost[]>([]);
   const [message, setMessage] = useState<ToastMessage | null>(null);
   const toaster = useMemo<Toaster>(
     () => ({
-      showSuccess: text => setMessage({ text, isError: false }),
-      showError: error => setMessage({ text: describeError(error), isError: true }),
+      showSuccess: text => setMessage({ text, isError: false, isVisible: true }),
+      showError: error =>
+        setMessage({ text: describeError(error), isError: true, isVisible: true }),
     }),
     [],
   );
 
+  const addHost = useCallback((host: ToastHost) => {
+    setHosts(current => [...current, host]);
+    return () => setHosts(current => current.filter(other => other !== host));
+  }, []);
+
   useEffect(() => {
-    if (!message) return undefined;
+    if (!message?.isVisible) return undefined;
     AccessibilityInfo.announceForAccessibility(message.text);
     const durationMs = message.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS;
-    const timer = setTimeout(() => setMessage(null), durationMs);
+    const timer = setTimeout(() => setMessage({ ...message, isVisible: false }), durationMs);
     return () => clearTimeout(timer);
   }, [message]);
 
+  const activeHostId = findActiveHost(hosts)?.id;
   return (
     <ToastContext value={toaster}>
-      {children}
-      {message && (
-        <View className="pointer-events-none absolute inset-x-12" style={{ top: insets.top + GAP }}>
-          <View
-            role="status"
-            className="min-h-touch flex-row items-center justify-center gap-2 rounded-card border border-summary-track bg-summary px-4 py-2.5"
-          >
-            <Icon
-              icon={message.isError ? CircleAlert : CircleCheck}
-              size={18}
-              color={message.isError ? 'red-solid' : 'green-solid'}
-            />
-            <Text variant="label" color="on-primary" className="shrink">
-              {message.text}
-            </Text>
-          </View>
+      <ToastHostContext value={{ message, activeHostId, addHost }}>{children}</ToastHostContext>
+      {message && !activeHostId && (
+        <View
+          className="pointer-events-none absolute inset-x-14 pt-2.5"
+          style={{ top: insets.top }}
+        >
+          <Toast message={message} />
         </View>
       )}
     </ToastContext>

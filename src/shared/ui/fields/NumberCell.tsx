@@ -18,7 +18,7 @@ interface NumberCellProps extends Omit<TextInputProps, 'style' | 'className'> {
 function getBorderClassName({ value, isActive, hasError }: NumberCellProps): string {
   if (hasError) return 'border-solid border-red-solid';
   if (isActive) return 'border-solid border-blue-solid';
-  return value === '' ? 'border-dashed border-gray-solid' : 'border-solid border-transparent';
+  return value === '' ? 'border-dashed border-control-border' : 'border-solid border-transparent';
 }
 
 /** A compact input for one number of a grid. Its return key keeps the keyboard open. */

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { InputKey } from './InputKey';
 import { TextBox } from './TextBox';
 
@@ -22,6 +23,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       role="searchbox"
       icon={Search}
       placeholder={props.label}
+      // SQLite refuses the query for a pasted page of text.
+      maxLength={MAX_NAME_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

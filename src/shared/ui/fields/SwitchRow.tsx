@@ -23,7 +23,8 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          trackColor={{ false: palette['gray-solid'], true: palette.primary }}
+          trackColor={{ false: palette['control-border'], true: palette.primary }}
+          ios_backgroundColor={palette['control-border']}
           thumbColor={palette['on-primary']}
         />
       }

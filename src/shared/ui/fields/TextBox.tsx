@@ -34,7 +34,15 @@ export function TextBox({
   const colorScheme = useActiveColorScheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View className={getInputBoxClassName(hasError, isFocused)}>
+    <View
+      className={getInputBoxClassName(hasError, isFocused)}
+      style={
+        isFocused && [
+          styles.focusRing,
+          { outlineColor: palette[hasError ? 'red-fill' : 'blue-fill'] },
+        ]
+      }
+    >
       {icon && <Icon icon={icon} size={18} color="muted-foreground" />}
       <TextInput
         aria-label={label}
@@ -61,5 +69,7 @@ export function TextBox({
   );
 }
 
-// The border of the box shows the focus.
-const styles = StyleSheet.create({ input: { outlineStyle: 'solid', outlineWidth: 0 } });
+const styles = StyleSheet.create({
+  focusRing: { outlineStyle: 'solid', outlineWidth: 3 },
+  input: { outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -12,6 +12,7 @@ import { type ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import { useServices } from '../../application/servicesContext';
 import { ErrorViewRegistryContext } from '../fields/errorViewRegistry';
+import { useScrollDivider } from '../layout/useScrollDivider';
 import { GUTTER } from '../theme/tokens';
 
 interface FormScrollViewProps extends Pick<ScrollViewProps, 'onScroll'> {
@@ -36,6 +37,7 @@ export function FormScrollView({
   const scrollViewRef = ref ?? ownRef;
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
+  const dividerProps = useScrollDivider(onScroll);
 
   const scrollToFirstError = useEffectEvent(async () => {
     const content = contentRef.current;
@@ -52,8 +54,7 @@ export function FormScrollView({
     <views.KeyboardAwareScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
-      onScroll={onScroll}
+      {...dividerProps}
     >
       <View ref={contentRef} collapsable={false} className="gap-4 px-gutter pb-6 pt-2">
         <ErrorViewRegistryContext value={errorViews}>{children}</ErrorViewRegistryContext>

@@ -7,6 +7,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../primitives/Text';
+import { HeaderTitleArea } from './HeaderTitleArea';
+import { useWindowLayout } from './useWindowLayout';
 
 interface ScreenHeaderProps {
   title: string;
@@ -26,10 +28,13 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasLargeText } = useWindowLayout();
   const isPage = variant === 'page';
+  // An editor's header stays low, since the keyboard leaves little of the window.
+  const subtitleLineCount = hasLargeText && variant !== 'editor' ? 2 : 1;
   return (
     <View
-      className={`min-h-16 flex-row items-center gap-1 pb-2 pr-3 pt-3 ${isPage ? 'pl-gutter' : 'pl-2'}`}
+      className={`min-h-16 flex-row items-center gap-1 pb-2 pt-3 ${isPage ? 'pl-gutter' : 'pl-2'} ${children ? 'pr-3' : 'pr-gutter'}`}
     >
       {variant === 'detail' && (
         <IconButton
@@ -42,16 +47,20 @@ export function ScreenHeader({
       {variant === 'editor' && (
         <IconButton icon={X} iconSize={24} label={t('common.close')} onPress={navigation.goBack} />
       )}
-      <View className="flex-1">
-        <Text role="heading" variant={isPage ? 'title' : 'heading'} numberOfLines={1}>
+      <HeaderTitleArea>
+        <Text
+          role="heading"
+          variant={isPage && !hasLargeText ? 'title' : 'heading'}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </HeaderTitleArea>
       {children}
     </View>
   );

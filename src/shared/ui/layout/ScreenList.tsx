@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { GUTTER } from '../theme/tokens';
 import { useScrollBottomPadding } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollDivider } from './useScrollDivider';
 
-interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'style'> {
   onRefresh?: () => Promise<unknown>;
   hasFloatingButton?: boolean;
   /** False for rows that join into one card through CardSegment. */
@@ -22,10 +23,12 @@ export function ScreenList<Item>({
   onRefresh,
   hasFloatingButton = false,
   hasGaps = true,
+  onScroll,
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
   const paddingBottom = useScrollBottomPadding(hasFloatingButton);
   const refreshControl = useRefreshControl(onRefresh);
+  const dividerProps = useScrollDivider(onScroll);
   return (
     <FlashList
       // A hardware keyboard can then scroll content that has no controls.
@@ -37,6 +40,7 @@ export function ScreenList<Item>({
       refreshControl={refreshControl}
       ItemSeparatorComponent={hasGaps ? Gap : undefined}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom }}
+      {...dividerProps}
       {...listProps}
     />
   );

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { GAP, GUTTER } from '../theme/tokens';
 import { useScrollBottomPadding } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollDivider } from './useScrollDivider';
 
 interface ScreenScrollViewProps {
   children: ReactNode;
@@ -21,6 +22,7 @@ export function ScreenScrollView({
 }: ScreenScrollViewProps): ReactElement {
   const paddingBottom = useScrollBottomPadding(hasFloatingButton);
   const refreshControl = useRefreshControl(onRefresh);
+  const dividerProps = useScrollDivider();
   return (
     <ScrollView
       ref={ref}
@@ -35,6 +37,7 @@ export function ScreenScrollView({
         paddingTop: 4,
         paddingBottom,
       }}
+      {...dividerProps}
     >
       {children}
     </ScrollView>

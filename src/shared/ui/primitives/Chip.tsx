@@ -17,11 +17,11 @@ export function Chip({ label, tone = 'gray', icon }: ChipProps): ReactElement {
   const palette = usePalette();
   return (
     <View
-      className="flex-row items-center gap-1 rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
       style={{ backgroundColor: palette[`${tone}-fill`] }}
     >
       {icon && <Icon icon={icon} size={13} color={tone} />}
-      <Text variant="captionStrong" color={tone} numberOfLines={1}>
+      <Text variant="captionStrong" color={tone} numberOfLines={1} className="shrink">
         {label}
       </Text>
     </View>

@@ -41,11 +41,20 @@ export function ChoiceRow({
         <Text variant="bodyMedium">{choice.label}</Text>
         {choice.description ? <Text variant="secondary">{choice.description}</Text> : null}
       </View>
-      <View
-        className={`h-6 w-6 items-center justify-center ${role === 'radio' ? 'rounded-full' : 'rounded-md'} ${isSelected ? 'bg-primary' : 'border-2 border-gray-solid'}`}
-      >
-        {isSelected && <Icon icon={Check} size={15} color="on-primary" />}
-      </View>
+      <ChoiceMark role={role} isSelected={isSelected} />
     </Touchable>
+  );
+}
+
+export function ChoiceMark({
+  isSelected,
+  role = 'radio',
+}: Pick<ChoiceRowProps, 'isSelected' | 'role'>): ReactElement {
+  return (
+    <View
+      className={`h-6 w-6 items-center justify-center ${role === 'radio' ? 'rounded-full' : 'rounded-md'} ${isSelected ? 'bg-primary' : 'border-[1.5px] border-control-border'}`}
+    >
+      {isSelected && <Icon icon={Check} size={15} color="on-primary" />}
+    </View>
   );
 }

@@ -12,6 +12,7 @@ export const PALETTES: Record<ColorScheme, Palette> = colors;
 // For props that take no class name. tailwind.config.js has the same sizes as classes.
 export const GUTTER = 20;
 export const GAP = 12;
+export const MAX_CONTENT_WIDTH = 720;
 export const SANS_FONT_FAMILY = 'Inter';
 export const MONO_FONT_FAMILY = 'JetBrains Mono';
 

@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Animated, Easing, Keyboard } from 'react-native';
+import { Animated } from 'react-native';
 
-const TRANSITION_MS = 180;
+import { createTransition } from './createTransition';
 
-interface SheetTransition {
+interface Presence {
   isMounted: boolean;
-  /** 0 when closed and 1 when open. */
+  /** 0 when hidden and 1 when shown. */
   progress: Animated.Value;
 }
 
-/** Keeps a sheet mounted through its exit animation, and calls `onHidden` after it unmounts. */
-export function useSheetTransition(isVisible: boolean, onHidden?: () => void): SheetTransition {
+/** Keeps a view mounted through its exit animation, and calls `onHidden` after it unmounts. */
+export function usePresence(isVisible: boolean, onHidden?: () => void): Presence {
   const [progress] = useState(() => new Animated.Value(0));
   const [isMounted, setIsMounted] = useState(isVisible);
   const wasMounted = useRef(false);
@@ -20,17 +20,11 @@ export function useSheetTransition(isVisible: boolean, onHidden?: () => void): S
 
   useEffect(() => {
     if (!isMounted) return undefined;
-    const animation = Animated.timing(progress, {
-      toValue: isVisible ? 1 : 0,
-      duration: TRANSITION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
-    });
-    animation.start(({ finished }) => {
+    const transition = createTransition(progress, isVisible ? 1 : 0);
+    transition.start(({ finished }) => {
       if (finished && !isVisible) setIsMounted(false);
     });
-    if (!isVisible) Keyboard.dismiss();
-    return () => animation.stop();
+    return () => transition.stop();
   }, [isMounted, isVisible, progress]);
 
   useEffect(() => {

@@ -1,0 +1,5 @@
+import { useTodoQuery } from './useTodoQuery';
+
+export function useTodoCount(): number {
+  return useTodoQuery().data?.items.length ?? 0;
+}

@@ -1,0 +1,16 @@
+import { Animated, Easing, Platform } from 'react-native';
+
+const TRANSITION_MS = 180;
+
+/** Returns the kit's standard animation of `value`, which a phone runs on its UI thread. */
+export function createTransition(
+  value: Animated.Value,
+  toValue: number,
+): Animated.CompositeAnimation {
+  return Animated.timing(value, {
+    toValue,
+    duration: TRANSITION_MS,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: Platform.OS !== 'web',
+  });
+}
