@@ -13,7 +13,9 @@ export type CellValue = string | number | boolean | Date | null;
 
 export interface Sheet {
   name: string;
+  isHidden: boolean;
   rows: CellValue[][];
+  hiddenRowNumbers: Set<number>;
   /** The last row number of each merged range, by the address of its first cell. */
   mergedRanges: Map<string, number>;
 }

@@ -56,5 +56,5 @@ export function readCsv(bytes: Buffer): Sheet {
   if (rows.length > MAX_CSV_ROW_COUNT) {
     throw createFileError('too_many_rows');
   }
-  return { name: '', rows, mergedRanges: new Map() };
+  return { name: '', isHidden: false, rows, hiddenRowNumbers: new Set(), mergedRanges: new Map() };
 }

@@ -39,10 +39,25 @@ export async function importFile(request: ImportRequest): Promise<ImportReport> 
       }
       return plannedNodes.map(({ node }) => node);
     });
-    return { isApplied: !isDryRun, nodes, ignoredHeaders: table.ignoredHeaders, errors: [] };
+    const { ignoredHeaders, ignoredSheetNames, hiddenRowNumbers } = table;
+    return {
+      isApplied: !isDryRun,
+      nodes,
+      ignoredHeaders,
+      ignoredSheetNames,
+      hiddenRowNumbers,
+      errors: [],
+    };
   } catch (error) {
     if (error instanceof InvalidFileError) {
-      return { isApplied: false, nodes: [], ignoredHeaders: [], errors: error.errors };
+      return {
+        isApplied: false,
+        nodes: [],
+        ignoredHeaders: [],
+        ignoredSheetNames: [],
+        hiddenRowNumbers: [],
+        errors: error.errors,
+      };
     }
     throw error;
   }

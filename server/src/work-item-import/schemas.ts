@@ -76,6 +76,12 @@ export const importReportSchema = z
     isApplied: z.boolean().meta({ description: 'False for a dry run and when there are errors.' }),
     nodes: z.array(importNodeSchema).meta({ description: 'In pre-order. Empty with errors.' }),
     ignoredHeaders: z.array(z.string()),
+    ignoredSheetNames: z.array(z.string()).meta({
+      description: 'The sheets that have content and were not read: hidden, or without work items.',
+    }),
+    hiddenRowNumbers: z.array(z.int()).meta({
+      description: 'The rows that were read although they are hidden, filtered out or collapsed.',
+    }),
     errors: z.array(importErrorSchema),
   })
   .meta({ id: 'ImportReport' });

@@ -20,11 +20,16 @@ const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const FOOTER_LABEL =
   /^((编制|制表|复核|审核|审批|批准)人?|日期|备?注|说明|(prepared|checked|approved) by|date|notes?) ?[:：]/i;
 
-export interface Table {
+interface SheetTable {
   sheetName: string;
   rows: Row[];
+  hiddenRowNumbers: number[];
   ignoredHeaders: string[];
   errors: ImportError[];
+}
+
+export interface Table extends SheetTable {
+  ignoredSheetNames: string[];
 }
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
@@ -67,14 +72,21 @@ function isDataRow(row: Row): boolean {
   return texts.some(text => !FOOTER_LABEL.test(text)) && !isSubheader && !isHeaderRow(texts);
 }
 
-function readSheetTable({ name, rows, mergedRanges }: Sheet): Table | null {
+/** Reads hidden rows too, as saving the sheet as CSV does: a filter or a collapsed group is a view. */
+function readSheetTable({ name, rows, hiddenRowNumbers, mergedRanges }: Sheet): SheetTable | null {
   const headerIndex = rows.slice(0, MAX_HEADER_ROW_NUMBER).findIndex(isHeaderRow);
   if (headerIndex < 0) {
     return null;
   }
   const header = readHeader(rows, headerIndex);
   const { ignoredHeaders } = header;
-  const table: Table = { sheetName: name, rows: [], ignoredHeaders, errors: [] };
+  const table: SheetTable = {
+    sheetName: name,
+    rows: [],
+    hiddenRowNumbers: [],
+    ignoredHeaders,
+    errors: [],
+  };
   const titleKeys = new Set(
     rows
       .slice(0, headerIndex)
@@ -82,9 +94,13 @@ function readSheetTable({ name, rows, mergedRanges }: Sheet): Table | null {
   );
   const rowResolver = new RowResolver(mergedRanges);
   for (let rowIndex = headerIndex + 1; rowIndex < rows.length; rowIndex++) {
-    const row = readRow(rows[rowIndex] ?? [], rowIndex + 1, header, table.errors);
+    const rowNumber = rowIndex + 1;
+    const row = readRow(rows[rowIndex] ?? [], rowNumber, header, table.errors);
     if (isDataRow(row)) {
-      table.rows.push(rowResolver.resolveRow(row, rowIndex + 1));
+      table.rows.push(rowResolver.resolveRow(row, rowNumber));
+      if (hiddenRowNumbers.has(rowNumber)) {
+        table.hiddenRowNumbers.push(rowNumber);
+      }
     } else if (row.unit) {
       // This is a repeated header, and the title rows repeat directly above it.
       table.rows.length = table.rows.findLastIndex(other => !titleKeys.has(getRowKey(other))) + 1;
@@ -96,9 +112,16 @@ function readSheetTable({ name, rows, mergedRanges }: Sheet): Table | null {
   return table;
 }
 
-/** Returns the one table of an XLSX or CSV file, or throws an InvalidFileError. */
+function hasContent({ rows }: Sheet): boolean {
+  return rows.some(row => row.some(value => getCellText(value) !== ''));
+}
+
+/** Returns the one visible table of an XLSX or CSV file, or throws an InvalidFileError. */
 export async function readTable(bytes: Buffer): Promise<Table> {
-  const tables = (await readSheets(bytes)).flatMap(sheet => readSheetTable(sheet) ?? []);
+  const sheets = await readSheets(bytes);
+  const tables = sheets
+    .filter(sheet => !sheet.isHidden)
+    .flatMap(sheet => readSheetTable(sheet) ?? []);
   const filledTables = tables.filter(({ rows }) => rows.length > 0);
   const [table] = filledTables;
   if (!table) {
@@ -108,5 +131,6 @@ export async function readTable(bytes: Buffer): Promise<Table> {
     const sheetNames = filledTables.map(({ sheetName }) => sheetName);
     throw createFileError('several_sheets', { value: getExcerpt(sheetNames.join(', ')) });
   }
-  return table;
+  const ignoredSheets = sheets.filter(sheet => sheet.name !== table.sheetName && hasContent(sheet));
+  return { ...table, ignoredSheetNames: ignoredSheets.map(sheet => getExcerpt(sheet.name)) };
 }

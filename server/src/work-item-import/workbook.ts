@@ -4,7 +4,12 @@ import { getColumnNumber, type Sheet } from './cells.js';
 import { createFileError, InvalidFileError } from './errors.js';
 import { MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELL_COUNT } from './limits.js';
 import { applyPaddingFormats, readPaddingFormats } from './numberFormats.js';
-import { convertFormulaErrors, listSheetPaths, readMergedRanges } from './workbookXml.js';
+import {
+  convertFormulaErrors,
+  listSheetTabs,
+  readHiddenRowNumbers,
+  readMergedRanges,
+} from './workbookXml.js';
 
 /** DEFLATE expands about 1,000 times at most, which bounds the output of one step. */
 const INFLATE_STEP_BYTES = 8_192;
@@ -88,19 +93,25 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     if (cellCount > MAX_WORKBOOK_CELL_COUNT) {
       throw createFileError('workbook_too_large');
     }
-    const sheetPaths = listSheetPaths(xmlByPath);
+    const tabs = listSheetTabs(xmlByPath);
     // Tabs that share one part would multiply the work that the limits allow.
-    const existingPaths = sheetPaths.filter(path => xmlByPath.has(path));
+    const existingPaths = tabs.map(tab => tab.path).filter(path => xmlByPath.has(path));
     if (new Set(existingPaths).size < existingPaths.length) {
       throw createFileError('workbook_invalid');
     }
     const sheets = await readExcelFile(packParts(xmlByPath));
     // A chart sheet has no `data`.
-    return sheets.map(({ sheet, data = [] }, index) => ({
-      name: sheet,
-      rows: data,
-      mergedRanges: readMergedRanges(xmlByPath.get(sheetPaths[index] ?? '') ?? ''),
-    }));
+    return sheets.map(({ sheet, data = [] }, index) => {
+      const { path = '', isHidden = false } = tabs[index] ?? {};
+      const sheetXml = xmlByPath.get(path) ?? '';
+      return {
+        name: sheet,
+        isHidden,
+        rows: data,
+        hiddenRowNumbers: readHiddenRowNumbers(sheetXml),
+        mergedRanges: readMergedRanges(sheetXml),
+      };
+    });
   } catch (error) {
     throw error instanceof InvalidFileError ? error : createFileError('workbook_invalid');
   }

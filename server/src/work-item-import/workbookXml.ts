@@ -6,6 +6,13 @@ const SHEET_TAG = /<(?:\w+:)?sheet [^<>]*>/g;
 const RELATIONSHIP_TAG = /<Relationship [^<>]*>/g;
 const RELATIONSHIP_ID = /:id="([^"]*)/;
 const MERGED_RANGE = /mergeCell ref="([A-Z]+\d+):[A-Z]+(\d+)"/g;
+const ROW_TAG = /<(?:\w+:)?row [^<>]*>/g;
+
+interface SheetTab {
+  /** In the archive. */
+  path: string;
+  isHidden: boolean;
+}
 
 export function getAttribute(tag: string, name: string): string {
   return tag.split(` ${name}="`)[1]?.split('"')[0] ?? '';
@@ -22,8 +29,7 @@ export function convertFormulaErrors(sheetXml: string): string {
     );
 }
 
-/** Returns the archive path of each sheet, in the order of the workbook's tabs. */
-export function listSheetPaths(xmlByPath: Map<string, string>): string[] {
+export function listSheetTabs(xmlByPath: Map<string, string>): SheetTab[] {
   const sheetTags = xmlByPath.get('xl/workbook.xml')?.match(SHEET_TAG) ?? [];
   const relationshipTags =
     xmlByPath.get('xl/_rels/workbook.xml.rels')?.match(RELATIONSHIP_TAG) ?? [];
@@ -32,8 +38,19 @@ export function listSheetPaths(xmlByPath: Map<string, string>): string[] {
   );
   return sheetTags.map(tag => {
     const target = targetById.get(RELATIONSHIP_ID.exec(tag)?.[1] ?? '') ?? '';
-    return target.startsWith('/') ? target.slice(1) : `xl/${target}`;
+    return {
+      path: target.startsWith('/') ? target.slice(1) : `xl/${target}`,
+      isHidden: ['hidden', 'veryHidden'].includes(getAttribute(tag, 'state')),
+    };
   });
+}
+
+/** A filter and a collapsed outline group hide their rows with the same attribute as a user does. */
+export function readHiddenRowNumbers(sheetXml: string): Set<number> {
+  const hiddenTags = (sheetXml.match(ROW_TAG) ?? []).filter(tag =>
+    ['1', 'true'].includes(getAttribute(tag, 'hidden')),
+  );
+  return new Set(hiddenTags.map(tag => Number(getAttribute(tag, 'r'))));
 }
 
 /** Returns the last row number of each merged range by the address of its first cell. */

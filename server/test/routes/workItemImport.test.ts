@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MAX_FILE_BYTES } from '../../src/work-item-import/limits.js';
 import { expectError } from '../support/client.js';
-import { buildCsv, CLEAN_LINES } from '../support/importFiles.js';
+import { buildCsv, buildWorkbook, CLEAN_LINES } from '../support/importFiles.js';
 import { createProjectFixture, listResources } from '../support/projects.js';
 import { ownerDatabase } from '../support/testServer.js';
 
@@ -83,6 +83,16 @@ describe('POST /projects/:id/work-items/import', () => {
     const response = await postFile('No.,Unit,Stake,Remarks\n1,Road,K1+000,');
 
     expect(response.body.ignoredHeaders).toEqual(['No.', 'Remarks']);
+  });
+
+  it('lists the other sheets that have content', async () => {
+    const rows = CLEAN_LINES.map(line => line.split(','));
+
+    const response = await postFile(
+      await buildWorkbook({ Cover: [['Lot 2']], Items: rows, Sheet3: [[]] }),
+    );
+
+    expect(response.body.ignoredSheetNames).toEqual(['Cover']);
   });
 
   it('returns 413 for a file over 10 MB', async () => {

@@ -1,8 +1,10 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/node';
 import { InvalidFileError } from '../../src/work-item-import/errors.js';
 import { planImport } from '../../src/work-item-import/plan.js';
 import { readTable } from '../../src/work-item-import/table.js';
 
+export const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 export const HEADER = 'Unit,Sub-unit,Item,Start stake,End stake,Code,Process';
 
 export const CLEAN_LINES = [
@@ -20,6 +22,12 @@ export function buildCsv(...rows) {
 export function buildWorkbook(rowsBySheetName) {
   const sheets = Object.entries(rowsBySheetName).map(([sheet, data]) => ({ sheet, data }));
   return writeExcelFile(sheets).toBuffer();
+}
+
+export function replaceWorkbookXml(workbookBytes, partPath, pattern, replacement) {
+  const parts = unzipSync(workbookBytes);
+  const xml = strFromU8(parts[partPath]).replace(pattern, replacement);
+  return Buffer.from(zipSync({ ...parts, [partPath]: strToU8(xml) }));
 }
 
 /** Plans `content`, which is text or bytes, for an empty project and without a database. */

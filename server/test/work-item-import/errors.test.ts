@@ -1,18 +1,24 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { MAX_DATA_ROW_COUNT, MAX_UNPACKED_BYTES } from '../../src/work-item-import/limits.js';
-import { buildCsv, buildWorkbook, describeFile, HEADER, planFile } from '../support/importFiles.js';
+import {
+  buildCsv,
+  buildWorkbook,
+  describeFile,
+  HEADER,
+  planFile,
+  replaceWorkbookXml,
+  SHEET_PATH,
+} from '../support/importFiles.js';
 
-const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 const ROWS = [
   ['Unit', 'Stake', 'Code'],
   ['Road', 'K1+000', '01'],
 ];
 
 async function buildWorkbookWithRow(rowXml) {
-  const parts = unzipSync(await buildWorkbook({ Items: ROWS }));
-  const xml = strFromU8(parts[SHEET_PATH]).replace('</sheetData>', `${rowXml}$&`);
-  return zipSync({ ...parts, [SHEET_PATH]: strToU8(xml) });
+  const bytes = await buildWorkbook({ Items: ROWS });
+  return replaceWorkbookXml(bytes, SHEET_PATH, '</sheetData>', `${rowXml}$&`);
 }
 
 describe('a cell error', () => {
