@@ -1,4 +1,4 @@
-import type { Mailer } from '../src/mail/mailer.js';
+import { UndeliverableMailError, type Mailer } from '../src/mail/mailer.js';
 
 interface SentCode {
   email: string;
@@ -10,10 +10,14 @@ export interface ConsoleMailer extends Mailer {
   findLatestCode(email?: string): SentCode | undefined;
 }
 
+/** Prints each subject. Like a mail server, it refuses an address under the domain `.invalid`. */
 export function createConsoleMailer(): ConsoleMailer {
   const sentCodes: SentCode[] = [];
   return {
     sendMail({ to, subject }) {
+      if (to.endsWith('.invalid')) {
+        return Promise.reject(new UndeliverableMailError(`the domain of ${to} does not exist`));
+      }
       console.log(`Mail to ${to}: ${subject}`);
       const code = /^\d{6}\b/.exec(subject)?.[0];
       if (code) {

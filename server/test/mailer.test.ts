@@ -23,12 +23,23 @@ describe('createSmtpMailer', () => {
     ]);
   });
 
-  it('rejects when the server refuses the recipient', async () => {
+  it.each([
+    [550, 'onRcptTo', 'UndeliverableMailError'],
+    [554, 'onData', 'UndeliverableMailError'],
+    [450, 'onRcptTo', 'Error'],
+    [550, 'onMailFrom', 'Error'],
+  ])('rejects for reply %i from %s with an %s', async (responseCode, handlerName, errorName) => {
     const { smtpUrl } = await startSmtpServer({
-      onRcptTo: (_address, _session, callback) => callback(new Error('Unknown user')),
+      [handlerName](addressOrStream, _session, callback) {
+        addressOrStream.resume?.();
+        callback(Object.assign(new Error('Refused'), { responseCode }));
+      },
     });
 
-    await expect(createSmtpMailer(smtpUrl, SENDER).sendMail(MAIL)).rejects.toThrow('Unknown user');
+    await expect(createSmtpMailer(smtpUrl, SENDER).sendMail(MAIL)).rejects.toMatchObject({
+      name: errorName,
+      message: expect.stringContaining(`${responseCode} Refused`),
+    });
   });
 
   it('rejects after the timeout in the URL when the server sends no greeting', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ContractProject } from './support/createContractProject';
 import { type ContractCase, runOnBothServers } from './support/runOnBothServers';
+import { REFUSED_EMAIL } from './support/servers';
 
 async function requestCode({ server, admin }: ContractProject, email: string) {
   await admin.call('requestSignInCode', { body: { email, language: 'zh' } });
@@ -28,6 +29,11 @@ const CASES: ContractCase[] = [
       await (await requestCode(project, email)).sendRightCode();
       await admin.call('listMembers', { id: projectId });
     },
+  ],
+  [
+    'a sign-in code for an address that the mail server refuses',
+    'validation_failed',
+    project => requestCode(project, REFUSED_EMAIL),
   ],
   [
     'a sign-in code used twice',

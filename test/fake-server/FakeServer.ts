@@ -38,6 +38,11 @@ export class FakeServer implements HttpServer {
     return stored.code;
   }
 
+  /** Makes the mail server refuse later sign-in codes and invitations to `email` permanently. */
+  refuseMailTo(email: string): void {
+    this.state.isUndeliverableByEmail.set(email, true);
+  }
+
   expireSession({ token }: TestUser): void {
     this.state.userIdByToken.delete(token);
   }

@@ -66,6 +66,7 @@ export function createServerState() {
     file: new Map<string, AttachmentRow>(),
     userIdByToken: new Map<string, string>(),
     signInCodeByEmail: new Map<string, SignInCode>(),
+    isUndeliverableByEmail: new Map<string, boolean>(),
     passkey: new Map<string, PasskeyRow>(),
     /** The user id is empty for a sign-in challenge. */
     userIdByChallengeId: new Map<string, string>(),

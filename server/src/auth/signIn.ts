@@ -1,7 +1,8 @@
 import type { Knex } from 'knex';
 import { selectValue } from '../database/connection.js';
-import { ApiError } from '../http/errors.js';
+import { ApiError, createFieldError } from '../http/errors.js';
 import { describeError } from '../http/logging.js';
+import { UndeliverableMailError } from '../mail/mailer.js';
 import { activateInvitations } from '../members/queries.js';
 import type { Services } from '../services.js';
 import { getCurrentUser } from '../users/queries.js';
@@ -33,6 +34,9 @@ export async function sendSignInCode(
     await services.mailer.sendMail(createSignInMail(email, code, language));
   } catch (error) {
     services.logger.error({ error: describeError(error) }, 'sending a sign-in code failed');
+    if (error instanceof UndeliverableMailError) {
+      throw createFieldError('email', 'was refused permanently by the mail server');
+    }
     // Retries during an outage must not lock the address out afterwards.
     await refundRateLimit(services, 'codesPerAddress', email);
     throw new ApiError('mail_unavailable', 'the mail server did not accept the message');

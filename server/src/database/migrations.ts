@@ -6,7 +6,7 @@ import { selectValue } from './connection.js';
 const MIGRATION_DIRECTORY = new URL('../../migrations/', import.meta.url);
 
 /** Names migrations without their extension, so that source and compiled runs share one history. */
-const migrationSource: Knex.MigrationSource<string> = {
+export const migrationSource: Knex.MigrationSource<string> = {
   async getMigrations() {
     const fileNames = await readdir(MIGRATION_DIRECTORY);
     return fileNames.filter(fileName => /\.[jt]s$/.test(fileName)).sort();

@@ -1,4 +1,4 @@
-import nodemailer from 'nodemailer';
+import nodemailer, { type NodemailerError } from 'nodemailer';
 
 // Nodemailer's defaults run to minutes, and a user is waiting at the sign-in screen.
 const DEFAULT_TIMEOUTS_MS = {
@@ -19,6 +19,20 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
+/** The mail server has refused the recipient or the message permanently, so a retry is useless. */
+export class UndeliverableMailError extends Error {
+  override readonly name = 'UndeliverableMailError';
+}
+
+/** A 5xx reply to an earlier command is about our login or sender, which the operator can correct. */
+function isPermanentRefusal({ command, responseCode = 0 }: NodemailerError): boolean {
+  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+}
+
+function rethrowSmtpError(error: NodemailerError): never {
+  throw isPermanentRefusal(error) ? new UndeliverableMailError(error.message) : error;
+}
+
 /** Nodemailer reads transport options, TLS and timeouts among them, from the URL's parameters. */
 export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   const url = new URL(smtpUrl);
@@ -32,11 +46,8 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   return {
     async sendMail(mail) {
       // The header suppresses out-of-office replies.
-      await transport.sendMail({
-        from: sender,
-        headers: { 'Auto-Submitted': 'auto-generated' },
-        ...mail,
-      });
+      const headers = { 'Auto-Submitted': 'auto-generated' };
+      await transport.sendMail({ from: sender, headers, ...mail }).catch(rethrowSmtpError);
     },
   };
 }

@@ -19,6 +19,9 @@ function selectMembers(transaction: Knex.Transaction): Knex.QueryBuilder<object,
       'status',
       transaction.raw(`coalesce(display_name, '') as "displayName"`),
       transaction.raw(`coalesce(organisation, '') as organisation`),
+      transaction.raw(
+        `status = 'invited' and is_invitation_undeliverable as "isInvitationUndeliverable"`,
+      ),
     );
 }
 

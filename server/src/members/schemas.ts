@@ -15,6 +15,14 @@ export const memberSchema = z
     status: z.enum(['invited', 'active', 'removed']),
     displayName: z.string(),
     organisation: z.string(),
+    isInvitationUndeliverable: z
+      .boolean()
+      .optional()
+      .meta({
+        description:
+          'True while the member is invited and the mail server has refused the invitation ' +
+          'permanently. Absent only in a replayed response of version 1.0.0.',
+      }),
   })
   .meta({ id: 'Member' });
 

@@ -1,6 +1,6 @@
 import { selectValue } from '../database/connection.js';
 import { describeError } from '../http/logging.js';
-import type { Mail } from '../mail/mailer.js';
+import { UndeliverableMailError, type Mail } from '../mail/mailer.js';
 import type { Services } from '../services.js';
 import { createDigestMail, type Digest } from './digestMail.js';
 import { createInvitationMail, type Invitation } from './invitationMail.js';
@@ -8,6 +8,7 @@ import { createInvitationMail, type Invitation } from './invitationMail.js';
 interface ClaimedMail {
   mail: Mail;
   markAsSent: () => Promise<void>;
+  markAsUndeliverable: () => Promise<void>;
 }
 
 async function claimInvitation({
@@ -22,6 +23,8 @@ async function claimInvitation({
     mail: createInvitationMail(invitation, appDownloadUrl),
     markAsSent: () =>
       selectValue(database, 'app.complete_invitation_mail(?)', [invitation.membershipId]),
+    markAsUndeliverable: () =>
+      selectValue(database, 'app.abandon_invitation_mail(?)', [invitation.membershipId]),
   };
 }
 
@@ -31,15 +34,18 @@ async function claimDigest({ database }: Services): Promise<ClaimedMail | null> 
     return null;
   }
   const notificationIds = digest.notifications.map(notification => notification.id);
+  const completeDigest = (): Promise<void> =>
+    selectValue(database, 'app.complete_digest(?)', [notificationIds]);
   return {
     mail: createDigestMail(digest),
-    markAsSent: () => selectValue(database, 'app.complete_digest(?)', [notificationIds]),
+    markAsSent: completeDigest,
+    markAsUndeliverable: completeDigest,
   };
 }
 
 /**
  * Sends every due invitation and digest. A claim commits the time of the next attempt, so mail
- * survives an SMTP failure or a crash, and no database connection waits for the mail server.
+ * survives an SMTP outage or a crash, and no database connection waits for the mail server.
  */
 export async function sendQueuedMail(services: Services, signal?: AbortSignal): Promise<void> {
   while (!signal?.aborted) {
@@ -52,6 +58,9 @@ export async function sendQueuedMail(services: Services, signal?: AbortSignal): 
       await claim.markAsSent();
     } catch (error) {
       services.logger.error({ error: describeError(error) }, 'sending queued mail failed');
+      if (error instanceof UndeliverableMailError) {
+        await claim.markAsUndeliverable();
+      }
     }
   }
 }

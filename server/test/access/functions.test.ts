@@ -107,6 +107,11 @@ const ACCESS_RULES = [
     ['anonymous'],
     'select from invitation_mails where due_at is null',
   ],
+  [
+    'app.abandon_invitation_mail(:invitationId)',
+    ['anonymous'],
+    'select from memberships where is_invitation_undeliverable',
+  ],
   ['app.claim_digest()', ['anonymous']],
   [
     'app.complete_digest(:notificationIds)',

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { sendQueuedMail } from '../../src/notifications/mailQueue.js';
 import { createUser, expectError, generateEmail } from '../support/client.js';
-import { advanceQueueTime, deliverMail, failDelivery } from '../support/mail.js';
-import { createProjectFixture, createResource } from '../support/projects.js';
+import { advanceQueueTime, deliverMail, failDelivery, refuseDelivery } from '../support/mail.js';
+import { createProjectFixture, createResource, listResources } from '../support/projects.js';
 import { services } from '../support/testServer.js';
 
 async function createInvitation(email = generateEmail()) {
@@ -87,15 +87,55 @@ describe('an invitation e-mail', () => {
 
     expect(await deliverMail(email)).toEqual([]);
   });
+});
 
-  it("cannot be claimed in a user's transaction", async () => {
-    const { contractor } = await createInvitation();
+describe('an invitation that the mail server refuses permanently', () => {
+  async function findMember(admin, email) {
+    return (await listResources(admin, '/members')).find(member => member.inviteEmail === email);
+  }
 
-    const { rows } = await contractor.executeSql(
-      'select app.claim_invitation_mail() as invitation',
-    );
+  it('is not retried', async () => {
+    const { email } = await createInvitation();
 
-    expect(rows).toEqual([{ invitation: null }]);
+    await refuseDelivery(email);
+    await advanceQueueTime(120);
+
+    expect(await deliverMail(email)).toEqual([]);
+  });
+
+  it('is reported in the change feed', async () => {
+    const { admin, project, email } = await createInvitation();
+    const feedPath = `/projects/${project.id}/changes`;
+    const { nextCursor } = (await admin.get(feedPath)).body;
+
+    await refuseDelivery(email);
+
+    expect((await admin.get(`${feedPath}?cursor=${nextCursor}`)).body.items).toMatchObject([
+      { data: { inviteEmail: email, isInvitationUndeliverable: true } },
+    ]);
+  });
+
+  it('is delivered after a resend', async () => {
+    const { admin, email, resendPath } = await createInvitation();
+    await refuseDelivery(email);
+
+    await admin.post(resendPath).expect(204);
+    await advanceQueueTime(1);
+
+    expect(await deliverMail(email)).toHaveLength(1);
+  });
+
+  it.each([
+    ['a resend', ({ admin, resendPath }) => admin.post(resendPath).expect(204)],
+    ["the member's sign-in", ({ email }) => createUser(email)],
+  ])('is no longer reported after %s', async (_description, applyChange) => {
+    const invitation = await createInvitation();
+    await refuseDelivery(invitation.email);
+
+    await applyChange(invitation);
+
+    const member = await findMember(invitation.admin, invitation.email);
+    expect(member.isInvitationUndeliverable).toBe(false);
   });
 });
 

@@ -4,6 +4,7 @@ import {
   createClient,
   createUser,
   expectError,
+  expectFieldErrors,
   generateEmail,
 } from '../support/client.js';
 import { createProjectFixture, createResource, listResources } from '../support/projects.js';
@@ -72,6 +73,13 @@ describe('POST /auth/code', () => {
     const response = await anonymous.post('/auth/code', { email: generateEmail() });
 
     expectError(response, 429, 'rate_limited');
+  });
+
+  it('names the field for an address that the mail server refuses permanently', async () => {
+    const email = generateEmail();
+    mailer.refusedAddresses.add(email);
+
+    expectFieldErrors(await anonymous.post('/auth/code', { email }), 'email');
   });
 
   it('keeps returning 503, not 429, while mail cannot be sent', async () => {

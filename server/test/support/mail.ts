@@ -14,6 +14,13 @@ export async function failDelivery(email) {
   mailer.failingAddresses.delete(email);
 }
 
+/** Runs the mail job while the mail server refuses `email` permanently. */
+export async function refuseDelivery(email) {
+  mailer.refusedAddresses.add(email);
+  await sendQueuedMail(services);
+  mailer.refusedAddresses.delete(email);
+}
+
 /** Moves the queue's timestamps back, which has the effect of `minutes` passing. */
 export async function advanceQueueTime(minutes) {
   const subtractMinutes = column =>

@@ -8,6 +8,7 @@ import { afterAll, inject } from 'vitest';
 import { createDatabase, getDatabaseUrl } from '../../dev/databaseServer.js';
 import { createApp, createHttpServer } from '../../src/app.js';
 import { createApiDatabase, createOwnerDatabase } from '../../src/database/connection.js';
+import { UndeliverableMailError } from '../../src/mail/mailer.js';
 import { createDiskStorage } from '../../src/storage/fileStorage.js';
 import { generateDatabaseName } from './databaseNames.js';
 
@@ -25,7 +26,11 @@ export const logLines = [];
 export const mailer = {
   sentMails: [],
   failingAddresses: new Set(),
+  refusedAddresses: new Set(),
   async sendMail(mail) {
+    if (this.refusedAddresses.has(mail.to)) {
+      throw new UndeliverableMailError('550 unknown user');
+    }
     if (this.failingAddresses.has(mail.to)) {
       throw new Error('connection refused');
     }

@@ -4,6 +4,9 @@ import type { HttpRequest, HttpResponse, HttpServer } from '../../fake-server/ht
 import { readOperationResponse } from '../../fake-server/operationMessages';
 import { sendHttpRequest } from '../../real-server/sendHttpRequest';
 
+/** The dev entry's mailer refuses the domain `.invalid`. */
+export const REFUSED_EMAIL = 'nobody@example.invalid';
+
 /** What the fake server and the real one's dev entry both offer. */
 export interface ContractServer extends HttpServer {
   signIn(email: string, profile: { canCreateProjects: boolean }): TestUser | Promise<TestUser>;
@@ -41,5 +44,6 @@ export const realServer: ContractServer = {
 export function createFakeServer(): ContractServer {
   const server = new FakeServer();
   server.clock.setTime(new Date().toISOString());
+  server.refuseMailTo(REFUSED_EMAIL);
   return server;
 }

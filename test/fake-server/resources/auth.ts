@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Account, Session } from '../../../src/shared/domain/models';
-import { createApiError } from '../errors';
+import { createApiError, createFieldError } from '../errors';
 import type { Call, Handlers } from '../operations';
 import { activateInvitations } from './members';
 
@@ -30,7 +30,10 @@ export function createSession(call: Call, email: string, profile: Partial<Accoun
 
 export const authHandlers: Handlers = {
   requestSignInCode({ state, timestamp, body }) {
-    state.signInCodeByEmail.set(body.email.toLowerCase(), {
+    const email = body.email.toLowerCase();
+    if (state.isUndeliverableByEmail.get(email))
+      throw createFieldError('email', 'was refused permanently by the mail server');
+    state.signInCodeByEmail.set(email, {
       code: String(randomInt(200_000, 900_000)),
       language: body.language,
       expiresAtMs: Date.parse(timestamp) + CODE_LIFETIME_MS,

@@ -1,5 +1,5 @@
 import type { Account, Member } from '../../../src/shared/domain/models';
-import { requireRole } from '../access';
+import { checkProjectWritable, requireRole } from '../access';
 import { createApiError, createFieldError } from '../errors';
 import type { Call, Handlers } from '../operations';
 import { listProjectRows, listRows, publishRow, requireRow, saveRow } from '../rows';
@@ -17,6 +17,7 @@ export function activateMember(
     inviteEmail,
     displayName,
     organisation,
+    isInvitationUndeliverable: false,
   });
 }
 
@@ -41,6 +42,13 @@ function saveMembership(call: Call, member: Member): Member {
   return member;
 }
 
+/** Stands in for the mail job, whose outcome follows the response and travels in the feed. */
+function sendInvitationMail(call: Call, member: Member): void {
+  const isInvitationUndeliverable = call.state.isUndeliverableByEmail.has(member.inviteEmail);
+  if (isInvitationUndeliverable !== member.isInvitationUndeliverable)
+    publishRow(call, 'member', { ...member, isInvitationUndeliverable });
+}
+
 export const memberHandlers: Handlers = {
   listMembers: call => listProjectRows(call, 'member'),
 
@@ -52,20 +60,32 @@ export const memberHandlers: Handlers = {
     if (stored && stored.inviteEmail !== inviteEmail)
       throw createFieldError('inviteEmail', 'cannot be changed');
     if (stored?.status === 'removed') throw createApiError('member_removed');
+    if (stored) return saveMembership(call, { ...stored, role: body.role });
 
-    const identity = stored ?? { id, userId: null, displayName: '', organisation: '' };
-    const status = stored?.status ?? 'invited';
-    return saveMembership(call, { ...identity, ...body, inviteEmail, status });
+    const invitation = saveMembership(call, {
+      ...body,
+      id,
+      inviteEmail,
+      status: 'invited',
+      userId: null,
+      displayName: '',
+      organisation: '',
+      isInvitationUndeliverable: false,
+    });
+    sendInvitationMail(call, invitation);
+    return invitation;
   },
 
   removeMember(call) {
-    saveMembership(call, { ...requireRow(call, 'member', ['admin']), status: 'removed' });
+    const member = requireRow(call, 'member', ['admin']);
+    saveMembership(call, { ...member, status: 'removed', isInvitationUndeliverable: false });
   },
 
   resendInvitation(call) {
-    const { status, projectId } = requireRow(call, 'member', ['admin']);
-    if (status === 'active') throw createApiError('duplicate_member');
-    if (status === 'removed') throw createApiError('member_removed');
-    if (call.state.project.get(projectId)?.archived) throw createApiError('project_archived');
+    const member = requireRow(call, 'member', ['admin']);
+    if (member.status === 'active') throw createApiError('duplicate_member');
+    if (member.status === 'removed') throw createApiError('member_removed');
+    checkProjectWritable(call, member.projectId);
+    sendInvitationMail(call, member);
   },
 };
