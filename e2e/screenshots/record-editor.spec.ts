@@ -45,7 +45,6 @@ test('first-piece editor', async ({ openPhone, t, captureScreen }) => {
   await phone.tapButton(t('firstPiece.problems.add'));
   await phone.fillInput(t('firstPiece.problems.problem', { number: 1 }), 'Grout loss at a joint');
   await phone.fillInput(t('firstPiece.problems.treatment'), 'Foam tape added to every joint.');
-  await phone.tapButton(t('firstPiece.addConclusion'));
   await phone.tapButton(t('records.sections.files'));
   await captureScreen(phone, 'record-editor--conclusion');
 

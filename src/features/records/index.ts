@@ -13,6 +13,7 @@ export { SignatureImage } from './components/SignatureImage';
 export type { DetailRow } from './domain/detailRows';
 export type { RecordListEntry } from './domain/listEntries';
 export { getSubmittedFiles } from './domain/recordFiles';
+export { getRecordFormValues } from './domain/recordForm';
 export { getActionLabel, getStatusLabel, isSavedAsFinal } from './domain/recordLabels';
 export { isOverdue } from './domain/recordTimes';
 export { SIGNATURE_SIZE } from './domain/signaturePath';
@@ -20,6 +21,7 @@ export { listSigningWarnings } from './domain/submissionWarnings';
 export { formatDeviation, isTestItemPassed } from './domain/testItems';
 export {
   canCreateRecord,
+  canEditRecord,
   getWorkflowPosition,
   listAllowedActions,
   type RequestedAction,
@@ -28,6 +30,7 @@ export { useIsRecordRowNarrow } from './hooks/useIsRecordRowNarrow';
 export { useRecordOpening } from './hooks/useRecordOpening';
 export { listMissingSteps } from './infrastructure/draftSubmission';
 export { createAwaitingCondition } from './infrastructure/awaitingCondition';
+export { writeRecordDraft } from './infrastructure/recordDrafts';
 export { listRaisedInstructionIds } from './infrastructure/recordLinks';
 export { getRecordListEntries, listLocalEntries } from './infrastructure/recordListQueries';
 export {

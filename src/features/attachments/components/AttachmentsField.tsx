@@ -4,7 +4,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Images from 'lucide-react-native/icons/images';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner, Field, Section, useSheet } from '../../../shared/ui';
 import { MAX_ATTACHMENT_COUNT } from '../domain/fileRules';
@@ -15,13 +15,13 @@ import { AttachmentSheet } from './AttachmentSheet';
 import { FileTile, PendingTile, PickerTile } from './AttachmentTiles';
 import { CameraProblemSheet } from './CameraProblemSheet';
 
-interface AttachmentsFieldProps
-  extends FileListProps, PickerCallbacks, Pick<ViewProps, 'onLayout'> {
+interface AttachmentsFieldProps extends FileListProps, PickerCallbacks {
   maxCount?: number;
   canAddPdfs?: boolean;
   /** The file that the latest upload failed on. */
   problemFileId?: string;
   error?: string;
+  hint?: string;
 }
 
 export const AttachmentsField = memo(function AttachmentsField({
@@ -31,7 +31,7 @@ export const AttachmentsField = memo(function AttachmentsField({
   canAddPdfs = true,
   problemFileId,
   error,
-  onLayout,
+  hint,
   ...pickerCallbacks
 }: AttachmentsFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -47,11 +47,11 @@ export const AttachmentsField = memo(function AttachmentsField({
   const titleKey = canAddPdfs ? 'attachments.field.title' : 'attachments.field.photosTitle';
 
   return (
-    <Section title={t(titleKey, { fileCount: files.length, maxCount })} onLayout={onLayout}>
+    <Section title={t(titleKey, { fileCount: files.length, maxCount })}>
       {pickers.pickError !== undefined && (
         <Banner icon={CircleAlert} tone="red" message={pickers.pickError} />
       )}
-      <Field error={error}>
+      <Field error={error} hint={hint}>
         <View className="-m-1 flex-row flex-wrap">
           <PickerTile
             icon={Camera}

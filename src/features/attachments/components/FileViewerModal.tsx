@@ -31,6 +31,7 @@ export function FileViewerModal({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -41,6 +42,7 @@ export function FileViewerModal({
             <ToastProvider>
               <View
                 className="flex-1 bg-asphalt"
+                onAccessibilityEscape={onClose}
                 style={{
                   paddingTop: insets.top,
                   paddingRight: insets.right,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { AttachedFile } from '../../../shared/domain/models';
 import { ListRow } from '../../../shared/ui';
 import { formatByteCount } from '../domain/fileSizes';
@@ -20,7 +21,7 @@ export function PdfRow({ file, trailing, onPress }: PdfRowProps): ReactElement {
     <ListRow
       leading={<PdfFirstPage file={file} />}
       title={getPdfTitle(file)}
-      subtitle={file.caption ? `${summary} · ${file.caption}` : summary}
+      subtitle={joinParts(summary, file.caption)}
       trailing={trailing}
       onPress={onPress}
     />

@@ -14,8 +14,10 @@ async function findFirstStoredPath(
 ): Promise<string | null> {
   const photo: FileReference = { id: photoId, kind: 'photo' };
   for (const variant of variants) {
-    if (await attachmentStore.hasFile(photo, variant))
-      return attachmentStore.getPath(photo, variant);
+    if (await attachmentStore.hasFile(photo, variant)) {
+      // Unlike getPath, fetchFile records the use, which postpones the file's eviction.
+      return attachmentStore.fetchFile(photo, variant);
+    }
   }
   return null;
 }

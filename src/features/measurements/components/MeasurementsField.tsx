@@ -1,6 +1,5 @@
 import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ViewProps } from 'react-native';
 
 import { UserFacingError } from '../../../shared/i18n/describeError';
 import { Field, ListCard, Section, Text, useToast } from '../../../shared/ui';
@@ -14,7 +13,7 @@ import { useActiveCell } from '../hooks/useActiveCell';
 import { MeasurementCard, type SetFieldValue } from './MeasurementCard';
 import { MeasurementSheet } from './MeasurementSheet';
 
-interface MeasurementsFieldProps extends Pick<ViewProps, 'onLayout'> {
+interface MeasurementsFieldProps {
   /** The form path of the list, such as `extra.measurements`. */
   path: string;
   measurements: MeasurementValues[];
@@ -33,7 +32,6 @@ export const MeasurementsField = memo(function MeasurementsField({
   errors,
   setFieldValue,
   hasReadings = true,
-  onLayout,
 }: MeasurementsFieldProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
@@ -71,7 +69,6 @@ export const MeasurementsField = memo(function MeasurementsField({
     <Section
       title={t(`measurements.sections.${sectionKey}.title`)}
       action={{ label: t('measurements.addItem'), onPress: addItem }}
-      onLayout={onLayout}
     >
       {measurements.length === 0 ? (
         <Text variant="secondary" className="-mt-1.5">

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { t } from 'i18next';
 
 import { formatNumber } from '../../../shared/domain/decimals';
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { MeasurementDefinition } from './limits';
 
 function formatOffset(offset: number): string {
@@ -73,11 +74,16 @@ export function formatLimits(definition: MeasurementDefinition): string {
 
 /** Like `formatLimits`, followed by the other limits and by whether it is a key item. */
 export function formatAllLimits(definition: MeasurementDefinition): string {
-  return [
+  return joinParts(
     formatLimits(definition),
     ...listLimitTexts(definition).slice(1),
-    ...(definition.isKeyItem ? [t('measurements.limits.keyItem')] : []),
-  ].join(' · ');
+    definition.isKeyItem && t('measurements.limits.keyItem'),
+  );
+}
+
+/** Keeps each number of `text` on one line with its comparison sign and its unit. */
+export function preventBreaksInFigures(text: string): string {
+  return text.replace(/([\d≥≤±]) /g, '$1\u00a0');
 }
 
 /** Rounds a mean or a representative value to one decimal more than the readings have. */

@@ -1,6 +1,6 @@
 import '../../../shared/i18n/language';
 
-import { formatAllLimits, formatLimits } from '../domain/formatLimits';
+import { formatAllLimits, formatLimits, preventBreaksInFigures } from '../domain/formatLimits';
 import { hasSameLimits } from '../domain/limits';
 import { getBandLayout } from '../domain/toleranceBand';
 import { createMeasurement } from './createMeasurement';
@@ -19,6 +19,12 @@ describe('formatting', () => {
     ['No limits set', {}],
   ])('writes %s', (expected, fields) => {
     expect(formatLimits(createMeasurement(fields))).toBe(expected);
+  });
+
+  it('keeps a number with its sign and unit on one line', () => {
+    expect(preventBreaksInFigures('each ≥ 91 % · key item')).toBe(
+      'each ≥\u00a091\u00a0% · key item',
+    );
   });
 
   it('lists every limit of a key item', () => {

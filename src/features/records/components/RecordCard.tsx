@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -43,7 +44,7 @@ function CardLine({
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon icon={icon} size={14} color={color} />
-      <Text variant={variant} color={color} className="flex-1">
+      <Text variant={variant} color={color} numberOfLines={3} className="flex-1">
         {text}
       </Text>
     </View>
@@ -112,7 +113,7 @@ export function RecordCard({
           ) : null}
           {formatRelativeDay(entry.occurredAt, nowMs)}
         </Text>
-        <View className="flex-row gap-1.5">
+        <View className="shrink flex-row flex-wrap gap-1.5">
           {isOverdue(entry, nowMs) && <OverdueChip />}
           <RecordStatusChip
             type={entry.type}
@@ -132,6 +133,7 @@ export function RecordCard({
             </Text>
           )}
           {stakeText !== '' && <CardLine icon={Milestone} variant="mono" text={stakeText} />}
+          {entry.teamName !== '' && <CardLine icon={UsersRound} text={entry.teamName} />}
           <ScheduleLine entry={entry} nowMs={nowMs} />
           {entry.hasDraft && entry.status !== 'draft' && (
             <CardLine icon={Pencil} color="amber" text={t('records.list.unsentChanges')} />

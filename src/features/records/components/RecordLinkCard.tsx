@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useNow } from '../../../shared/application/useNow';
 import { formatRelativeDay } from '../../../shared/i18n/dateFormats';
-import { IconTile, ListCard, ListRow, Text } from '../../../shared/ui';
+import { IconTile, ListCard, ListRow, OUTBOX_STATE_STYLES, Text } from '../../../shared/ui';
+import { getStatusLabel } from '../domain/recordLabels';
 import { findLinkedRecord } from '../infrastructure/recordLinks';
 import { RecordRow } from './RecordRow';
-import { RecordStatusChip } from './RecordStatusChip';
+import { RECORD_STATUS_STYLES } from './RecordStatusChip';
 
 interface RecordLinkCardProps {
   recordId: string;
@@ -39,6 +40,10 @@ export const RecordLinkCard = memo(function RecordLinkCard({
     );
   }
 
+  const { outboxState } = record;
+  const status = outboxState
+    ? { ...OUTBOX_STATE_STYLES[outboxState], label: t(`sync.states.${outboxState}`) }
+    : { ...RECORD_STATUS_STYLES[record.status], label: getStatusLabel(record.type, record.status) };
   const summaryText =
     record.signatureCount > 0
       ? t('briefing.signedCount', { signedCount: record.signatureCount })
@@ -58,15 +63,7 @@ export const RecordLinkCard = memo(function RecordLinkCard({
             {label ? record.title : summaryText}
           </>
         }
-        trailing={
-          label && record.status === 'approved' ? undefined : (
-            <RecordStatusChip
-              type={record.type}
-              status={record.status}
-              outboxState={record.outboxState}
-            />
-          )
-        }
+        status={label && record.status === 'approved' ? undefined : status}
       />
     </ListCard>
   );

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { formatStake } from '../../../shared/domain/stakes';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
-import { Chip, Icon, Text } from '../../../shared/ui';
+import { Text } from '../../../shared/ui';
 import { getStatusLabel } from '../domain/recordLabels';
 import { isOverdue } from '../domain/recordTimes';
-import { useIsRecordRowNarrow } from '../hooks/useIsRecordRowNarrow';
 import { RecordRow } from './RecordRow';
 import { OVERDUE_STYLE, RECORD_STATUS_STYLES } from './RecordStatusChip';
 
@@ -18,7 +17,6 @@ interface RecordSummaryRowProps {
 /** A RecordRow with the serial number, stake and status, for lists that mix types. */
 export function RecordSummaryRow({ record, nowMs }: RecordSummaryRowProps): ReactElement {
   const { t } = useTranslation();
-  const hasChip = !useIsRecordRowNarrow();
   const status = isOverdue(record, nowMs)
     ? { ...OVERDUE_STYLE, label: t('records.overdue') }
     : { ...RECORD_STATUS_STYLES[record.status], label: getStatusLabel(record.type, record.status) };
@@ -27,18 +25,11 @@ export function RecordSummaryRow({ record, nowMs }: RecordSummaryRowProps): Reac
       record={record}
       subtitle={
         <>
-          {!hasChip && (
-            <Text variant="secondary" color={status.tone}>
-              {`${status.label} · `}
-            </Text>
-          )}
           <Text variant="mono">{record.serialNo}</Text> ·{' '}
           <Text variant="mono">{formatStake(record.fromMeters, record.alignment)}</Text>
         </>
       }
-      trailing={
-        hasChip ? <Chip {...status} /> : <Icon icon={status.icon} size={18} color={status.tone} />
-      }
+      status={status}
     />
   );
 }

@@ -12,6 +12,7 @@ type SummaryKey =
   | 'status'
   | 'serialNo'
   | 'title'
+  | 'teamName'
   | 'alignment'
   | 'occurredAt'
   | 'dueAt'
@@ -99,6 +100,7 @@ export function createLocalEntry(
     type,
     title,
     workItemId,
+    teamName: 'teamName' in extra ? extra.teamName : '',
     alignment: '',
     stakeFrom,
     stakeTo,

@@ -7,6 +7,7 @@ import { listAttendees } from './signatures';
 type CountedWarning =
   | 'failedCheckpoints'
   | 'failedMeasurements'
+  | 'uncheckedMeasurements'
   | 'failedTestItems'
   | 'unsigned'
   | 'outdatedSignatures';
@@ -14,6 +15,10 @@ type CountedWarning =
 /** Whether the type warns when its work item has no approved first piece. */
 export function shouldFollowFirstPiece(type: RecordType): boolean {
   return type === 'inspectionRequest' || type === 'concealedWork' || type === 'qualityCheck';
+}
+
+export function isPhotoMissing(type: RecordType, files: AttachedFile[]): boolean {
+  return type === 'concealedWork' && !files.some(file => file.kind === 'photo');
 }
 
 function describeCount(warning: CountedWarning, items: unknown[]): string[] {
@@ -42,22 +47,33 @@ export function listSigningWarnings(
   ];
 }
 
+/** Team readiness matches records by team and process, and an approved record cannot gain them. */
+function listReadinessWarnings({ type, extra }: RecordContent): string[] {
+  if (type === 'firstPiece' && extra.teamName === '') {
+    return [t('records.submission.warnings.noSampleTeam')];
+  }
+  if (type === 'briefing' && extra.level === 'team' && !(extra.teamName && extra.workProcess)) {
+    return [t('records.submission.warnings.noBriefingSubject')];
+  }
+  return [];
+}
+
 /** Returns what the author should know before submitting. None of it blocks the submission. */
 export function listContentWarnings(content: RecordContent, files: AttachedFile[]): string[] {
   const { checkpoints, extra } = content;
   const measurements = 'measurements' in extra ? extra.measurements : [];
-  const failedMeasurements = measurements.filter(
-    item => evaluateMeasurement(item).status === 'fail',
-  );
+  const results = measurements.map(evaluateMeasurement);
+  const failedMeasurements = results.filter(({ status }) => status === 'fail');
+  const uncheckedMeasurements = results.filter(({ status }) => status === 'incomplete');
   const failedCheckpoints = checkpoints.filter(checkpoint => checkpoint.result === 'fail');
   const failedTestItems = 'testItems' in extra ? extra.testItems.filter(item => !item.passed) : [];
-  const isPhotoMissing =
-    content.type === 'concealedWork' && !files.some(file => file.kind === 'photo');
   return [
-    ...(isPhotoMissing ? [t('records.submission.warnings.noPhoto')] : []),
+    ...(isPhotoMissing(content.type, files) ? [t('records.submission.warnings.noPhoto')] : []),
     ...(content.type === 'briefing' ? listSigningWarnings(content, files) : []),
+    ...listReadinessWarnings(content),
     ...describeCount('failedCheckpoints', failedCheckpoints),
     ...describeCount('failedMeasurements', failedMeasurements),
+    ...describeCount('uncheckedMeasurements', uncheckedMeasurements),
     ...describeCount('failedTestItems', failedTestItems),
   ];
 }

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { BYTES_PER_MEGABYTE } from '../../../shared/domain/limits';
 import type { QualityRecord, RecordContent } from '../../../shared/domain/models';
+import { isSameName } from '../../../shared/domain/names';
 import { getProcessName } from '../../../shared/domain/recordFields';
 import { describeFailure, UserFacingError } from '../../../shared/i18n/describeError';
 import { deleteDraft } from '../../../shared/infrastructure/database/draftStore';
@@ -21,13 +22,26 @@ import { listContentWarnings, shouldFollowFirstPiece } from '../domain/submissio
 import { getFirstPieceWarning } from '../readiness';
 import { RECORD_TYPE_DEFINITIONS } from '../types/definitions';
 import type { RecordDraft } from './recordDrafts';
-import { hasDanglingLink } from './recordLinks';
-import { findRecordSummary } from './recordQueries';
+import { findLinkedRecord, hasDanglingLink } from './recordLinks';
 
 const MAX_REQUEST_BYTES = 2 * BYTES_PER_MEGABYTE;
 
 function parseContent(values: RecordFormValues): RecordContent {
   return RECORD_TYPE_DEFINITIONS[values.type].schema.parse(values);
+}
+
+function listBriefingWarnings(
+  database: LocalDatabase,
+  { extra: { briefingRecordId, teamName } }: RecordContent<'firstPiece' | 'teamFirstPiece'>,
+): string[] {
+  const briefing = briefingRecordId === null ? null : findLinkedRecord(database, briefingRecordId);
+  if (!briefing) return [t('records.submission.warnings.noBriefing')];
+  if (briefing.teamName && teamName && !isSameName(briefing.teamName, teamName)) {
+    return [t('records.submission.warnings.otherTeamBriefing', { team: briefing.teamName })];
+  }
+  return briefing.status === 'approved'
+    ? []
+    : [t('records.submission.warnings.unapprovedBriefing')];
 }
 
 export function listMissingSteps(database: LocalDatabase, content: RecordContent): string[] {
@@ -40,11 +54,9 @@ export function listMissingSteps(database: LocalDatabase, content: RecordContent
   }
   if (content.type !== 'firstPiece' && content.type !== 'teamFirstPiece') return [];
 
-  const { briefingRecordId } = content.extra;
-  const briefing = briefingRecordId === null ? null : findRecordSummary(database, briefingRecordId);
   const isSampleMissing = content.type === 'teamFirstPiece' && !content.extra.sampleRecordId;
   return [
-    ...(briefing?.status === 'approved' ? [] : [t('records.submission.warnings.noBriefing')]),
+    ...listBriefingWarnings(database, content),
     ...(isSampleMissing ? [t('records.submission.warnings.noSample')] : []),
   ];
 }

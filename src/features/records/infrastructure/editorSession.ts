@@ -11,7 +11,7 @@ import { canCreateRecord, canEditRecord } from '../domain/workflow';
 import { RECORD_TYPE_DEFINITIONS } from '../types/definitions';
 import type { RecordDraft } from './recordDrafts';
 import { getRecordState, type RecordState } from './recordQueries';
-import { changeRecordSubject, linkApprovedSample } from './recordSubject';
+import { changeRecordSubject, linkApprovedSample, omitLostReferences } from './recordSubject';
 
 type EditorWorkspace = Pick<Workspace, 'database' | 'serverClock'>;
 
@@ -106,9 +106,12 @@ export function startEditorSession(
   const values =
     draft?.values ??
     (record ? getRecordFormValues(record, files) : createInitialValues(workspace, type, request));
+  // During a first sync, a returned record arrives before the approved sample that it links to.
+  const isAcceptedByServer = record !== null && values.refusal === null;
+  const validValues = isAcceptedByServer ? values : omitLostReferences(workspace.database, values);
   const initialDraft = {
     id: request.recordId,
-    values: linkApprovedSample(workspace.database, values),
+    values: linkApprovedSample(workspace.database, validValues),
     baseVersion: draft ? draft.baseVersion : (record?.version ?? null),
   };
   return { status: 'editable', state, initialDraft };

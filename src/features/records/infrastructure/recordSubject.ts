@@ -11,7 +11,7 @@ import type { TemplateSources } from '../domain/templates';
 import { findApprovedSample } from '../readiness';
 import { RECORD_TYPE_DEFINITIONS } from '../types/definitions';
 import { suggestBriefingId } from './recordLinks';
-import { findRecordDocument } from './recordQueries';
+import { findRecordDocument, findRecordSummary } from './recordQueries';
 
 function findChosenWorkItem(database: LocalDatabase, workItemId: string | null): WorkItem | null {
   return workItemId === null ? null : findWorkItem(database, workItemId);
@@ -79,4 +79,18 @@ export function linkApprovedSample(
   const sampleRecordId =
     values.extra.sampleRecordId ?? getSuggestions(database, values).sampleRecordId;
   return { ...values, extra: { ...values.extra, sampleRecordId } };
+}
+
+/** Clears a work item or sample that was deleted, or lost when the server was restored. */
+export function omitLostReferences(
+  database: LocalDatabase,
+  values: RecordFormValues,
+): RecordFormValues {
+  const { sampleRecordId } = values.extra;
+  const sample = sampleRecordId === null ? null : findRecordSummary(database, sampleRecordId);
+  return {
+    ...values,
+    workItemId: findChosenWorkItem(database, values.workItemId)?.id ?? null,
+    extra: { ...values.extra, sampleRecordId: sample?.status === 'approved' ? sample.id : null },
+  };
 }

@@ -4,6 +4,7 @@ import {
   createSubmitRequest,
   type ProjectFixture,
 } from '../../../../test';
+import { writeRecordDraft } from '../infrastructure/recordDrafts';
 import { changeRecordSubject } from '../infrastructure/recordSubject';
 import { openEditorWorkspace, RECORD_ID, startRecord } from './editorSessions';
 
@@ -137,6 +138,30 @@ describe('a new record', () => {
       description: 'Soft spots',
       extra: { sourceRecordId: patrol.id },
     });
+  });
+});
+
+describe('a draft whose reference no longer exists', () => {
+  const LOST_ID = '00000000-0000-4000-8000-00000000dead';
+
+  it('links the current sample in place of a lost one', async () => {
+    const fixture = createProjectFixture();
+    const sample = fixture.addRecord('firstPiece', { status: 'approved' });
+    const { workspace, startDraft } = await openEditorWorkspace(fixture);
+    const draft = startDraft('qualityCheck', { workProcess: 'Rebar fixing' });
+    draft.values.extra.sampleRecordId = LOST_ID;
+    writeRecordDraft(workspace.database, draft, draft.values.occurredAt);
+
+    expect(startDraft('qualityCheck').values.extra.sampleRecordId).toBe(sample.id);
+  });
+
+  it('opens without its deleted work item', async () => {
+    const { workspace, startDraft } = await openEditorWorkspace(createProjectFixture());
+    const draft = startDraft('qualityCheck');
+    draft.values.workItemId = LOST_ID;
+    writeRecordDraft(workspace.database, draft, draft.values.occurredAt);
+
+    expect(startDraft('qualityCheck').values.workItemId).toBeNull();
   });
 });
 

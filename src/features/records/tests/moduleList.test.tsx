@@ -154,6 +154,15 @@ describe('the module list', () => {
     expect(app.getCurrentRoute()?.name).toBe('ModuleList');
   });
 
+  it('shows the team that a briefing was for', async () => {
+    const fixture = createProjectFixture();
+    fixture.addRecord('briefing', { extra: { teamName: 'Bridge 2' } });
+
+    await openList(fixture, 'briefing');
+
+    expect(screen.getByText('Bridge 2')).toBeOnTheScreen();
+  });
+
   it('flags an overdue instruction', async () => {
     const fixture = createProjectFixture();
     fixture.addRecord('instruction', { dueAt: fixture.server.clock.getTimestamp(-DAY_MS) });

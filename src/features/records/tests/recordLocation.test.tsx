@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   createPhone,
   createProjectFixture,
@@ -7,6 +9,25 @@ import {
 } from '../../../../test';
 import { findDraft } from '../../../shared/infrastructure/database/draftStore';
 import { openNewRecord, submitRecord } from './editorActions';
+
+it('records the position on request', async () => {
+  const { fixture } = await openNewRecord('qualityCheck');
+
+  await pressButton('Use my location');
+  await submitRecord();
+
+  expect(fixture.listRecords()).toMatchObject([{ lat: 30.274085, lng: 120.15507 }]);
+});
+
+it('stays empty without an error when access is denied', async () => {
+  const { phone } = await openNewRecord('qualityCheck');
+  phone.geolocator.outcome = { status: 'denied' };
+
+  await pressButton('Use my location');
+
+  expect(screen.getByText('Use my location')).toBeOnTheScreen();
+  expect(screen.queryByText(/No position/)).toBeNull();
+});
 
 it('submits without coordinates while the position never arrives', async () => {
   const { fixture, phone } = await openNewRecord('qualityCheck');

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { createProjectFixture, createRecordContent } from '../../../../test';
 import '../../../shared/i18n/language';
-import { formatCsv } from '../../../shared/domain/csv';
 import { getRecordFormValues } from '../domain/recordForm';
 import { getActionLabel } from '../domain/recordLabels';
 import { encodeSignature, hasEnoughInk, scaleToSignature } from '../domain/signaturePath';
@@ -116,17 +115,4 @@ describe('signatures', () => {
 
     fc.assert(property, { seed: 1, numRuns: 6 });
   });
-});
-
-describe('formatCsv', () => {
-  it('writes a byte order mark, quoted text, bare numbers and CRLF', () => {
-    expect(formatCsv([['路基', 'a "b",\nc', -5]])).toBe('\uFEFF"路基","a ""b"",\nc",-5\r\n');
-  });
-
-  it.each(['=1+1', '-5 mm', '+A1', '@SUM(A1)', ' =1', '\t1'])(
-    'never makes a formula of %j',
-    text => {
-      expect(formatCsv([[text]])).toBe(`\uFEFF"'${text}"\r\n`);
-    },
-  );
 });

@@ -13,6 +13,7 @@ export const briefing = {
   signatureOf: 'Signature of {{name}}',
   attendees: {
     progress: 'Attendees · {{signedCount}} of {{totalCount}} signed',
+    emptyHint: 'Add who attended, then pass the phone round to sign.',
     name: 'Attendee’s name',
     namePlaceholder: 'Add someone by name',
     add: 'Add attendee',
@@ -23,12 +24,11 @@ export const briefing = {
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'Their signature is removed too.',
     sign: 'Sign',
-    signAs: 'Sign as {{name}}',
     collect: 'Collect signatures',
   },
   signing: {
     position: '{{number}} of {{totalCount}}',
-    statement: 'I, {{name}}, attended this briefing and understood it.',
+    statement: 'I attended this briefing and understood it.',
     pad: 'Signature pad',
     padHint: 'Sign here with a finger',
     replaceHint: 'Already signed. Saving replaces it.',
@@ -36,5 +36,11 @@ export const briefing = {
     skip: 'Skip',
     saveAndNext: 'Save and next',
     saveAndFinish: 'Save and finish',
+    discard: {
+      title: 'Discard this signature?',
+      message: 'It hasn’t been saved. Signatures saved before it are kept.',
+      confirm: 'Discard signature',
+      cancel: 'Keep signing',
+    },
   },
 };

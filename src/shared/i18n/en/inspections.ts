@@ -4,6 +4,7 @@ export const inspections = {
   requestedAt: 'Requested: {{time}}',
   coveringWork: 'Covering work',
   coveringWorkPlaceholder: 'What will cover it, such as backfill',
+  photoHint: 'Approval needs at least one photo of the uncovered work.',
   testItems: {
     progress: 'Test items · {{passCount}} of {{totalCount}} passed',
     add: 'Add test item',

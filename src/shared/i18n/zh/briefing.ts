@@ -15,6 +15,7 @@ export const briefing: Translations['briefing'] = {
   signatureOf: '{{name}}的签字',
   attendees: {
     progress: '参加人员 · 已签字 {{signedCount}}/{{totalCount}}',
+    emptyHint: '先添加参加人员，再传递手机依次签字。',
     name: '参加人姓名',
     namePlaceholder: '输入姓名添加',
     add: '添加参加人',
@@ -25,12 +26,11 @@ export const briefing: Translations['briefing'] = {
     removeTitle: '移除{{name}}？',
     removeMessage: '其签字也将一并移除。',
     sign: '签字',
-    signAs: '{{name}}签字',
     collect: '依次签字',
   },
   signing: {
     position: '{{number}}/{{totalCount}}',
-    statement: '本人（{{name}}）已参加本次交底，并理解交底内容。',
+    statement: '本人已参加本次交底，并理解交底内容。',
     pad: '签字板',
     padHint: '请用手指在此签字',
     replaceHint: '已签字，保存后将替换原签字。',
@@ -38,5 +38,11 @@ export const briefing: Translations['briefing'] = {
     skip: '跳过',
     saveAndNext: '保存，下一位',
     saveAndFinish: '保存并完成',
+    discard: {
+      title: '放弃这个签字？',
+      message: '该签字尚未保存。此前已保存的签字不受影响。',
+      confirm: '放弃签字',
+      cancel: '继续签字',
+    },
   },
 };

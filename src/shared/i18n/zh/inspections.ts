@@ -6,6 +6,7 @@ export const inspections: Translations['inspections'] = {
   requestedAt: '约定验收：{{time}}',
   coveringWork: '后续覆盖工程',
   coveringWorkPlaceholder: '如回填、浇筑混凝土',
+  photoHint: '至少需要一张覆盖前的照片才能批准。',
   testItems: {
     progress: '检测项目 · 合格 {{passCount}}/{{totalCount}}',
     add: '添加检测项目',

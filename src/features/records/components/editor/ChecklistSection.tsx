@@ -1,20 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field, IconButton, SegmentedControl, Text, TextField } from '../../../../shared/ui';
+import { Field, SegmentedControl, TextField } from '../../../../shared/ui';
 import { type CheckpointValues, createCheckpoint } from '../../domain/recordForm';
 import type { SectionProps } from './EditorForm';
-import {
-  bindItemField,
-  ItemListSection,
-  type ItemRowProps,
-  RemoveItemButton,
-} from './ItemListSection';
+import { ItemHeading } from './ItemHeading';
+import { bindItemField, ItemListSection, type ItemRowProps } from './ItemListSection';
+import { ItemNameField } from './ItemNameField';
 
 const BLANK_CHECKPOINT = createCheckpoint('');
 
@@ -27,50 +23,38 @@ function CheckpointRow(row: ItemRowProps<CheckpointValues>): ReactElement {
 
   return (
     <View className="gap-2.5 p-3.5">
-      {isEditing ? (
-        <View className="flex-row gap-2.5">
-          <TextField
-            isLabelHidden
-            autoFocus={item.label === ''}
-            className="flex-1"
-            isWrapping
-            label={t('records.checklist.point', { number })}
-            placeholder={t('records.checklist.pointPlaceholder')}
-            {...bindItemField(row, 'label')}
-          />
-          <RemoveItemButton
-            label={t('records.checklist.remove', { number })}
-            row={row}
-            onRemove={() => setIsEditing(false)}
-          />
-        </View>
-      ) : (
-        <View className="flex-row">
-          <Text variant="bodyMedium" className="flex-1">
-            {item.label}
-          </Text>
-          <View className="-my-3 -mr-2.5">
-            <IconButton
-              icon={Pencil}
-              iconSize={16}
-              color="muted-foreground"
-              label={t('records.checklist.edit', { number })}
-              onPress={() => setIsEditing(true)}
-            />
-          </View>
-        </View>
-      )}
+      {/* The field includes the label, so that scrolling to its error shows which point it is. */}
       <Field error={errors?.result}>
-        <SegmentedControl
-          label={item.label}
-          choices={[
-            { value: 'pass', label: t('records.results.pass'), icon: Check, tone: 'green' },
-            { value: 'fail', label: t('records.results.fail'), icon: X, tone: 'red' },
-            { value: 'na', label: t('records.results.na'), icon: Minus, tone: 'gray' },
-          ]}
-          selectedValue={item.result}
-          onSelect={result => setFieldValue(`${listPath}.${index}.result`, result)}
-        />
+        <View className="gap-2.5">
+          {isEditing ? (
+            <ItemNameField
+              isLabelHidden
+              row={row}
+              autoFocus={item.label === ''}
+              label={t('records.checklist.point', { number })}
+              placeholder={t('records.checklist.pointPlaceholder')}
+              removeLabel={t('records.checklist.remove', { number })}
+              onRemove={() => setIsEditing(false)}
+              {...bindItemField(row, 'label')}
+            />
+          ) : (
+            <ItemHeading
+              text={item.label}
+              editLabel={t('records.checklist.edit', { number })}
+              onEdit={() => setIsEditing(true)}
+            />
+          )}
+          <SegmentedControl
+            label={item.label}
+            choices={[
+              { value: 'pass', label: t('records.results.pass'), icon: Check, tone: 'green' },
+              { value: 'fail', label: t('records.results.fail'), icon: X, tone: 'red' },
+              { value: 'na', label: t('records.results.na'), icon: Minus, tone: 'gray' },
+            ]}
+            selectedValue={item.result}
+            onSelect={result => setFieldValue(`${listPath}.${index}.result`, result)}
+          />
+        </View>
       </Field>
       {(isEditing || item.result === 'fail' || item.note !== '') && (
         <TextField

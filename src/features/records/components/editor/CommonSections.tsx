@@ -5,6 +5,7 @@ import type { AttachedFile } from '../../../../shared/domain/models';
 import { AttachmentsField } from '../../../attachments';
 import { MeasurementsField } from '../../../measurements';
 import { formatCoordinates } from '../../domain/detailRows';
+import { isPhotoMissing } from '../../domain/submissionWarnings';
 import { bindField, type SectionProps } from './EditorForm';
 import { FormTextField, FormTimeField } from './FormFields';
 import { LocationField } from './LocationField';
@@ -46,6 +47,7 @@ export function ReadingsSection({ form }: SectionProps): ReactElement {
 }
 
 export function FilesSection({ form }: SectionProps): ReactElement {
+  const { t } = useTranslation();
   const { values, setFieldValue } = form;
   const setFiles = useCallback(
     (files: AttachedFile[]) => setFieldValue('files', files),
@@ -55,6 +57,7 @@ export function FilesSection({ form }: SectionProps): ReactElement {
     <AttachmentsField
       files={values.files}
       problemFileId={values.refusal?.fileId}
+      hint={isPhotoMissing(values.type, values.files) ? t('inspections.photoHint') : undefined}
       onChange={setFiles}
       onBeforePick={form.flushDraft}
       onImportingChange={form.setIsImportingFiles}

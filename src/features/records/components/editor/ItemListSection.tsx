@@ -1,20 +1,15 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { getIn } from 'formik';
 import { type ComponentType, memo, type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_LIST_LENGTH } from '../../../../shared/domain/limits';
 import { UserFacingError } from '../../../../shared/i18n/describeError';
 import {
   CardSegment,
-  ConfirmSheet,
   Field,
-  IconButton,
   Section,
   Text,
   type TextBinding,
-  useSheet,
   useToast,
 } from '../../../../shared/ui';
 import { getListFullMessage } from '../../domain/recordSchemas';
@@ -130,44 +125,4 @@ export function bindItemField<Key extends string>(
     error: errors?.[key],
     onChangeText: text => setFieldValue(`${listPath}.${index}.${key}`, text),
   };
-}
-
-interface RemoveItemButtonProps {
-  label: string;
-  row: Omit<ItemRowProps<object>, 'errors'>;
-  onRemove?: () => void;
-}
-
-/** Asks first, unless the item is blank. */
-export function RemoveItemButton({ label, row, onRemove }: RemoveItemButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const sheet = useSheet();
-  const hasContent = Object.values(row.item).some(Boolean);
-  const removeItem = (): void => {
-    onRemove?.();
-    row.setFieldValue(row.listPath, (items: unknown[]) =>
-      items.filter((_item, index) => index !== row.index),
-    );
-  };
-  return (
-    <View className="-ml-1.5 -mr-2.5 h-input justify-center">
-      <IconButton
-        icon={Trash2}
-        iconSize={18}
-        color="muted-foreground"
-        label={label}
-        onPress={hasContent ? sheet.open : removeItem}
-      />
-      <ConfirmSheet
-        isVisible={sheet.isVisible}
-        onClose={sheet.close}
-        isDestructive
-        icon={Trash2}
-        title={t('records.editor.removeItem.title')}
-        message={t('records.editor.removeItem.message')}
-        confirmLabel={t('common.remove')}
-        onConfirm={removeItem}
-      />
-    </View>
-  );
 }

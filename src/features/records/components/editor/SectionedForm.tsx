@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'reac
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 
-import { FormScrollView, Pill, PillRow } from '../../../../shared/ui';
+import { FormScrollView, GUTTER, Pill, PillRow } from '../../../../shared/ui';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import type { EditorSections, SectionName, SectionProps } from './EditorForm';
 
@@ -20,24 +20,30 @@ const SectionPills = memo(function SectionPills({
 }: SectionPillsProps): ReactElement {
   const { t } = useTranslation();
   const rowRef = useRef<ScrollView>(null);
+  const pillOffsets = useRef<number[]>([]);
   const names = Object.keys(sections) as SectionName[];
-  const isInSecondHalf = activeIndex >= names.length / 2;
 
-  // Keeps the current pill in view on a phone that is narrower than the row.
+  // The row starts at the previous pill, which keeps the current one and its neighbors in view.
   useEffect(() => {
-    if (isInSecondHalf) rowRef.current?.scrollToEnd();
-    else rowRef.current?.scrollTo({ x: 0 });
-  }, [isInSecondHalf]);
+    const offset = pillOffsets.current[activeIndex - 1] ?? GUTTER;
+    rowRef.current?.scrollTo({ x: offset - GUTTER });
+  }, [activeIndex]);
 
   return (
     <PillRow ref={rowRef}>
       {names.map((name, index) => (
-        <Pill
+        <View
           key={name}
-          label={t(`records.sections.${name}`)}
-          isSelected={index === activeIndex}
-          onPress={() => onSelect(index)}
-        />
+          onLayout={event => {
+            pillOffsets.current[index] = event.nativeEvent.layout.x;
+          }}
+        >
+          <Pill
+            label={t(`records.sections.${name}`)}
+            isSelected={index === activeIndex}
+            onPress={() => onSelect(index)}
+          />
+        </View>
       ))}
     </PillRow>
   );

@@ -1,6 +1,5 @@
 import { memo, type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { WorkItem } from '../../../../shared/domain/models';
 import { WorkItemField } from '../../../work-items';
@@ -11,6 +10,7 @@ import { RecordLinkCard } from '../RecordLinkCard';
 import { bindField, type SectionProps } from './EditorForm';
 import { FormTextField } from './FormFields';
 import { RecordStakesField } from './RecordStakesField';
+import { WorkItemLink } from './WorkItemLink';
 
 const MemoizedWorkItemField = memo(WorkItemField);
 const MemoizedWorkProcessField = memo(WorkProcessField);
@@ -31,6 +31,7 @@ export function OpeningFields({ form }: SectionProps): ReactElement {
         error={errors.workItemId}
         onSelect={selectWorkItem}
       />
+      {values.workItemId !== null && <WorkItemLink workItemId={values.workItemId} />}
       <FirstPieceWarning
         type={values.type}
         workItemId={values.workItemId}
@@ -54,7 +55,7 @@ export function OpeningFields({ form }: SectionProps): ReactElement {
   );
 }
 
-function ProcessField({ form, className }: SectionProps & { className?: string }): ReactElement {
+function ProcessField({ form }: SectionProps): ReactElement {
   const { values, errors, changeSubject } = form;
   const changeProcess = useCallback(
     (workProcess: string) => changeSubject({ workProcess }),
@@ -62,7 +63,6 @@ function ProcessField({ form, className }: SectionProps & { className?: string }
   );
   return (
     <MemoizedWorkProcessField
-      className={className}
       value={values.extra.workProcess}
       error={errors.extra?.workProcess}
       onChange={changeProcess}
@@ -77,16 +77,15 @@ export function ProcessAndTeamFields({ form }: SectionProps): ReactElement {
     [changeSubject],
   );
   return (
-    <View className="flex-row flex-wrap gap-x-2.5 gap-y-4">
-      <ProcessField form={form} className="min-w-40 flex-1" />
+    <>
+      <ProcessField form={form} />
       <MemoizedWorkTeamField
-        className="min-w-40 flex-1"
         value={values.extra.teamName}
         processName={values.extra.workProcess}
         error={errors.extra?.teamName}
         onChange={changeTeam}
       />
-    </View>
+    </>
   );
 }
 

@@ -3,7 +3,14 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, CardSegment, IconButton, Text, Touchable } from '../../../../shared/ui';
+import {
+  Avatar,
+  CardSegment,
+  IconButton,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../../../shared/ui';
 import { SignatureImage } from '../../components/SignatureImage';
 import type { Attendee } from '../../domain/signatures';
 
@@ -28,19 +35,17 @@ export const AttendeeRow = memo(function AttendeeRow({
   onRemove,
 }: AttendeeRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasAvatar = !useWindowLayout().isNarrow;
   return (
     <CardSegment isFirst={index === 0} isLast={isLast}>
       <View className="flex-row items-center">
         <Touchable
-          aria-label={t('briefing.attendees.signAs', { name })}
           onPress={() => onSign(index)}
           className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-3.5"
         >
-          <Avatar name={name} tone={signature ? 'green' : 'blue'} />
+          {hasAvatar && <Avatar name={name} tone={signature ? 'green' : 'blue'} />}
           <View className="flex-1">
-            <Text variant="rowTitle" numberOfLines={2}>
-              {name}
-            </Text>
+            <Text variant="rowTitle">{name}</Text>
             {trade ? <Text variant="secondary">{trade}</Text> : null}
           </View>
           {signature ? (
@@ -60,7 +65,11 @@ export const AttendeeRow = memo(function AttendeeRow({
         />
       </View>
       {isSignatureOutdated && (
-        <Text variant="caption" color="amber" className="-mt-2.5 pb-2.5 pl-[66px] pr-3.5">
+        <Text
+          variant="caption"
+          color="amber"
+          className={`-mt-1.5 pb-2.5 pr-3.5 ${hasAvatar ? 'pl-[66px]' : 'pl-3.5'}`}
+        >
           {t('briefing.outdatedSignature')}
         </Text>
       )}

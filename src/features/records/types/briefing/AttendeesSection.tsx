@@ -11,6 +11,7 @@ import {
   getFieldError,
   ProgressTrack,
   Section,
+  Text,
   useSheet,
 } from '../../../../shared/ui';
 import { bindField, type SectionProps } from '../../components/editor/EditorForm';
@@ -50,9 +51,31 @@ export function AttendeesSection({ form }: SectionProps): ReactElement {
 
   return (
     <Section title={totalCount === 0 ? t('records.sections.attendees') : progressText}>
-      {totalCount > 0 && (
+      {totalCount === 0 ? (
+        <Text variant="secondary" className="-mt-1.5">
+          {t('briefing.attendees.emptyHint')}
+        </Text>
+      ) : (
         <ProgressTrack tone="green" label={progressText} fraction={signedCount / totalCount} />
       )}
+      {unlistedNames.length > 0 && (
+        <Button
+          variant="secondary"
+          icon={UsersRound}
+          label={t('briefing.attendees.addRoster', {
+            workerCount: unlistedNames.length,
+            team: extra.teamName,
+          })}
+          onPress={() => addAttendees(unlistedNames)}
+        />
+      )}
+      {/* Above the list, so that each added row does not push it under the keyboard. */}
+      <AttendeeNameField
+        {...bindField(form, 'extra.pendingAttendee')}
+        listedNames={extra.attendees}
+        listError={getFieldError(form.errors, 'extra.attendees')}
+        onAdd={name => addAttendees([name])}
+      />
       {firstSignerIndex !== null && (
         <Button
           variant="secondary"
@@ -76,23 +99,6 @@ export function AttendeesSection({ form }: SectionProps): ReactElement {
           ))}
         </View>
       )}
-      {unlistedNames.length > 0 && (
-        <Button
-          variant="secondary"
-          icon={UsersRound}
-          label={t('briefing.attendees.addRoster', {
-            workerCount: unlistedNames.length,
-            team: extra.teamName,
-          })}
-          onPress={() => addAttendees(unlistedNames)}
-        />
-      )}
-      <AttendeeNameField
-        {...bindField(form, 'extra.pendingAttendee')}
-        listedNames={extra.attendees}
-        listError={getFieldError(form.errors, 'extra.attendees')}
-        onAdd={name => addAttendees([name])}
-      />
       {signerIndex !== null && (
         <SigningSheet
           attendees={attendees}

@@ -13,9 +13,13 @@ import {
 } from '../../domain/signaturePath';
 
 const INK_WIDTH = 2.4;
+const MAX_WIDTH = 480;
+const ASPECT_RATIO = SIGNATURE_SIZE.width / SIGNATURE_SIZE.height;
 
 interface SignaturePadProps {
   strokes: Stroke[];
+  /** Of the drawing area, which narrows to keep its aspect ratio. */
+  maxHeight: number;
   /** Whether saving replaces an earlier signature. */
   isReplacing: boolean;
   onChange: Dispatch<SetStateAction<Stroke[]>>;
@@ -29,7 +33,12 @@ function getPadPoint(touch: NativeTouchEvent, firstTouch: NativeTouchEvent): Poi
   };
 }
 
-export function SignaturePad({ strokes, isReplacing, onChange }: SignaturePadProps): ReactElement {
+export function SignaturePad({
+  strokes,
+  maxHeight,
+  isReplacing,
+  onChange,
+}: SignaturePadProps): ReactElement {
   const { t } = useTranslation();
   const padWidth = useRef(SIGNATURE_SIZE.width);
   const firstTouch = useRef<NativeTouchEvent | null>(null);
@@ -48,7 +57,10 @@ export function SignaturePad({ strokes, isReplacing, onChange }: SignaturePadPro
   };
 
   return (
-    <View className="w-full max-w-[480px] self-center overflow-hidden rounded-card border border-border bg-background">
+    <View
+      className="w-full self-center overflow-hidden rounded-card border border-border bg-background"
+      style={{ maxWidth: Math.min(MAX_WIDTH, maxHeight * ASPECT_RATIO) }}
+    >
       <View className="min-h-touch flex-row items-center justify-between gap-3 px-3.5">
         <Text variant="secondary" color={isReplacing ? 'amber' : undefined} className="shrink">
           {t(isReplacing ? 'briefing.signing.replaceHint' : 'briefing.signing.padHint')}
@@ -63,7 +75,7 @@ export function SignaturePad({ strokes, isReplacing, onChange }: SignaturePadPro
         accessible
         role="img"
         aria-label={t('briefing.signing.pad')}
-        style={{ aspectRatio: SIGNATURE_SIZE.width / SIGNATURE_SIZE.height }}
+        style={{ aspectRatio: ASPECT_RATIO }}
         onLayout={event => {
           padWidth.current = event.nativeEvent.layout.width;
         }}

@@ -42,8 +42,9 @@ export function useAttendees({ values, setFieldValue }: EditorForm): AttendeeLis
   const addAttendees = (names: string[]): void => {
     const attendees = [...extra.attendees, ...names];
     setFieldValue('extra.attendees', attendees.slice(0, MAX_LIST_LENGTH));
-    if (attendees.length > MAX_LIST_LENGTH)
+    if (attendees.length > MAX_LIST_LENGTH) {
       toast.showError(new UserFacingError(getListFullMessage()));
+    }
   };
 
   const removeAttendee = useCallback(

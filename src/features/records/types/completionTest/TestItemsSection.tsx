@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, Field, NumberField, Text, TextField } from '../../../../shared/ui';
+import { Chip, NumberField, Text, TextField } from '../../../../shared/ui';
 import type { SectionProps } from '../../components/editor/EditorForm';
 import {
   bindItemField,
   ItemListSection,
   type ItemRowProps,
-  RemoveItemButton,
 } from '../../components/editor/ItemListSection';
+import { ItemNameField } from '../../components/editor/ItemNameField';
 import {
   BLANK_TEST_ITEM,
   formatDeviation,
@@ -30,12 +30,12 @@ function TestResult({ item }: { item: TestItemValues }): ReactElement | null {
   return (
     <View
       aria-live="polite"
-      className="min-h-touch flex-row items-center gap-2 rounded-input bg-muted px-3.5"
+      className="min-h-touch flex-row flex-wrap items-center gap-2 rounded-input bg-muted px-3.5 py-2.5"
     >
       <Text variant="secondary" color="gray">
         {t('inspections.testItems.deviation')}
       </Text>
-      <Text variant="monoLarge" color={tone} className="flex-1">
+      <Text variant="monoLarge" color={tone} className="shrink grow">
         {`${formatDeviation(figures)} ${item.unit}`.trim()}
       </Text>
       <Chip
@@ -50,22 +50,16 @@ function TestResult({ item }: { item: TestItemValues }): ReactElement | null {
 function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
   const { t } = useTranslation();
   const number = row.index + 1;
-  const label = t('inspections.testItems.name', { number });
   return (
     <View className="gap-3 p-3.5">
-      <Field label={label}>
-        <View className="flex-row gap-2.5">
-          <TextField
-            isLabelHidden
-            autoFocus={row.index > 0 && row.item.name === ''}
-            className="flex-1"
-            label={label}
-            placeholder={t('inspections.testItems.namePlaceholder')}
-            {...bindItemField(row, 'name')}
-          />
-          <RemoveItemButton label={t('inspections.testItems.remove', { number })} row={row} />
-        </View>
-      </Field>
+      <ItemNameField
+        row={row}
+        autoFocus={row.index > 0 && row.item === BLANK_TEST_ITEM}
+        label={t('inspections.testItems.name', { number })}
+        placeholder={t('inspections.testItems.namePlaceholder')}
+        removeLabel={t('inspections.testItems.remove', { number })}
+        {...bindItemField(row, 'name')}
+      />
       <View className="flex-row gap-2.5">
         <NumberField
           className="flex-[3]"

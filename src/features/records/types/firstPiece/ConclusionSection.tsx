@@ -1,16 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field, Section, TextField } from '../../../../shared/ui';
+import { Section, TextField } from '../../../../shared/ui';
 import { bindField, type SectionProps } from '../../components/editor/EditorForm';
 import { FormTextField } from '../../components/editor/FormFields';
 import {
   bindItemField,
   ItemListSection,
   type ItemRowProps,
-  RemoveItemButton,
 } from '../../components/editor/ItemListSection';
+import { ItemNameField } from '../../components/editor/ItemNameField';
 import type { TreatedProblem } from '../../domain/detailRows';
 
 const BLANK_PROBLEM: TreatedProblem = { problem: '', treatment: '' };
@@ -18,23 +18,16 @@ const BLANK_PROBLEM: TreatedProblem = { problem: '', treatment: '' };
 function ProblemRow(row: ItemRowProps<TreatedProblem>): ReactElement {
   const { t } = useTranslation();
   const number = row.index + 1;
-  const label = t('firstPiece.problems.problem', { number });
   return (
     <View className="gap-3 p-3.5">
-      <Field label={label}>
-        <View className="flex-row gap-2.5">
-          <TextField
-            isLabelHidden
-            isWrapping
-            autoFocus={row.item === BLANK_PROBLEM}
-            className="flex-1"
-            label={label}
-            placeholder={t('firstPiece.problems.problemPlaceholder')}
-            {...bindItemField(row, 'problem')}
-          />
-          <RemoveItemButton label={t('firstPiece.problems.remove', { number })} row={row} />
-        </View>
-      </Field>
+      <ItemNameField
+        row={row}
+        autoFocus={row.item === BLANK_PROBLEM}
+        label={t('firstPiece.problems.problem', { number })}
+        placeholder={t('firstPiece.problems.problemPlaceholder')}
+        removeLabel={t('firstPiece.problems.remove', { number })}
+        {...bindItemField(row, 'problem')}
+      />
       <TextField
         multiline
         label={t('firstPiece.problems.treatment')}
@@ -47,8 +40,6 @@ function ProblemRow(row: ItemRowProps<TreatedProblem>): ReactElement {
 
 export function ConclusionSection({ form }: SectionProps): ReactElement {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(form.values.extra.conclusion !== '');
-  const expandAction = { label: t('firstPiece.addConclusion'), onPress: () => setIsExpanded(true) };
   return (
     <>
       <ItemListSection
@@ -56,23 +47,18 @@ export function ConclusionSection({ form }: SectionProps): ReactElement {
         path="extra.problems"
         title={t('firstPiece.problems.sectionTitle')}
         addLabel={t('firstPiece.problems.add')}
+        emptyHint={t('firstPiece.problems.emptyHint')}
         blankItem={BLANK_PROBLEM}
         Row={ProblemRow}
       />
-      <Section
-        title={t('records.sections.conclusion')}
-        action={isExpanded ? undefined : expandAction}
-      >
-        {isExpanded ? (
-          <FormTextField
-            multiline
-            isLabelHidden
-            autoFocus={form.values.extra.conclusion === ''}
-            label={t('records.sections.conclusion')}
-            placeholder={t('firstPiece.conclusionPlaceholder')}
-            {...bindField(form, 'extra.conclusion')}
-          />
-        ) : null}
+      <Section title={t('records.sections.conclusion')}>
+        <FormTextField
+          multiline
+          isLabelHidden
+          label={t('records.sections.conclusion')}
+          placeholder={t('firstPiece.conclusionPlaceholder')}
+          {...bindField(form, 'extra.conclusion')}
+        />
       </Section>
     </>
   );

@@ -1,16 +1,17 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isSameName } from '../../../../shared/domain/names';
-import { Field, TextField } from '../../../../shared/ui';
+import { TextField } from '../../../../shared/ui';
 import type { SectionProps } from '../../components/editor/EditorForm';
+import { ItemHeading } from '../../components/editor/ItemHeading';
 import {
   bindItemField,
   ItemListSection,
   type ItemRowProps,
-  RemoveItemButton,
 } from '../../components/editor/ItemListSection';
+import { ItemNameField } from '../../components/editor/ItemNameField';
 import type { MethodParameter } from '../../domain/detailRows';
 
 const BLANK_PARAMETER: MethodParameter = { name: '', value: '' };
@@ -28,30 +29,39 @@ function ParameterRow(row: ItemRowProps<MethodParameter>): ReactElement {
   const approvedText =
     approvedValue && t('firstPiece.parameters.approvedValue', { value: approvedValue });
   const isDifferent = value.trim() !== '' && !isSameName(value, approvedValue ?? '');
+  const [isEditing, setIsEditing] = useState(false);
+  if (!isEditing && (name === '' || row.errors?.name)) setIsEditing(true);
 
   return (
-    <Field className="p-3.5" hint={approvedText} warning={isDifferent ? approvedText : undefined}>
-      <View className="flex-row gap-2.5">
-        <TextField
+    <View className="gap-2.5 p-3.5">
+      {isEditing ? (
+        <ItemNameField
           isLabelHidden
+          row={row}
           autoFocus={name === ''}
-          className="flex-[3]"
-          isWrapping
           label={t('firstPiece.parameters.name', { number })}
           placeholder={t('firstPiece.parameters.namePlaceholder')}
+          removeLabel={t('firstPiece.parameters.remove', { number })}
+          onRemove={() => setIsEditing(false)}
           {...bindItemField(row, 'name')}
         />
-        <TextField
-          isLabelHidden
-          className="flex-[2]"
-          isWrapping
-          label={t('firstPiece.parameters.value', { number })}
-          placeholder={t('firstPiece.parameters.valuePlaceholder')}
-          {...bindItemField(row, 'value')}
+      ) : (
+        <ItemHeading
+          text={name}
+          editLabel={t('firstPiece.parameters.edit', { number })}
+          onEdit={() => setIsEditing(true)}
         />
-        <RemoveItemButton label={t('firstPiece.parameters.remove', { number })} row={row} />
-      </View>
-    </Field>
+      )}
+      <TextField
+        isLabelHidden
+        isWrapping
+        label={isEditing ? t('firstPiece.parameters.value', { number }) : name}
+        placeholder={t('firstPiece.parameters.valuePlaceholder')}
+        hint={approvedText}
+        warning={isDifferent ? approvedText : undefined}
+        {...bindItemField(row, 'value')}
+      />
+    </View>
   );
 }
 
@@ -63,6 +73,7 @@ export function ParametersSection({ form }: SectionProps): ReactElement {
       path="extra.parameters"
       title={t('firstPiece.parameters.title')}
       addLabel={t('firstPiece.parameters.add')}
+      emptyHint={t('firstPiece.parameters.emptyHint')}
       blankItem={BLANK_PARAMETER}
       Row={ParameterRow}
     />
