@@ -37,7 +37,12 @@ export async function launchWorkspace(services: FakePhone, history: History): Pr
   const { token, user } = services.getSession();
   const notifyDataChanged = (): void =>
     listRefusedItems(workspace).forEach(item => history.recordRefusal(item));
-  const workspace = await openWorkspace(services, { userId: user.id, token, notifyDataChanged });
+  const workspace = await openWorkspace(services, {
+    userId: user.id,
+    email: user.email,
+    token,
+    notifyDataChanged,
+  });
   workspace.syncEngine.start(services.deviceEvents);
   return workspace;
 }

@@ -27,7 +27,7 @@ function AppProviders({ phone, children }: PropsWithChildren<{ phone: FakePhone 
         <ToastProvider>
           <QueryProvider>
             <SessionProvider>
-              <WorkspaceProvider userId={user.id} token={token}>
+              <WorkspaceProvider userId={user.id} email={user.email} token={token}>
                 {children}
               </WorkspaceProvider>
             </SessionProvider>

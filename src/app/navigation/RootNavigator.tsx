@@ -13,7 +13,7 @@ export function RootNavigator(): ReactElement {
   // The key gives each session its own query cache, workspace and navigation state.
   return (
     <QueryProvider key={session.token}>
-      <WorkspaceProvider userId={session.user.id} token={session.token}>
+      <WorkspaceProvider userId={session.user.id} email={session.user.email} token={session.token}>
         <AccountSetupGate>
           <MainNavigator />
         </AccountSetupGate>

@@ -4,6 +4,7 @@ import type { LocalDatabase } from './database/LocalDatabase';
 import { openLocalDatabase } from './database/openLocalDatabase';
 import { AttachmentStore } from './files/AttachmentStore';
 import { insertOutboxItem, type OutboxRequest } from './outbox/outboxStore';
+import { registerUserId } from './registerUserId';
 import { ServerClock } from './sync/ServerClock';
 import type { SyncContext } from './sync/SyncContext';
 import { SyncEngine } from './sync/SyncEngine';
@@ -12,6 +13,8 @@ import { SyncStatusStore } from './sync/SyncStatusStore';
 /** One signed-in user's database, files, API client and sync. Nothing in it is shared with another. */
 export interface Workspace extends SyncContext {
   userId: string;
+  /** `userId`, and any id that the account had before a server restore. */
+  userIds: string[];
   syncEngine: SyncEngine;
   /**
    * Queues a write, starts a push and returns the item's id. `writeAlongside` runs in the same
@@ -25,16 +28,21 @@ export interface Workspace extends SyncContext {
 
 interface WorkspaceOptions {
   userId: string;
+  email: string;
   token: string;
   notifyDataChanged: () => void;
+  onFileEvicted?: (attachmentId: string) => void;
 }
 
 export async function openWorkspace(
   services: Services,
-  { userId, token, notifyDataChanged }: WorkspaceOptions,
+  { userId, email, token, notifyDataChanged, onFileEvicted }: WorkspaceOptions,
 ): Promise<Workspace> {
-  const { clock, fileStore, operatingSystem } = services;
-  const database = await openLocalDatabase(await services.openSqliteClient(`user-${userId}.db`));
+  const { clock, fileStore, operatingSystem, preferenceStorage } = services;
+  const userIds = registerUserId(preferenceStorage, email, userId);
+  // The first id names the database and the directory, so both outlive a change of the id.
+  const [storageId] = userIds;
+  const database = await openLocalDatabase(await services.openSqliteClient(`user-${storageId}.db`));
   const serverClock = new ServerClock(services);
   const statusStore = new SyncStatusStore();
   const api = new ApiClient(services, {
@@ -50,7 +58,14 @@ export async function openWorkspace(
       },
     },
   });
-  const attachmentStore = new AttachmentStore({ userId, api, clock, database, fileStore });
+  const attachmentStore = new AttachmentStore({
+    directoryPath: `users/${storageId}`,
+    api,
+    clock,
+    database,
+    fileStore,
+    onFileEvicted,
+  });
   try {
     await attachmentStore.deleteOrphanedFiles();
     await attachmentStore.evictLeastRecentlyUsed();
@@ -81,5 +96,5 @@ export async function openWorkspace(
     return id;
   };
 
-  return { ...context, userId, syncEngine, enqueueWrite };
+  return { ...context, userId, userIds, syncEngine, enqueueWrite };
 }

@@ -33,9 +33,11 @@ export function getStoredFileName(file: FileReference, variant: FileVariant = 'o
 }
 
 interface AttachmentStoreOptions extends Pick<Services, 'fileStore' | 'clock'> {
-  userId: string;
+  directoryPath: string;
   database: LocalDatabase;
   api: ApiClient;
+  /** Called after an eviction, which invalidates every path and URI of that file. */
+  onFileEvicted?: (attachmentId: string) => void;
 }
 
 /**
@@ -49,7 +51,7 @@ export class AttachmentStore {
 
   constructor(options: AttachmentStoreOptions) {
     this.options = options;
-    this.directoryPath = `users/${options.userId}`;
+    this.directoryPath = options.directoryPath;
   }
 
   getPath(file: FileReference, variant: FileVariant = 'original'): string {
@@ -158,7 +160,7 @@ export class AttachmentStore {
 
   /** Shrinks the cache, which downloads and confirmed uploads both fill, to its limit. */
   async evictLeastRecentlyUsed(): Promise<void> {
-    const { database, fileStore } = this.options;
+    const { database, fileStore, onFileEvicted } = this.options;
     const total = database
       .select({ sizeBytes: sum(cachedFileTable.sizeBytes) })
       .from(cachedFileTable)
@@ -176,6 +178,7 @@ export class AttachmentStore {
       if (this.isReferenced(row.attachmentId)) continue;
       await fileStore.deleteFile(`${this.directoryPath}/${row.fileName}`);
       database.delete(cachedFileTable).where(eq(cachedFileTable.fileName, row.fileName)).run();
+      onFileEvicted?.(row.attachmentId);
       excessBytes -= row.sizeBytes;
       if (excessBytes <= 0) return;
     }
