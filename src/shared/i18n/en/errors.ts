@@ -2,6 +2,9 @@ export const errors = {
   network: 'Can’t reach the server. Check your signal and try again.',
   storage_full: 'This phone’s storage is full. Free some space and try again.',
   file_missing: 'A file is no longer on this phone. Add it again or remove it.',
+  linked_record_missing:
+    'The record that this one follows isn’t on the server. Submit that one, and this uploads after it.',
+  work_item_missing: 'Its work item is no longer on the project. Choose another one.',
   unexpected: 'That didn’t work. Your saved work is safe, so try again.',
   attachment_limit: 'A record holds at most 30 photos and files.',
   attachment_missing: 'A file didn’t reach the server. Try again.',

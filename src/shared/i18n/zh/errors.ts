@@ -4,6 +4,8 @@ export const errors: Translations['errors'] = {
   network: '无法连接服务器，请检查信号后重试。',
   storage_full: '手机存储空间已满，请清理后重试。',
   file_missing: '有文件已不在本机，请重新添加或将其移除。',
+  linked_record_missing: '所关联的记录不在服务器上。提交那条记录后，本记录会随之上传。',
+  work_item_missing: '所选工程部位已不在项目中，请重新选择。',
   unexpected: '操作未成功。已保存的内容不受影响，请重试。',
   attachment_limit: '每条记录最多 30 个照片和文件。',
   attachment_missing: '有文件未传到服务器，请重试。',

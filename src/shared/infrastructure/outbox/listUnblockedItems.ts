@@ -2,10 +2,10 @@ import { and, asc, eq, inArray, notInArray, sql } from 'drizzle-orm';
 
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { outboxTable, projectTable } from '../database/schema';
+import { linkedRecordIdColumn } from './linkedSubmissions';
 import type { ScheduledItem } from './retrySchedule';
 
 export interface PendingItem extends ScheduledItem {
-  /** An instruction's source or a first piece's briefing, which the server must have first. */
   linkedRecordId: string | null;
   hasFiles: boolean;
   isArchived: boolean;
@@ -21,9 +21,7 @@ function listPendingItems(database: LocalDatabase): PendingItem[] {
       entityId,
       attempts,
       nextAttemptAtMs,
-      linkedRecordId: sql<string | null>`coalesce(
-        json_extract(${payload}, '$.content.extra.sourceRecordId'),
-        json_extract(${payload}, '$.content.extra.briefingRecordId'))`,
+      linkedRecordId: linkedRecordIdColumn,
       hasFiles: sql`json_extract(${payload}, '$.files[0]') is not null`.mapWith(Boolean),
       isArchived: sql`json_extract(${payload}, '$.data.archived') is 1`.mapWith(Boolean),
     })

@@ -56,7 +56,7 @@ export interface SubmitOperation {
   /** Every file of the submission in order, whether or not the server has it already. */
   files: AttachedFile[];
   /** Of a `kept` draft that was not valid yet: the editor's values, which `content` cannot hold. */
-  formValues?: unknown;
+  formValues?: object;
 }
 
 /** A decision or a reply on the record's `version` that the user saw. */
@@ -81,7 +81,14 @@ export type OutboxOperation = PutOperation | DeleteOperation | SubmitOperation |
  */
 export type OutboxState = 'pending' | 'failed' | 'conflict' | 'kept';
 
-export type FailureCode = ErrorCode | 'network' | 'file_missing' | 'storage_full' | 'unexpected';
+export type FailureCode =
+  | ErrorCode
+  | 'network'
+  | 'file_missing'
+  | 'linked_record_missing'
+  | 'work_item_missing'
+  | 'storage_full'
+  | 'unexpected';
 
 export interface OutboxFailure {
   code: FailureCode;

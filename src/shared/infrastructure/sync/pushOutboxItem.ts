@@ -1,6 +1,7 @@
 import { hasErrorCode } from '../api/errors';
 import type { OutboxItem } from '../database/schema';
 import { classifyError, getStateAfterError } from '../outbox/failures';
+import { requeueLinkedSubmissions } from '../outbox/linkedSubmissions';
 import { getOperationFiles } from '../outbox/operations';
 import { deleteOutboxItem, markRefused, updateOutboxItem } from '../outbox/outboxStore';
 import { getRetryDelayMs } from '../outbox/retrySchedule';
@@ -19,6 +20,7 @@ function confirmItem(
     else storeResponse(transaction, item, change);
     getOperationFiles(item.payload).forEach(file => attachmentStore.markCached(file));
     deleteOutboxItem(transaction, item.id);
+    if (item.payload.kind === 'submit') requeueLinkedSubmissions(transaction, item.entityId);
   });
 }
 

@@ -7,6 +7,7 @@ import type {
 } from '../../domain/models';
 import { hasErrorCode } from '../api/errors';
 import type { OutboxItem } from '../database/schema';
+import { checkLinkedRecord } from '../outbox/linkedSubmissions';
 import {
   type ActionOperation,
   NEW_VERSION,
@@ -100,6 +101,7 @@ async function sendSubmission(
   { content, version, comment, files }: SubmitOperation,
 ): Promise<object> {
   const { api, database } = context;
+  checkLinkedRecord(database, item);
   const savedRecord = await api.sendRequest<QualityRecord>('PUT', getEntityPath(item), {
     body: { ...content, version: version === NEW_VERSION ? null : version },
     idempotencyKey: `${item.id}:record`,
