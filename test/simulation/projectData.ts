@@ -1,5 +1,4 @@
-import { getSubmittedRecord } from '../../src/shared/infrastructure/sync/getSubmittedRecord';
-import type { Change } from '../../src/shared/domain/models';
+import type { Change, Member } from '../../src/shared/domain/models';
 import type { LocalDatabase } from '../../src/shared/infrastructure/database/LocalDatabase';
 import {
   drawingTable,
@@ -8,6 +7,7 @@ import {
   recordDocumentTable,
   workProcessTable,
 } from '../../src/shared/infrastructure/database/schema';
+import { getSubmittedRecord } from '../../src/shared/infrastructure/sync/getSubmittedRecord';
 import type { ContractUser } from '../contract/support/createContractProject';
 
 type DataOf<Entity> = NonNullable<Extract<Change, { entity: Entity }>['data']>;
@@ -22,7 +22,7 @@ export function readPhoneData(database: LocalDatabase) {
   const documents = database.select().from(recordDocumentTable).all();
   return {
     records: sortById(documents.map(document => document.data)),
-    members: sortById(database.select().from(memberTable).all()),
+    members: sortById<Member>(database.select().from(memberTable).all()),
     processes: sortById(database.select().from(workProcessTable).all()),
     logEntries: sortById(database.select().from(logEntryTable).all()),
     drawings: sortById(database.select().from(drawingTable).all()),

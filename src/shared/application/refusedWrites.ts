@@ -1,8 +1,8 @@
 import type { Workspace } from '../infrastructure/openWorkspace';
 import { keepConflictingItems, requeueFailedItems } from '../infrastructure/outbox/outboxStore';
 
-/** Sends the entity's refused writes again, and every pending write without its backoff. */
-export function retryWrites(workspace: Workspace, entityId: string): void {
+/** Sends the refused writes again, of one entity or of all, and the pending ones without backoff. */
+export function retryWrites(workspace: Workspace, entityId?: string): void {
   requeueFailedItems(workspace.database, entityId);
   void workspace.syncEngine.pushNow();
   workspace.notifyDataChanged();

@@ -26,7 +26,7 @@ export function KeptSection(): ReactElement | null {
             key={`${draft.kind}:${draft.id}`}
             leading={
               <EntityTile
-                entity={draft.kind === 'logEntry' ? 'logEntry' : 'record'}
+                entity={draft.kind === 'action' ? 'record' : draft.kind}
                 recordType={draft.type}
               />
             }

@@ -50,7 +50,7 @@ export function OutboxItemView({ item, project, text }: OutboxItemDetails): Reac
         isLoading={action === runningAction}
         isDisabled={isUploading}
         onPress={() => pressAction(action)}
-        className="flex-1"
+        className="grow"
       />
     ))
     .reverse();

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +6,8 @@ import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import { MS_PER_MINUTE } from '../../../shared/domain/timeUnits';
 import { formatElapsedTime } from '../../../shared/i18n/dateFormats';
-import { Banner } from '../../../shared/ui';
-import { countRetainedCopies } from '../infrastructure/retainedCopies';
+import { countLostCopies } from '../../../shared/infrastructure/sync/lostCopies';
+import { Banner, RestoreBanner } from '../../../shared/ui';
 
 const MAX_CLOCK_OFFSET_MS = 5 * MS_PER_MINUTE;
 
@@ -34,18 +32,10 @@ export function ClockNotice(): ReactElement | null {
   );
 }
 
+/** Until the user has opened the list, SyncBanner reports the loss on every screen instead. */
 export function RestoreNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { data: count = 0 } = useLocalQuery(['retainedCopyCount'], countRetainedCopies);
-  if (count === 0) return null;
-  return (
-    <Banner
-      icon={DatabaseBackup}
-      tone="amber"
-      title={t('profile.retained.cause')}
-      message={t('profile.retained.notice', { count })}
-      onPress={() => navigation.navigate('RetainedCopies')}
-    />
+  const { data: lostCount = 0 } = useLocalQuery(['acknowledgedLostCount'], database =>
+    countLostCopies(database, { isAcknowledged: true }),
   );
+  return lostCount > 0 ? <RestoreBanner lostCount={lostCount} /> : null;
 }

@@ -2,14 +2,18 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { retryWrites } from '../../../shared/application/refusedWrites';
 import { useRefresh } from '../../../shared/application/useRefresh';
 import { useSyncStatus } from '../../../shared/application/useSyncStatus';
-import { IconTile, ListCard, ListRow, Section } from '../../../shared/ui';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { IconTile, ListCard, ListRow, Section, useToast } from '../../../shared/ui';
 import { useOutboxPage } from '../hooks/useOutboxPage';
 import { OutboxCard } from './OutboxCard';
 
 export function UploadSections(): ReactElement | null {
   const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const toast = useToast();
   const refresh = useRefresh();
   const isSessionExpired = useSyncStatus('isSessionExpired');
   const refusedPage = useOutboxPage(['failed', 'conflict']);
@@ -29,11 +33,22 @@ export function UploadSections(): ReactElement | null {
       </Section>
     );
   }
+  const retryAll = (): void => {
+    try {
+      retryWrites(workspace);
+    } catch (error) {
+      toast.showError(error);
+    }
+  };
+  const retryAllAction = { label: t('profile.actions.retryAll'), onPress: retryAll };
   const retryAction = { label: t('profile.actions.retry'), onPress: () => void refresh() };
   return (
     <>
       {refusedPage.totalCount > 0 && (
-        <Section title={t('profile.queue.refused', { count: refusedPage.totalCount })}>
+        <Section
+          title={t('profile.queue.refused', { count: refusedPage.totalCount })}
+          action={refusedPage.failedCount > 1 ? retryAllAction : undefined}
+        >
           <OutboxCard page={refusedPage} />
         </Section>
       )}

@@ -3,7 +3,7 @@ import type { StoredDraft } from '../../../shared/infrastructure/database/draftS
 import { canCreateRecord } from '../../records';
 
 /** A draft of any kind, with the values that Profile reads where the kind has them. */
-export type AnyDraft = StoredDraft<{ type?: RecordType; title?: string; files?: AttachedFile[] }>;
+export type AnyDraft = StoredDraft<{ workItemId?: string | null; files?: AttachedFile[] }>;
 
 export type DraftBlocker = 'projectLost' | 'projectArchived' | 'roleChanged';
 
@@ -12,9 +12,20 @@ export interface DraftHeader extends Omit<AnyDraft, 'values' | 'baseVersion'> {
   title: string | null;
 }
 
-function canRoleSend(role: Role, { kind, type }: DraftHeader): boolean {
-  if (kind === 'logEntry') return role === 'supervisor';
-  return kind === 'record' && type ? canCreateRecord(role, type) : role !== 'admin';
+function canRoleSend(role: Role, { id, kind, type }: DraftHeader): boolean {
+  switch (kind) {
+    case 'record':
+      return type !== null && canCreateRecord(role, type);
+    case 'action':
+      // The id ends with the action's name, and only a reply is the contractor's.
+      return role === (id.endsWith(':reply') ? 'contractor' : 'supervisor');
+    case 'logEntry':
+      return role === 'supervisor';
+    case 'workProcess':
+      return role !== 'contractor';
+    case 'workTeam':
+      return role !== 'supervisor';
+  }
 }
 
 /** Returns why the draft can no longer be sent, or null while it can. */

@@ -24,8 +24,8 @@ export function getOperationLabel(operation: OutboxOperation): string {
 }
 
 export function getDraftLabel({ kind, type }: DraftHeader): string {
-  if (type) return t(`records.types.${type}.name`);
-  return t(kind === 'logEntry' ? 'profile.kinds.logEntry' : 'profile.kinds.comment');
+  if (kind !== 'record') return t(`profile.kinds.${kind}`);
+  return type ? t(`records.types.${type}.name`) : t('records.untitled');
 }
 
 export function describeProgress(
@@ -46,12 +46,17 @@ function describeWait({ lastError, nextAttemptAtMs }: OutboxItem): string {
 }
 
 /** Returns why an item that is not being sent right now is still on the phone. */
-export function describeIdleItem(item: OutboxItem, isSessionExpired: boolean): string {
+export function describeIdleItem(
+  item: OutboxItem,
+  { isSessionExpired, isProjectLost }: { isSessionExpired: boolean; isProjectLost: boolean },
+): string {
   switch (item.state) {
     case 'pending':
       return isSessionExpired ? t('profile.status.signInNeeded') : describeWait(item);
     case 'failed':
-      return describeFailure(item.lastError?.code ?? 'unexpected');
+      return isProjectLost
+        ? t('profile.status.projectLost')
+        : describeFailure(item.lastError?.code ?? 'unexpected');
     case 'conflict':
       return t('sync.states.conflict');
     case 'kept':

@@ -40,7 +40,7 @@ export function getRecordText(content: RecordContent, workItemPath: string[] = [
   return getDetailRows(content, workItemPath)
     .flatMap(row => {
       if (row.kind === 'link') return [];
-      if ('text' in row) return [t('profile.labeledText', { label: row.label, text: row.text })];
+      if ('text' in row) return [t('sync.labeledText', { label: row.label, text: row.text })];
       return [row.label, ...listItemLines(row).map(line => `• ${line}`)];
     })
     .join('\n');

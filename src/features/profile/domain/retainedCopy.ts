@@ -18,6 +18,15 @@ export type RetainedCopy = { id: string; projectId: string } & (
   | { entity: 'drawing'; data: Drawing }
 );
 
+/**
+ * - `recoverable`: the user wrote it and can send it again
+ * - `drafted`: the user has a draft of the record
+ * - `reentered`: it has been sent again since the restore
+ * - `outdated`: the server has the record, without its latest timeline entries
+ * - `missing`: somebody else has to enter it again, or its project is unavailable
+ */
+export type RecoveryStatus = 'recoverable' | 'drafted' | 'reentered' | 'outdated' | 'missing';
+
 export function getCopyTitle({ entity, data }: RetainedCopy): string {
   if (entity === 'logEntry') return joinParts(formatFullDate(data.date), data.authorName);
   return data.title;
@@ -39,9 +48,14 @@ export function getCopyText({ entity, data }: RetainedCopy): string {
 /** Of these files, only those that were uploaded or viewed on this phone still open. */
 export function getCopyFiles({ entity, data }: RetainedCopy): AttachedFile[] {
   if (entity === 'logEntry') return [];
-  if (entity === 'record') return data.attachments;
+  if (entity === 'record') return data.attachments.filter(file => !file.isRemoved);
   const { fileAttachmentId: id, fileSizeBytes: sizeBytes, createdAt: takenAt } = data;
   return [
     { id, kind: 'pdf', name: `${data.number}.pdf`, caption: '', sha256: '', sizeBytes, takenAt },
   ];
+}
+
+export function getCopyAdvice({ entity }: RetainedCopy, status: RecoveryStatus): string {
+  if (status !== 'recoverable') return t(`profile.retained.copyAdvice.${status}`);
+  return t(`profile.retained.copyAdvice.${entity === 'logEntry' ? 'logEntry' : 'record'}`);
 }

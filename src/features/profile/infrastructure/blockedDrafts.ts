@@ -1,9 +1,12 @@
 import { desc, sql } from 'drizzle-orm';
 
+import type { AttachedFile } from '../../../shared/domain/models';
 import { type DraftKind, findDraft } from '../../../shared/infrastructure/database/draftStore';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { draftTable } from '../../../shared/infrastructure/database/schema';
+import { getTypedText } from '../../../shared/infrastructure/outbox/getOperationText';
 import { listProjects } from '../../projects';
+import { formatWorkItemPath, getWorkItemPaths } from '../../work-items';
 import {
   type AnyDraft,
   type DraftBlocker,
@@ -26,7 +29,8 @@ export function listBlockedDrafts(database: LocalDatabase): BlockedDraft[] {
       projectId,
       updatedAt,
       type: sql<DraftHeader['type']>`json_extract(${values}, '$.type')`,
-      title: sql<DraftHeader['title']>`json_extract(${values}, '$.title')`,
+      title: sql<DraftHeader['title']>`coalesce(
+        json_extract(${values}, '$.title'), json_extract(${values}, '$.name'))`,
     })
     .from(draftTable)
     .orderBy(desc(updatedAt))
@@ -41,8 +45,18 @@ export function findBlockedDraft(
   database: LocalDatabase,
   kind: DraftKind,
   id: string,
-): (BlockedDraft & AnyDraft) | null {
+): (BlockedDraft & { text: string; files: AttachedFile[] }) | null {
   const header = listBlockedDrafts(database).find(draft => draft.kind === kind && draft.id === id);
   const draft = findDraft<AnyDraft['values']>(database, kind, id);
-  return header && draft ? { ...header, ...draft } : null;
+  if (!header || !draft) return null;
+
+  const { workItemId, files = [] } = draft.values;
+  const path = workItemId && getWorkItemPaths(database, [workItemId]).get(workItemId);
+  const text = getTypedText({
+    ...draft.values,
+    workItem: path && formatWorkItemPath(path),
+    // A log draft's id is `<projectId>:<date>`.
+    date: kind === 'logEntry' ? id.split(':')[1] : null,
+  });
+  return { ...header, text, files };
 }

@@ -16,6 +16,7 @@ import { getRecordText } from '../domain/recordText';
 export interface OutboxPage {
   items: OutboxItem[];
   totalCount: number;
+  failedCount: number;
   /** The noun for the count: `changes` when anything other than a record is among the items. */
   noun: 'records' | 'changes';
 }
@@ -37,6 +38,7 @@ export function getOutboxPage(
   return {
     items: headers.slice(0, limit).flatMap(({ id }) => findOutboxItem(database, id) ?? []),
     totalCount: headers.length,
+    failedCount: headers.filter(header => header.state === 'failed').length,
     noun: headers.every(header => header.entity === 'record') ? 'records' : 'changes',
   };
 }

@@ -1,39 +1,78 @@
-import { and, count, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 
+import type { QualityRecord, RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
-import { lostCopyTable, pullStateTable } from '../../../shared/infrastructure/database/schema';
-import type { RetainedCopy } from '../domain/retainedCopy';
+import { lostCopyTable } from '../../../shared/infrastructure/database/schema';
+import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
+import { createLossCondition } from '../../../shared/infrastructure/sync/lostCopies';
+import { findProject } from '../../projects';
+import { canCreateRecord, canEditRecord, getRecordState } from '../../records';
+import type { RecoveryStatus, RetainedCopy } from '../domain/retainedCopy';
 
-/** Until a resync completes, the table also holds copies that the server still has. */
-function createLossCondition(database: LocalDatabase): SQL {
-  const resyncedProjectIds = database
-    .select({ projectId: pullStateTable.projectId })
-    .from(pullStateTable)
-    .where(and(isNotNull(pullStateTable.completedAt), eq(pullStateTable.remainingCount, 0)));
-  return inArray(lostCopyTable.projectId, resyncedProjectIds);
+export type RetainedCopyDetails = RetainedCopy & { status: RecoveryStatus };
+
+function getRecordRecoveryStatus(
+  { database, userId, userIds }: Workspace,
+  project: RoadProject,
+  lostRecord: QualityRecord,
+): RecoveryStatus {
+  const { record, draft, outboxItem } = getRecordState(database, lostRecord.id);
+  if (draft) return 'drafted';
+  if (outboxItem?.payload.kind === 'submit') return 'reentered';
+  if (!record) {
+    const isAuthor = userIds.includes(lostRecord.createdBy);
+    return isAuthor && canCreateRecord(project.role, lostRecord.type) ? 'recoverable' : 'missing';
+  }
+  const lastActionId = record.actions.at(-1)?.id;
+  if (!lostRecord.actions.some(action => action.id === lastActionId)) return 'reentered';
+  // A record that is returned again has lost its resubmission.
+  return canEditRecord(record, project, userId) ? 'recoverable' : 'outdated';
 }
 
-export function countRetainedCopies(database: LocalDatabase): number {
-  const row = database
-    .select({ copyCount: count() })
-    .from(lostCopyTable)
-    .where(createLossCondition(database))
-    .get();
-  return row?.copyCount ?? 0;
+function getRecoveryStatus(workspace: Workspace, copy: RetainedCopy): RecoveryStatus {
+  const project = findProject(workspace.database, copy.projectId);
+  if (!project || project.archived || copy.entity === 'drawing') return 'missing';
+  if (copy.entity === 'record') return getRecordRecoveryStatus(workspace, project, copy.data);
+  const isAuthor = workspace.userIds.includes(copy.data.authorId);
+  return isAuthor && project.role === 'supervisor' ? 'recoverable' : 'missing';
 }
 
-export function listRetainedCopies(database: LocalDatabase, limit: number): RetainedCopy[] {
-  return database
+function addRecoveryStatus(workspace: Workspace, copy: RetainedCopy): RetainedCopyDetails {
+  return { ...copy, status: getRecoveryStatus(workspace, copy) };
+}
+
+/** Lists the user's own copies first, and the oldest first, since later records link to earlier. */
+export function listRetainedCopies(workspace: Workspace, limit: number): RetainedCopyDetails[] {
+  const { database, userIds } = workspace;
+  const { data } = lostCopyTable;
+  const authorId = sql`coalesce(json_extract(${data}, '$.createdBy'), json_extract(${data}, '$.authorId'))`;
+  const createdAt = sql`coalesce(json_extract(${data}, '$.createdAt'), json_extract(${data}, '$.date'))`;
+  const copies = database
     .select()
     .from(lostCopyTable)
     .where(createLossCondition(database))
+    .orderBy(desc(inArray(authorId, userIds)), createdAt)
     .limit(limit)
     .all() as RetainedCopy[];
+  return copies.map(copy => addRecoveryStatus(workspace, copy));
 }
 
-export function findRetainedCopy(database: LocalDatabase, id: string): RetainedCopy | null {
-  const row = database.select().from(lostCopyTable).where(eq(lostCopyTable.id, id)).get();
-  return (row as RetainedCopy | undefined) ?? null;
+export function findRetainedCopy(workspace: Workspace, id: string): RetainedCopyDetails | null {
+  const row = workspace.database.select().from(lostCopyTable).where(eq(lostCopyTable.id, id)).get();
+  return row ? addRecoveryStatus(workspace, row as RetainedCopy) : null;
+}
+
+export function acknowledgeRetainedCopies({ database, notifyDataChanged }: Workspace): void {
+  try {
+    database
+      .update(lostCopyTable)
+      .set({ isAcknowledged: true })
+      .where(createLossCondition(database))
+      .run();
+    notifyDataChanged();
+  } catch {
+    // On a full disk the banner stays until the list is opened again.
+  }
 }
 
 export function deleteRetainedCopy(database: LocalDatabase, id: string): void {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { deleteDraft } from '../../../shared/infrastructure/database/draftStore';
-import { getTypedText } from '../../../shared/infrastructure/outbox/getOperationText';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { Banner } from '../../../shared/ui';
 import { LocalCopyLayout } from '../components/LocalCopyLayout';
@@ -31,7 +30,6 @@ export function BlockedDraftScreen({ route }: MainScreenProps<'BlockedDraft'>): 
       />
     );
   }
-  const { files = [], ...typedValues } = draft.values;
   return (
     <LocalCopyLayout
       projectId={draft.projectId}
@@ -46,8 +44,8 @@ export function BlockedDraftScreen({ route }: MainScreenProps<'BlockedDraft'>): 
           message={t('profile.draft.advice')}
         />
       }
-      text={getTypedText(typedValues)}
-      files={files}
+      text={draft.text}
+      files={draft.files}
       onDiscard={discardDraft}
     />
   );

@@ -1,8 +1,9 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   Banner,
@@ -14,27 +15,39 @@ import {
   Screen,
   ScreenHeader,
   ScreenList,
+  Text,
 } from '../../../shared/ui';
 import { EntityTile } from '../components/EntityTile';
-import { getCopyLabel, getCopyTitle, type RetainedCopy } from '../domain/retainedCopy';
-import { listRetainedCopies } from '../infrastructure/retainedCopies';
+import { getCopyLabel, getCopyTitle } from '../domain/retainedCopy';
+import {
+  acknowledgeRetainedCopies,
+  listRetainedCopies,
+  type RetainedCopyDetails,
+} from '../infrastructure/retainedCopies';
 
 const PAGE_SIZE = 30;
+const STATUS_COLORS = {
+  recoverable: 'amber',
+  drafted: 'amber',
+  reentered: 'green',
+  outdated: 'muted-foreground',
+  missing: 'muted-foreground',
+} as const;
 
 export function RetainedCopiesScreen({
   navigation,
 }: MainScreenProps<'RetainedCopies'>): ReactElement {
   const { t } = useTranslation();
+  const workspace = useWorkspace();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLocalQuery(
     ['retainedCopies', limit],
-    database => listRetainedCopies(database, limit),
-    {
-      shouldKeepPreviousData: true,
-    },
+    () => listRetainedCopies(workspace, limit),
+    { shouldKeepPreviousData: true },
   );
+  useEffect(() => acknowledgeRetainedCopies(workspace), [workspace]);
 
-  const renderList = (copies: RetainedCopy[]): ReactElement => (
+  const renderList = (copies: RetainedCopyDetails[]): ReactElement => (
     <ScreenList
       hasGaps={false}
       data={copies}
@@ -59,7 +72,14 @@ export function RetainedCopiesScreen({
               />
             }
             title={getCopyTitle(copy)}
-            subtitle={getCopyLabel(copy)}
+            subtitle={
+              <>
+                {`${getCopyLabel(copy)}\n`}
+                <Text variant="secondary" color={STATUS_COLORS[copy.status]}>
+                  {t(`profile.retained.statuses.${copy.status}`)}
+                </Text>
+              </>
+            }
             onPress={() => navigation.navigate('RetainedCopy', { copyId: copy.id })}
           />
         </CardSegment>

@@ -3,22 +3,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { Banner, CopyableText } from '../../../shared/ui';
 import { LocalCopyLayout } from '../components/LocalCopyLayout';
 import { MissingCopyLayout } from '../components/MissingCopyLayout';
+import { RecoveryBar } from '../components/RecoveryBar';
 import { getTimelineText } from '../domain/recordText';
-import { getCopyFiles, getCopyLabel, getCopyText, getCopyTitle } from '../domain/retainedCopy';
+import {
+  getCopyAdvice,
+  getCopyFiles,
+  getCopyLabel,
+  getCopyText,
+  getCopyTitle,
+} from '../domain/retainedCopy';
 import { useCopyDeletion } from '../hooks/useCopyDeletion';
 import { deleteRetainedCopy, findRetainedCopy } from '../infrastructure/retainedCopies';
 
 export function RetainedCopyScreen({ route }: MainScreenProps<'RetainedCopy'>): ReactElement {
   const { t } = useTranslation();
   const { copyId } = route.params;
+  const workspace = useWorkspace();
   const discardCopy = useCopyDeletion(database => deleteRetainedCopy(database, copyId));
-  const query = useLocalQuery(['retainedCopy', copyId], database =>
-    findRetainedCopy(database, copyId),
-  );
+  const query = useLocalQuery(['retainedCopy', copyId], () => findRetainedCopy(workspace, copyId));
   const copy = query.data;
 
   if (!copy) {
@@ -41,12 +48,13 @@ export function RetainedCopyScreen({ route }: MainScreenProps<'RetainedCopy'>): 
           icon={DatabaseBackup}
           tone="amber"
           title={t('profile.retained.cause')}
-          message={t('profile.retained.copyAdvice')}
+          message={getCopyAdvice(copy, copy.status)}
         />
       }
       text={getCopyText(copy)}
       files={getCopyFiles(copy)}
       onDiscard={discardCopy}
+      footer={<RecoveryBar copy={copy} />}
     >
       {copy.entity === 'record' && (
         <CopyableText label={t('profile.retained.timeline')} text={getTimelineText(copy.data)} />

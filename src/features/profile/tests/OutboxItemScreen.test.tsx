@@ -121,7 +121,7 @@ describe('a submission to a project that the user has lost', () => {
   it('shows the reason', async () => {
     await openFromProfile();
 
-    expect(screen.getByText(/no longer on the project/)).toBeOnTheScreen();
+    expect(screen.getByText(/no longer on this project. Ask its admin/)).toBeOnTheScreen();
   });
 
   it('copies its text with the checklist results', async () => {

@@ -49,6 +49,17 @@ describe('the upload queue', () => {
     expect(screen.getByText('Everything is uploaded')).toBeOnTheScreen();
   });
 
+  it('sends every refused upload again after Retry all', async () => {
+    const { phone, workspace, content } = await queueSubmission();
+    workspace.enqueueWrite(createSubmitRequest(content));
+    phone.network.respondWithError(/PUT/, 'project_archived', 2);
+    await renderApp(phone, 'Profile');
+
+    await pressButton('Retry all');
+
+    expect(screen.getByText('Everything is uploaded')).toBeOnTheScreen();
+  });
+
   it('reaches the end of a long queue through Show more', async () => {
     const { phone, workspace, content } = await queueSubmission();
     for (const pierNumber of [6, 7, 8, 9]) {

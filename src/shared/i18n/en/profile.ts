@@ -1,6 +1,5 @@
 export const profile = {
   version: 'Kilopost {{version}}',
-  labeledText: '{{label}}: {{text}}',
   editor: {
     title: 'Edit profile',
     hint: 'What you’ve already submitted or approved keeps the name you had then.',
@@ -30,6 +29,7 @@ export const profile = {
       storage_full: 'Phone storage full · next try {{time}}',
       server: 'Server problem · next try {{time}}',
     },
+    projectLost: 'You’re no longer on this project. Ask its admin to add you again, then retry.',
     kept: 'Your version from before the reload',
   },
   kinds: {
@@ -46,7 +46,7 @@ export const profile = {
     reject: 'Your rejection',
     reply: 'Your reply',
     close: 'Your close-out',
-    comment: 'Reply or comment',
+    action: 'Reply or comment',
   },
   actions: {
     correct: 'Correct',
@@ -54,6 +54,7 @@ export const profile = {
     recover: 'Recover as draft',
     reload: 'Reload',
     retry: 'Retry now',
+    retryAll: 'Retry all',
     discard: 'Discard',
   },
   item: {
@@ -98,9 +99,27 @@ export const profile = {
     notice_one: 'It lost {{count}} item that this phone still has.',
     notice_other: 'It lost {{count}} items that this phone still has.',
     advice:
-      'It lost these, or their latest changes. Tell the project’s admin so that they can be entered again.',
-    copyAdvice:
-      'This is what it held before. Copy the text and share the photos to enter it again.',
+      'It lost these, or their latest changes. Recover your own, and tell the project’s admin about the rest.',
+    statuses: {
+      recoverable: 'Yours to recover',
+      drafted: 'Draft, not submitted yet',
+      reentered: 'Entered again',
+      outdated: 'Latest steps lost',
+      missing: 'Not entered again yet',
+    },
+    copyAdvice: {
+      record:
+        'Recover it as a draft, check it and submit it again. Earlier decisions on it have to be made again.',
+      logEntry: 'It lost this entry, or your latest changes to it. You can upload it again.',
+      drafted: 'You have a draft of this record. Open it and submit it again.',
+      reentered: 'This has been entered again since. Discard this copy once you no longer need it.',
+      outdated:
+        'It has this record without its latest steps. Whoever took them has to repeat them.',
+      missing:
+        'Whoever wrote this has to enter it again. You can copy its text and share its files.',
+    },
+    openDraft: 'Open draft',
+    uploadAgain: 'Upload again',
     timeline: 'Timeline',
     emptyTitle: 'Nothing left to enter again',
     emptyHint: 'This phone holds nothing else that the server lost.',

@@ -2,7 +2,6 @@ import type { Translations } from '../en';
 
 export const profile: Translations['profile'] = {
   version: 'Kilopost {{version}}',
-  labeledText: '{{label}}：{{text}}',
   editor: {
     title: '编辑个人信息',
     hint: '已提交或已审批的记录仍显示当时的姓名。',
@@ -32,6 +31,7 @@ export const profile: Translations['profile'] = {
       storage_full: '手机存储已满 · {{time}} 重试',
       server: '服务器异常 · {{time}} 重试',
     },
+    projectLost: '您已不在该项目中。请管理员重新添加您后再重试。',
     kept: '重新加载前您填写的版本',
   },
   kinds: {
@@ -48,7 +48,7 @@ export const profile: Translations['profile'] = {
     reject: '驳回意见',
     reply: '指令回复',
     close: '闭合意见',
-    comment: '回复或意见',
+    action: '回复或意见',
   },
   actions: {
     correct: '修改',
@@ -56,6 +56,7 @@ export const profile: Translations['profile'] = {
     recover: '恢复为草稿',
     reload: '重新加载',
     retry: '立即重试',
+    retryAll: '全部重试',
     discard: '丢弃',
   },
   item: {
@@ -96,8 +97,24 @@ export const profile: Translations['profile'] = {
     cause: '服务器已从备份恢复。',
     notice_one: '丢失的 {{count}} 项内容仍保留在本机。',
     notice_other: '丢失的 {{count}} 项内容仍保留在本机。',
-    advice: '以下内容或其最新修改已丢失，请告知项目管理员安排补录。',
-    copyAdvice: '这是恢复前的内容，可复制文字、分享照片用于补录。',
+    advice: '以下内容或其最新修改已丢失。请恢复您本人填写的内容，其余请告知项目管理员。',
+    statuses: {
+      recoverable: '待您恢复',
+      drafted: '已有草稿，尚未提交',
+      reentered: '已补录',
+      outdated: '最新流转已丢失',
+      missing: '尚未补录',
+    },
+    copyAdvice: {
+      record: '请恢复为草稿，核对后重新提交。此前的审批需要重新进行。',
+      logEntry: '这篇日志或您的最新修改已丢失，可以重新上传。',
+      drafted: '您已有该记录的草稿，请打开并重新提交。',
+      reentered: '该内容已补录。不再需要这份副本时可以丢弃。',
+      outdated: '该记录仍在，但最新的流转步骤已丢失，需由原操作人重新操作。',
+      missing: '该内容需由原填写人补录。您可以复制文字、分享文件。',
+    },
+    openDraft: '打开草稿',
+    uploadAgain: '重新上传',
     timeline: '流转记录',
     emptyTitle: '没有需要补录的内容',
     emptyHint: '本机没有其他服务器丢失的内容。',

@@ -156,7 +156,8 @@ export function keepConflictingItems(database: LocalDatabase, entityId: string):
     .run();
 }
 
-export function requeueFailedItems(database: LocalDatabase, entityId: string): void {
+/** Without `entityId`, it queues every refused item again. */
+export function requeueFailedItems(database: LocalDatabase, entityId?: string): void {
   database
     .update(outboxTable)
     .set({ state: 'pending', attempts: 0, nextAttemptAtMs: 0, lastError: null })

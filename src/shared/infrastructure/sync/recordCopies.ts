@@ -1,32 +1,32 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { QualityRecord } from '../../domain/models';
 import { getNameKey } from '../../domain/names';
-import { CONTRACTOR_TYPES, listBriefedNames } from '../../domain/recordFields';
+import { listBriefedNames } from '../../domain/recordFields';
 import { createPlaceholders } from '../database/createPlaceholders';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import {
-  approvedRangeTable,
   briefedWorkerTable,
   recordActionTable,
   recordDocumentTable,
   type RecordSummary,
   recordSummaryTable,
 } from '../database/schema';
+import { addToApprovalTotals } from './approvalTotals';
 import { getSubmittedRecord } from './getSubmittedRecord';
 import { summarizeRecord } from './summarizeRecord';
 
-const APPROVED_RANGE_BUCKET_METERS = 50;
+type StoredRecord = Pick<RecordSummary, 'status' | 'version'>;
 
-function getStoredVersions(database: LocalDatabase, ids: string[]): Map<string, number> {
-  const { id, version } = recordSummaryTable;
+function getStoredRecords(database: LocalDatabase, ids: string[]): Map<string, StoredRecord> {
+  const { id, status, version } = recordSummaryTable;
   const rows = database
-    .select({ id, version })
+    .select({ id, status, version })
     .from(recordSummaryTable)
     .where(inArray(id, ids))
     .all();
-  return new Map(rows.map(row => [row.id, row.version]));
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 /** Skips the rows whose primary key is already stored. */
@@ -57,48 +57,24 @@ function storeBriefedWorkers(database: LocalDatabase, record: QualityRecord): vo
   insertRows(database, briefedWorkerTable, rows);
 }
 
-/** Approval is final, so a range only grows. A briefing is not work on the road. */
-function extendApprovedRanges(database: LocalDatabase, summaries: RecordSummary[]): void {
-  const rows = summaries
-    .filter(
-      ({ status, type }) =>
-        status === 'approved' && type !== 'briefing' && CONTRACTOR_TYPES.includes(type),
-    )
-    .map(summary => ({
-      ...summary,
-      bucketIndex: Math.floor(summary.fromMeters / APPROVED_RANGE_BUCKET_METERS),
-    }));
-  if (rows.length === 0) return;
-  const { workItemId, bucketIndex, fromMeters, toMeters } = approvedRangeTable;
-  const set = {
-    fromMeters: sql`min(${fromMeters}, excluded.from_meters)`,
-    toMeters: sql`max(${toMeters}, excluded.to_meters)`,
-  };
-  const statement = database
-    .insert(approvedRangeTable)
-    .values(createPlaceholders(approvedRangeTable))
-    .onConflictDoUpdate({ target: [workItemId, bucketIndex], set })
-    .prepare();
-  for (const row of rows) statement.run(row);
-}
-
 /**
  * Stores each record unless the phone has a later version. A draft on the server is a submission
  * that is still uploading: its author's outbox stands for it, so it is not stored.
  */
 export function storeRecords(database: LocalDatabase, records: QualityRecord[]): void {
-  const storedVersions = getStoredVersions(
+  const storedRecords = getStoredRecords(
     database,
     records.map(record => record.id),
   );
   const newRecords = records
     .filter(
-      record => record.status !== 'draft' && record.version >= (storedVersions.get(record.id) ?? 0),
+      record =>
+        record.status !== 'draft' && record.version >= (storedRecords.get(record.id)?.version ?? 0),
     )
     .map(getSubmittedRecord);
   if (newRecords.length === 0) return;
 
-  const replacedIds = newRecords.map(record => record.id).filter(id => storedVersions.has(id));
+  const replacedIds = newRecords.map(record => record.id).filter(id => storedRecords.has(id));
   if (replacedIds.length > 0) {
     database.delete(recordSummaryTable).where(inArray(recordSummaryTable.id, replacedIds)).run();
     database.delete(recordDocumentTable).where(inArray(recordDocumentTable.id, replacedIds)).run();
@@ -112,6 +88,11 @@ export function storeRecords(database: LocalDatabase, records: QualityRecord[]):
   insertRows(database, recordSummaryTable, summaries);
   insertRows(database, recordDocumentTable, documentRows);
   insertRows(database, recordActionTable, actionRows);
-  extendApprovedRanges(database, summaries);
+  addToApprovalTotals(
+    database,
+    summaries.filter(
+      ({ id, status }) => status === 'approved' && storedRecords.get(id)?.status !== 'approved',
+    ),
+  );
   for (const record of newRecords) storeBriefedWorkers(database, record);
 }

@@ -2,7 +2,9 @@ import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { LocalDatabase } from '../database/LocalDatabase';
 import {
+  approvalCountTable,
   approvedRangeTable,
+  approvedTextTable,
   briefedWorkerTable,
   drawingTable,
   logEntryTable,
@@ -28,7 +30,9 @@ const BATCH_SIZE = 100;
 const DISPOSABLE_TABLES = [
   recordActionTable,
   briefedWorkerTable,
+  approvalCountTable,
   approvedRangeTable,
+  approvedTextTable,
   workItemTable,
   workTeamTable,
   workProcessTable,
@@ -100,6 +104,13 @@ function deleteRowBatch(
   return database.delete(table).where(inArray(rowId, rowIds)).run().changes;
 }
 
+/** Also deletes what a push stored between two batches, which may lack some of its derived rows. */
+function finishReset(database: LocalDatabase, reset: Reset): void {
+  deleteRecordBatch(database, reset);
+  for (const table of DISPOSABLE_TABLES) deleteRowBatch(database, table, reset.projectId);
+  database.delete(pullStateTable).where(eq(pullStateTable.projectId, reset.projectId)).run();
+}
+
 /** `deleteBatch` returns how many copies it deleted. */
 async function deleteInBatches(
   database: LocalDatabase,
@@ -127,5 +138,5 @@ export async function resetProject(
   for (const table of DISPOSABLE_TABLES) {
     await deleteInBatches(database, transaction => deleteRowBatch(transaction, table, projectId));
   }
-  database.delete(pullStateTable).where(eq(pullStateTable.projectId, projectId)).run();
+  database.transaction(transaction => finishReset(transaction, reset));
 }

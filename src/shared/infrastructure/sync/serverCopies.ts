@@ -29,6 +29,8 @@ const RESOURCE_TABLES = {
 type ResourceChange = Exclude<Change, { entity: 'record' }>;
 
 function createResourceRow(data: NonNullable<ResourceChange['data']>): Record<string, unknown> {
+  // A 1.0.0 server, and a response that one stored for a retry, omit this field.
+  if ('inviteEmail' in data) return { isInvitationUndeliverable: false, ...data };
   if (!('stakeFrom' in data)) return data;
   return {
     ...data,

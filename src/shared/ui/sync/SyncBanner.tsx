@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useRefresh } from '../../application/useRefresh';
 import { useSyncStatus } from '../../application/useSyncStatus';
 import { describeError } from '../../i18n/describeError';
 import { listOutboxHeaders } from '../../infrastructure/outbox/outboxStore';
+import { countLostCopies } from '../../infrastructure/sync/lostCopies';
 import { Banner } from '../feedback/Banner';
 
 function OfflineBanner(): ReactElement {
@@ -26,6 +28,20 @@ function OfflineBanner(): ReactElement {
   return <Banner icon={CloudOff} tone="gray" title={t('sync.offline.title')} message={message} />;
 }
 
+export function RestoreBanner({ lostCount }: { lostCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Banner
+      icon={DatabaseBackup}
+      tone="amber"
+      title={t('profile.retained.cause')}
+      message={t('profile.retained.notice', { count: lostCount })}
+      onPress={() => navigation.navigate('RetainedCopies')}
+    />
+  );
+}
+
 function useBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,6 +49,9 @@ function useBanner(): ReactElement | null {
   const isSessionExpired = useSyncStatus('isSessionExpired');
   const isOffline = useSyncStatus('isOffline');
   const pullError = useSyncStatus('pullError');
+  const { data: lostCount = 0 } = useLocalQuery(['unacknowledgedLostCount'], database =>
+    countLostCopies(database, { isAcknowledged: false }),
+  );
 
   if (isSessionExpired) {
     return (
@@ -46,6 +65,7 @@ function useBanner(): ReactElement | null {
     );
   }
   if (isOffline) return <OfflineBanner />;
+  if (lostCount > 0) return <RestoreBanner lostCount={lostCount} />;
   if (!pullError) return null;
   return (
     <Banner

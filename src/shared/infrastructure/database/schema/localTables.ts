@@ -1,4 +1,4 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ApiSchemas, Change } from '../../../domain/models';
 import type { OutboxFailure, OutboxOperation, OutboxState } from '../../outbox/operations';
@@ -8,7 +8,7 @@ import type { OutboxFailure, OutboxOperation, OutboxState } from '../../outbox/o
 export const draftTable = sqliteTable(
   'drafts',
   {
-    kind: text().$type<'record' | 'action' | 'logEntry'>().notNull(),
+    kind: text().$type<'record' | 'action' | 'logEntry' | 'workProcess' | 'workTeam'>().notNull(),
     id: text().notNull(),
     projectId: text().notNull(),
     /** Form values exactly as typed. The feature that owns `kind` defines their shape. */
@@ -66,12 +66,18 @@ export const pullStateTable = sqliteTable('pull_states', {
 });
 
 /** Server copies that the server no longer has after it was restored from a backup. */
-export const lostCopyTable = sqliteTable('lost_copies', {
-  id: text().primaryKey(),
-  projectId: text().notNull(),
-  entity: text().$type<Change['entity']>().notNull(),
-  data: text({ mode: 'json' }).$type<NonNullable<Change['data']>>().notNull(),
-});
+export const lostCopyTable = sqliteTable(
+  'lost_copies',
+  {
+    id: text().primaryKey(),
+    projectId: text().notNull(),
+    entity: text().$type<Change['entity']>().notNull(),
+    data: text({ mode: 'json' }).$type<NonNullable<Change['data']>>().notNull(),
+    /** True once the user has opened the list that holds it. */
+    isAcknowledged: integer({ mode: 'boolean' }).notNull().default(false),
+  },
+  table => [index('lost_copies_by_project').on(table.projectId, table.isAcknowledged)],
+);
 
 /** Files that the server also has, and that can therefore be evicted. */
 export const cachedFileTable = sqliteTable('cached_files', {

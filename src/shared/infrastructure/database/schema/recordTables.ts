@@ -128,4 +128,19 @@ export const approvedRangeTable = sqliteTable(
   table => [primaryKey({ columns: [table.workItemId, table.bucketIndex] })],
 );
 
+/** The `searchText` of a work item's approved records, so that a search reads one row per work item. */
+export const approvedTextTable = sqliteTable('approved_texts', {
+  workItemId: text().primaryKey(),
+  projectId: text().notNull(),
+  searchText: text().notNull(),
+});
+
+/** How many of the contractor's records are approved, so that Home does not count the history. */
+export const approvalCountTable = sqliteTable('approval_counts', {
+  projectId: text().primaryKey(),
+  approvedCount: integer().notNull(),
+  /** Those that were never returned. */
+  firstTimeCount: integer().notNull(),
+});
+
 export type RecordSummary = typeof recordSummaryTable.$inferSelect;

@@ -39,6 +39,7 @@ export const memberTable = sqliteTable(
     status: text().$type<Member['status']>().notNull(),
     displayName: text().notNull(),
     organisation: text().notNull(),
+    isInvitationUndeliverable: integer({ mode: 'boolean' }).notNull().default(false),
   },
   table => [index('members_by_user').on(table.projectId, table.userId)],
 );
