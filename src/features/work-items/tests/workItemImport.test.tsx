@@ -36,7 +36,14 @@ const ITEM: ImportNode = {
 
 function encodeReport(report: Partial<ImportReport> = {}) {
   return encodeText(
-    JSON.stringify({ nodes: [UNIT, ITEM], ignoredHeaders: [], errors: [], ...report }),
+    JSON.stringify({
+      nodes: [UNIT, ITEM],
+      ignoredHeaders: [],
+      ignoredSheetNames: [],
+      hiddenRowNumbers: [],
+      errors: [],
+      ...report,
+    }),
   );
 }
 
@@ -68,6 +75,22 @@ describe('the work item import', () => {
 
     expect(screen.queryByText('Hill Tunnel')).toBeNull();
     expect(screen.getByText('Row 3 · Hill Tunnel')).toBeOnTheScreen();
+  });
+
+  it('warns that hidden rows are included', async () => {
+    await openImport(encodeReport({ hiddenRowNumbers: [3, 4] }));
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText('2 hidden rows are included, from row 3.')).toBeOnTheScreen();
+  });
+
+  it('names the sheets that were skipped', async () => {
+    await openImport(encodeReport({ ignoredSheetNames: ['Cover', 'Notes'] }));
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText('Sheets skipped: Cover · Notes')).toBeOnTheScreen();
   });
 
   it('returns to the tree with the imported items', async () => {

@@ -1,17 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  ActionBar,
-  Button,
-  CardSegment,
-  IconButton,
-  ScreenList,
-  SegmentedControl,
-} from '../../../../shared/ui';
+import { CardSegment, ScreenList, SegmentedControl } from '../../../../shared/ui';
 import {
   countImportNodes,
   type ImportReport,
@@ -19,6 +11,7 @@ import {
   listAncestorNames,
 } from '../../domain/importPreview';
 import type { WorkItemImport } from '../../hooks/useWorkItemImport';
+import { ImportActionBar } from './ImportActionBar';
 import { ImportNodeRow } from './ImportNodeRow';
 import { PreviewTotals } from './PreviewTotals';
 
@@ -33,7 +26,7 @@ interface ImportPreviewProps {
 export function ImportPreview({
   fileName,
   report,
-  workItemImport: { isImporting, chooseFile, confirmImport },
+  workItemImport,
 }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,6 +34,13 @@ export function ImportPreview({
   const adjustedNodes = useMemo(() => report.nodes.filter(isAdjusted), [report]);
   const visibleNodes = filter === 'all' ? report.nodes : adjustedNodes;
   const newCount = countImportNodes(report.nodes).new;
+  const mainAction =
+    newCount > 0
+      ? {
+          label: t('workItemImport.confirm', { count: newCount }),
+          onPress: workItemImport.confirmImport,
+        }
+      : { label: t('common.done'), onPress: navigation.goBack };
   return (
     <>
       <ScreenList
@@ -72,25 +72,7 @@ export function ImportPreview({
           </CardSegment>
         )}
       />
-      <ActionBar>
-        <IconButton
-          isOutlined
-          icon={FolderOpen}
-          label={t('workItemImport.chooseAnother')}
-          isDisabled={isImporting}
-          onPress={chooseFile}
-        />
-        {newCount > 0 ? (
-          <Button
-            className="flex-1"
-            label={t('workItemImport.confirm', { count: newCount })}
-            isLoading={isImporting}
-            onPress={confirmImport}
-          />
-        ) : (
-          <Button className="flex-1" label={t('common.done')} onPress={navigation.goBack} />
-        )}
-      </ActionBar>
+      <ImportActionBar workItemImport={workItemImport} mainAction={mainAction} />
     </>
   );
 }

@@ -1,8 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { Banner, Text } from '../../../../shared/ui';
 import { countImportNodes, type ImportReport } from '../../domain/importPreview';
 import { ImportFileCard } from './ImportFileCard';
@@ -41,11 +43,29 @@ export function PreviewTotals({ fileName, report }: PreviewTotalsProps): ReactEl
         {report.ignoredHeaders.length > 0 && (
           <Text variant="secondary" className="px-3.5 py-2.5">
             {t('workItemImport.preview.ignoredColumns', {
-              names: report.ignoredHeaders.join(' · '),
+              names: joinParts(...report.ignoredHeaders),
+            })}
+          </Text>
+        )}
+        {report.ignoredSheetNames.length > 0 && (
+          <Text variant="secondary" className="px-3.5 py-2.5">
+            {t('workItemImport.preview.ignoredSheets', {
+              names: joinParts(...report.ignoredSheetNames),
             })}
           </Text>
         )}
       </ImportFileCard>
+      {hasNewNodes && report.hiddenRowNumbers.length > 0 && (
+        <Banner
+          icon={EyeOff}
+          tone="amber"
+          title={t('workItemImport.preview.hiddenRows', {
+            count: report.hiddenRowNumbers.length,
+            rowNumber: report.hiddenRowNumbers[0],
+          })}
+          message={t('workItemImport.preview.hiddenRowsHint')}
+        />
+      )}
       {!hasNewNodes && (
         <Banner
           icon={CircleCheck}
