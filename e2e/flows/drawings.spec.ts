@@ -12,7 +12,7 @@ test('a contractor opens both revisions that an admin uploaded, and again offlin
     await phone.tapText(project.name);
     await phone.tapTab('Drawings');
     await phone.tapButton('Upload drawing');
-    await pickFile(phone, 'Choose a PDF', await createPdfFile('Layout A', 2));
+    await pickFile(phone, /^Choose a PDF/, await createPdfFile('Layout A', 2));
     await phone.expectText('Layout A.pdf');
     await phone.fillInput('Drawing number', 'D-01');
     await phone.fillInput('Revision', 'A');
@@ -20,7 +20,7 @@ test('a contractor opens both revisions that an admin uploaded, and again offlin
     await phone.tapButton('Upload');
 
     await phone.tapButton('New revision');
-    await pickFile(phone, 'Choose a PDF', await createPdfFile('Layout B', 3));
+    await pickFile(phone, /^Choose a PDF/, await createPdfFile('Layout B', 3));
     await phone.expectText('Layout B.pdf');
     await phone.tapButton('Upload');
     await phone.tapButton('Upload and supersede');

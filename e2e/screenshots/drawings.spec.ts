@@ -49,7 +49,7 @@ test('drawings and their viewer', async ({ openPhone, captureScreen, t }) => {
   await phone.tapButton(t('drawings.upload.newRevision'));
   await pickFile(
     phone,
-    t('drawings.upload.choosePdf'),
+    new RegExp(t('drawings.upload.choosePdf')),
     await createPdfFile('D-01 General layout C'),
   );
   await phone.expectText(t('drawings.upload.changePdf'));
@@ -80,7 +80,7 @@ test('the first drawing of a project', async ({ openPhone, captureScreen, t }) =
   await phone.tapButton(t('drawings.upload.newDrawing'));
   await captureScreen(phone, 'drawing-upload--empty');
   const file = await createPdfFile('General layout');
-  await pickFile(phone, t('drawings.upload.choosePdf'), {
+  await pickFile(phone, new RegExp(t('drawings.upload.choosePdf')), {
     ...file,
     buffer: file.buffer.subarray(0, 200),
   });
@@ -88,7 +88,7 @@ test('the first drawing of a project', async ({ openPhone, captureScreen, t }) =
   await phone.expectText(t('attachments.rejections.pdfTruncated'));
   await captureScreen(phone, 'drawing-upload--errors');
 
-  await pickFile(phone, t('drawings.upload.choosePdf'), file);
+  await pickFile(phone, new RegExp(t('drawings.upload.choosePdf')), file);
   await phone.expectText(file.name);
   await phone.fillInput(t('drawings.fields.number'), 'D-01');
   await phone.fillInput(t('drawings.fields.revision'), 'A');

@@ -19,7 +19,7 @@ async function uploadRevisionB() {
   const app = await renderApp(phone, 'ProjectTabs', { projectId, screen: 'Drawings' });
 
   await pressButton('Upload');
-  await pressButton('Choose a PDF');
+  await pressButton(/^Choose a PDF/);
   await typeInto('Drawing number', 'D-01');
   await typeInto('Revision', 'B');
   await typeInto('Title', 'General arrangement');

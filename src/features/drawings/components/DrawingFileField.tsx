@@ -59,7 +59,6 @@ export function DrawingFileField({ file, error, onChange }: DrawingFileFieldProp
         </ListCard>
       ) : (
         <Touchable
-          aria-label={t('drawings.upload.choosePdf')}
           aria-busy={isImporting}
           onPress={() => void pickFile()}
           className={`min-h-40 items-center justify-center rounded-card border border-dashed bg-card p-4 ${message ? 'border-red-solid' : 'border-blue-solid'}`}

@@ -1,9 +1,10 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
+import type { AttachedFile } from '../../../shared/domain/models';
 import {
   ActionBar,
   Banner,
@@ -16,6 +17,7 @@ import {
   TextField,
   UnsavedChangesGuard,
 } from '../../../shared/ui';
+import { applyPickedFile } from '../domain/drawingForm';
 import { type DrawingUploadOptions, useDrawingUpload } from '../hooks/useDrawingUpload';
 import { DrawingFileField } from './DrawingFileField';
 import { DrawingUploadProgress } from './DrawingUploadProgress';
@@ -26,6 +28,8 @@ const CODE_INPUT_PROPS = {
   isMonospaced: true,
   autoCapitalize: 'characters',
   autoCorrect: false,
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
   className: 'flex-1',
 } as const;
 
@@ -33,22 +37,34 @@ export function DrawingUploadForm(options: DrawingUploadOptions): ReactElement {
   const { t } = useTranslation();
   const { drawingId, form, supersededRevision, confirmSheet } = useDrawingUpload(options);
   const { file, revision } = form.values;
+  const revisionInputRef = useRef<TextInput>(null);
+  const titleInputRef = useRef<TextInput>(null);
+
+  const changeFile = (pickedFile: AttachedFile | null): void => {
+    const isNewDrawing = form.initialValues.number === '';
+    if (isNewDrawing) void form.setValues(values => applyPickedFile(values, pickedFile));
+    else void form.setFieldValue('file', pickedFile);
+  };
+
   return (
     <>
       <FormScrollView form={form}>
         <DrawingFileField
           file={file}
           error={getFieldError(form.errors, 'file')}
-          onChange={pickedFile => void form.setFieldValue('file', pickedFile)}
+          onChange={changeFile}
         />
         <View className="flex-row gap-3">
           <TextField
             label={t('drawings.fields.number')}
+            onSubmitEditing={() => revisionInputRef.current?.focus()}
             {...CODE_INPUT_PROPS}
             {...bindTextField(form, 'number')}
           />
           <TextField
+            ref={revisionInputRef}
             label={t('drawings.fields.revision')}
+            onSubmitEditing={() => titleInputRef.current?.focus()}
             {...CODE_INPUT_PROPS}
             {...bindTextField(form, 'revision')}
           />
@@ -65,6 +81,8 @@ export function DrawingUploadForm(options: DrawingUploadOptions): ReactElement {
           />
         )}
         <TextField
+          ref={titleInputRef}
+          isWrapping
           label={t('drawings.fields.title')}
           placeholder={t('drawings.fields.titlePlaceholder')}
           {...bindTextField(form, 'title')}

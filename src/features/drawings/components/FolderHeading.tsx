@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import { type ButtonAction, Card, Section } from '../../../shared/ui';
 import { TransferProgress } from '../../attachments';
 import { getDrawingFile, getFolderLabel, isCurrentRevision } from '../domain/drawingRegister';
@@ -47,8 +48,6 @@ export function FolderHeading({
     return <Section title={label} action={action} />;
   }
   return (
-    <Section
-      title={currentRevisions.length > 0 ? `${label} · ${t('drawings.offline.saved')}` : label}
-    />
+    <Section title={joinParts(label, currentRevisions.length > 0 && t('drawings.offline.saved'))} />
   );
 }

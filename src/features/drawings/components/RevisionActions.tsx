@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { ActionBar, Button, ListCard, Sheet, useSheet } from '../../../shared/ui';
 import { canUploadDrawings, type DrawingRevision } from '../domain/drawingRegister';
 import { RevisionRow } from './RevisionRow';
@@ -53,7 +54,7 @@ export function RevisionActions({
         isVisible={sheet.isVisible}
         onClose={sheet.close}
         title={t('drawings.viewer.history')}
-        message={`${drawing.number} · ${drawing.title}`}
+        message={joinParts(drawing.number, drawing.title)}
       >
         <ListCard>
           {revisions.map(revision => (

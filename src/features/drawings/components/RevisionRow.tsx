@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import { formatFullDate } from '../../../shared/i18n/dateFormats';
 import { ListRow } from '../../../shared/ui';
 import type { DrawingRevision } from '../domain/drawingRegister';
@@ -17,7 +18,7 @@ export function RevisionRow({ drawing, onPress }: RevisionRowProps): ReactElemen
   return (
     <ListRow
       title={t('drawings.revision', { revision: drawing.revision })}
-      subtitle={`${formatFullDate(drawing.createdAt)} · ${drawing.createdByName}`}
+      subtitle={joinParts(formatFullDate(drawing.createdAt), drawing.createdByName)}
       trailing={<RevisionStatusChip drawing={drawing} />}
       onPress={onPress}
     />

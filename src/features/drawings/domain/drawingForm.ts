@@ -7,6 +7,9 @@ import type { AttachedFile, Drawing } from '../../../shared/domain/models';
 import { isSameName } from '../../../shared/domain/names';
 import { type DrawingRevision, selectRevisions } from './drawingRegister';
 
+/** A number that has a digit, an optional revision and a title: `D-01 Rev B General layout.pdf`. */
+const FILE_NAME_PATTERN = /^([A-Z][A-Z.-]*\d[A-Z\d.-]*)[ _]+(?:Rev[ _]([A-Z\d]+)[ _]+)?(.+)\.pdf$/i;
+
 type DrawingTexts = Pick<Drawing, 'number' | 'revision' | 'title' | 'folder'>;
 export type DrawingFormValues = DrawingTexts & { file: AttachedFile | null };
 export type DrawingFields = DrawingTexts & { file: AttachedFile };
@@ -31,6 +34,29 @@ export function getDrawingFormValues(
     revision: suggestNextRevision(previous.revision),
     title: previous.title,
     folder: previous.folder,
+  };
+}
+
+function parseFileName(fileName = ''): Omit<DrawingTexts, 'folder'> {
+  const [, number = '', revision = '', title = ''] = FILE_NAME_PATTERN.exec(fileName) ?? [];
+  return { number, revision, title };
+}
+
+/** Sets the file of a new drawing, and takes each text that the user has not typed from its name. */
+export function applyPickedFile(
+  values: DrawingFormValues,
+  file: AttachedFile | null,
+): DrawingFormValues {
+  const previousTexts = parseFileName(values.file?.name);
+  const nextTexts = parseFileName(file?.name);
+  const getText = (key: keyof typeof nextTexts): string =>
+    values[key] === previousTexts[key] ? nextTexts[key] : values[key];
+  return {
+    ...values,
+    file,
+    number: getText('number'),
+    revision: getText('revision'),
+    title: getText('title'),
   };
 }
 

@@ -2,10 +2,9 @@ import { t } from 'i18next';
 
 import type { Drawing, RoadProject } from '../../../shared/domain/models';
 import { getNameKey, isSameName } from '../../../shared/domain/names';
+import { compareSortKeys, getNaturalSortKey } from '../../../shared/domain/sortKeys';
 import type { WithOutboxState } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
 import type { SizedFile } from '../../attachments';
-
-const PADDED_DIGIT_COUNT = 10;
 
 /** One revision of a drawing, on the server or still in the outbox. */
 export type DrawingRevision = WithOutboxState<Drawing>;
@@ -18,13 +17,8 @@ export interface DrawingFolder {
   savedCount: number;
 }
 
-/** Returns a key that orders `D-2` before `D-10`. */
 function getSortKey(text: string): string {
-  return getNameKey(text).replace(/\d+/g, digits => digits.padStart(PADDED_DIGIT_COUNT, '0'));
-}
-
-function compareKeys(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+  return getNaturalSortKey(getNameKey(text));
 }
 
 /** Orders by number, and the revisions of one number from the newest, starting with queued ones. */
@@ -37,9 +31,9 @@ export function sortRevisions<Revision extends DrawingRevision>(revisions: Revis
     }))
     .sort(
       (first, second) =>
-        compareKeys(first.key, second.key) ||
+        compareSortKeys(first.key, second.key) ||
         Number(second.isQueued) - Number(first.isQueued) ||
-        compareKeys(second.revision.createdAt, first.revision.createdAt),
+        compareSortKeys(second.revision.createdAt, first.revision.createdAt),
     )
     .map(({ revision }) => revision);
 }
@@ -49,7 +43,7 @@ export function sortFolders(folders: DrawingFolder[]): DrawingFolder[] {
   return [...folders].sort(
     (first, second) =>
       Number(first.name === '') - Number(second.name === '') ||
-      compareKeys(getSortKey(first.name), getSortKey(second.name)),
+      compareSortKeys(getSortKey(first.name), getSortKey(second.name)),
   );
 }
 

@@ -107,8 +107,9 @@ export function useDrawingUpload(options: DrawingUploadOptions): DrawingUpload {
     }
     // The viewer shows the state of an upload that is still queued or running.
     if (outcome.status === 'confirmed') toast.showSuccess(t('drawings.upload.uploaded'));
-    if (isFormOpen)
+    if (isFormOpen) {
       navigation.dispatch(StackActions.popTo('DrawingViewer', { projectId, drawingId }));
+    }
   };
 
   const form = useSchemaForm({

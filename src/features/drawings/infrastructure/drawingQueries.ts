@@ -123,8 +123,9 @@ export function listDrawingFolders(database: LocalDatabase, projectId: string): 
     .groupBy(drawingTable.folder)
     .all();
   for (const { folder: name } of listQueuedRevisions(database, projectId)) {
-    if (!folders.some(folder => folder.name === name))
+    if (!folders.some(folder => folder.name === name)) {
       folders.push({ name, currentCount: 0, savedCount: 0 });
+    }
   }
   return sortFolders(folders);
 }

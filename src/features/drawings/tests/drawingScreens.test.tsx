@@ -138,7 +138,7 @@ describe('upload', () => {
   }
 
   async function uploadRevision() {
-    await pressButton('Choose a PDF');
+    await pressButton(/^Choose a PDF/);
     await pressButton('Upload');
     await pressButton('Upload and supersede');
     await flushUpdates();
@@ -152,7 +152,7 @@ describe('upload', () => {
 
   it('refuses a duplicate revision before sending the file', async () => {
     const { phone } = await openRevisionForm();
-    await pressButton('Choose a PDF');
+    await pressButton(/^Choose a PDF/);
     await typeInto('Revision', 'a');
 
     await pressButton('Upload');
@@ -164,7 +164,7 @@ describe('upload', () => {
   it('leaves the current revision when the file is truncated', async () => {
     const { fixture, phone } = await openRevisionForm();
     phone.documentPicker.outcome = { name: 'D-01.pdf', bytes: createPdfBytes().slice(0, -10) };
-    await pressButton('Choose a PDF');
+    await pressButton(/^Choose a PDF/);
 
     await pressButton('Upload');
 
@@ -215,5 +215,54 @@ describe('upload', () => {
       screen.getByText(/A newer revision of this drawing was uploaded first/),
     ).toBeOnTheScreen();
     expect(listServerStatuses(fixture)).toEqual(['A superseded', 'C current']);
+  });
+});
+
+describe('the name of a new drawing’s file', () => {
+  async function openBlankForm() {
+    const { server, admin, projectId } = createProjectFixture();
+    const phone = createPhone(server, admin);
+    await renderApp(phone, 'DrawingUpload', { projectId });
+    const pickPdf = (name: string) => {
+      phone.documentPicker.outcome = { name, bytes: createPdfBytes() };
+      return pressButton(/Choose a PDF|Change/);
+    };
+    return { pickPdf };
+  }
+
+  it('fills the number, revision and title', async () => {
+    const { pickPdf } = await openBlankForm();
+
+    await pickPdf('D-01 Rev B General layout.pdf');
+
+    expect(screen.getByLabelText('Drawing number')).toHaveDisplayValue('D-01');
+    expect(screen.getByLabelText('Revision')).toHaveDisplayValue('B');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('General layout');
+  });
+
+  it('fills nothing when it does not start with a drawing number', async () => {
+    const { pickPdf } = await openBlankForm();
+
+    await pickPdf('Scan 0042.pdf');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('does not replace a typed title', async () => {
+    const { pickPdf } = await openBlankForm();
+    await typeInto('Title', 'Site plan');
+
+    await pickPdf('D-01 General layout.pdf');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Site plan');
+  });
+
+  it('replaces the number that came from the previous file', async () => {
+    const { pickPdf } = await openBlankForm();
+    await pickPdf('D-01 General layout.pdf');
+
+    await pickPdf('D-02 Pile details.pdf');
+
+    expect(screen.getByLabelText('Drawing number')).toHaveDisplayValue('D-02');
   });
 });

@@ -1,7 +1,7 @@
 import type { WorkItem } from '../../../shared/domain/models';
+import { compareSortKeys, getNaturalSortKey } from '../../../shared/domain/sortKeys';
 import type { WithOutboxState } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
 
-const SORT_DIGIT_COUNT = 10;
 const LAST_SORT_KEY = '\uffff';
 
 export type LocalWorkItem = WithOutboxState<WorkItem>;
@@ -21,17 +21,14 @@ interface TreeState {
 }
 
 function getSortKey({ code, stakeFrom, name }: WorkItem): string {
-  return [code || LAST_SORT_KEY, stakeFrom, name]
-    .join('\t')
-    .toLowerCase()
-    .replace(/\d+/g, digits => digits.padStart(SORT_DIGIT_COUNT, '0'));
+  return getNaturalSortKey([code || LAST_SORT_KEY, stakeFrom, name].join('\t'));
 }
 
 /** Sorts by code, start stake and name, with `Pier 2` before `Pier 10`. */
 export function sortWorkItems<Item extends WorkItem>(workItems: Item[]): Item[] {
   return workItems
     .map(workItem => ({ workItem, key: getSortKey(workItem) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareSortKeys(first.key, second.key))
     .map(({ workItem }) => workItem);
 }
 
