@@ -7,8 +7,11 @@ import { hasErrorCode } from '../../../shared/infrastructure/api/errors';
 
 const SECONDS_PER_MINUTE = 60;
 
-/** Adds the wait to a rate limit, which lasts up to a day after many wrong codes. */
 export function describeSignInError(error: Error): string {
+  if (hasErrorCode(error, 'validation_failed') && error.body.fields?.email) {
+    return t('auth.undeliverable');
+  }
+  // A rate limit lasts up to a day after many wrong codes, so its message names the duration.
   const seconds = hasErrorCode(error, 'rate_limited') ? error.body.retryAfterSeconds : undefined;
   if (!seconds) return describeError(error);
   const waitMs = Math.ceil(seconds / SECONDS_PER_MINUTE) * MS_PER_MINUTE;

@@ -41,6 +41,15 @@ describe('requesting a code', () => {
     expect(screen.getByText(/Enter an e-mail address/)).toBeOnTheScreen();
   });
 
+  it('says when the mail server refuses the address', async () => {
+    const { server } = await openSignInScreen();
+    server.refuseMailTo(EMAIL);
+
+    await pressButton('Send code');
+
+    expect(screen.getByText(/Mail to this address was refused/)).toBeOnTheScreen();
+  });
+
   it('sends one request for a double tap', async () => {
     const { phone } = await openSignInScreen();
     const button = screen.getByRole('button', { name: 'Send code' });

@@ -2,6 +2,7 @@ export const auth = {
   signOut: 'Sign out',
   slow: 'This is taking longer than usual. Keep waiting, or try again where the signal is better.',
   rateLimited: 'Too many attempts. Try again in about {{duration}}.',
+  undeliverable: 'Mail to this address was refused. Check it for typing mistakes.',
   signIn: {
     tagline: 'Every stake inspected, approved and on record.',
     title: 'Sign in',
@@ -25,7 +26,7 @@ export const auth = {
   },
   setup: {
     title: 'Welcome to Kilopost',
-    message: 'Tell the site who you are.\nYou’re signed in as',
+    message: 'Add your name to finish signing in as',
     continue: 'Continue',
   },
   account: {

@@ -4,6 +4,7 @@ export const auth: Translations['auth'] = {
   signOut: '退出登录',
   slow: '响应比平时慢。请继续等待，或到信号较好的地方重试。',
   rateLimited: '尝试次数过多，请约 {{duration}}后重试。',
+  undeliverable: '发往该邮箱的邮件被退回，请检查是否输入有误。',
   signIn: {
     tagline: '每个桩号，\n有检验、有审批、有记录。',
     title: '登录',
