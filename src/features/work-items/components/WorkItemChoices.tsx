@@ -41,7 +41,7 @@ function WorkItemChoice({ selectedId, onSelect, ...rowProps }: WorkItemChoicePro
   return (
     <WorkItemRow
       {...rowProps}
-      hasPath
+      hasPath={!rowProps.onExpandedChange}
       role="radio"
       aria-checked={isSelected}
       trailing={isSelected && <Icon icon={Check} color="blue" />}

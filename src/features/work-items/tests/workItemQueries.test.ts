@@ -36,8 +36,8 @@ function getNames(entries: WorkItemEntry[]) {
   return entries.map(entry => entry.workItem.name);
 }
 
-async function openQueries({ server, contractor, projectId }: ProjectFixture) {
-  const workspace = await openTestWorkspace(createPhone(server, contractor));
+async function openQueries({ server, contractor, projectId }: ProjectFixture, user = contractor) {
+  const workspace = await openTestWorkspace(createPhone(server, user));
   workspace.syncEngine.stop();
   const { database, userId } = workspace;
   const filter = { projectId, shouldIncludeArchived: false };
@@ -186,6 +186,14 @@ it('lists each recently used node once, latest first', async () => {
   const { listRecentNames } = await openQueries(fixture);
 
   expect(listRecentNames()).toEqual(['Parapets', 'Pier caps']);
+});
+
+it('offers the node of the latest briefing to a user without records', async () => {
+  const fixture = createTreeFixture();
+  fixture.addRecord('briefing', { workItemId: fixture.parapets.id });
+  const { listRecentNames } = await openQueries(fixture, fixture.supervisor);
+
+  expect(listRecentNames()).toEqual(['Parapets']);
 });
 
 it('writes the alignment before each stake', () => {
