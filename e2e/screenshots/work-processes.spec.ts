@@ -10,8 +10,6 @@ test('setting up work processes', async ({ openPhone, captureScreen, t }) => {
   await phone.tapText(t('workProcesses.title'));
   await captureScreen(phone, 'work-processes--empty');
 
-  await phone.tapButton(t('workProcesses.create'));
-  await captureScreen(phone, 'work-processes--new');
   await phone.tapText(t('workProcesses.creation.fromLibrary'));
   await phone.tapText(starterName);
   await captureScreen(phone, 'work-process-editor--starter');
@@ -40,6 +38,11 @@ test('setting up work processes', async ({ openPhone, captureScreen, t }) => {
   await phone.tapText(t('common.lookup.archive'));
   await phone.expectText(t('common.lookup.archivedNotice'));
   await captureScreen(phone, 'work-process--archived-offline');
+
+  await phone.tapButton(t('common.back'));
+  await phone.tapButton(t('common.back'));
+  await phone.tapButton(t('workProcesses.create'));
+  await captureScreen(phone, 'work-processes--new');
 });
 
 test('choosing a process and typing readings', async ({ openPhone, captureScreen, t }) => {

@@ -1,8 +1,10 @@
 export { MissingTeamView } from './components/MissingTeamView';
 export { WorkTeamActionBar } from './components/WorkTeamActionBar';
 export { WorkTeamField } from './components/WorkTeamField';
+export { MAX_WORKER_COUNT } from './domain/workTeamForm';
 export { canEditWorkTeams, describeTeam } from './domain/workTeams';
 export { useWorkTeam } from './hooks/useWorkTeam';
 export { findWorkTeamByName, listWorkTeams } from './infrastructure/workTeamQueries';
+export { createTeamRequest } from './infrastructure/workTeamWrites';
 export { WorkTeamEditorScreen } from './screens/WorkTeamEditorScreen';
 export { WorkTeamsScreen } from './screens/WorkTeamsScreen';

@@ -1,4 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
+import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,6 +39,11 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
             ? t('members.invitedAs', { role: t(`common.roles.${member.role}`) })
             : member.organisation || member.inviteEmail}
         </Text>
+        {member.isInvitationUndeliverable && (
+          <View className="flex-row pt-1">
+            <Chip icon={MailX} tone="red" label={t('members.undeliverable.label')} />
+          </View>
+        )}
         {member.outboxState && (
           <View className="flex-row pt-1">
             <OutboxStateChip state={member.outboxState} />

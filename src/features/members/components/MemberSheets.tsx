@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { joinParts } from '../../../shared/domain/joinParts';
 import {
   Button,
   ConfirmSheet,
@@ -58,7 +59,11 @@ export function MemberSheets({
       <MenuSheet
         {...menuProps}
         title={member.displayName || t('members.invitation')}
-        message={`${t(`common.roles.${member.role}`)} · ${member.inviteEmail}`}
+        message={
+          member.isInvitationUndeliverable
+            ? t('members.undeliverable.message', { email: member.inviteEmail })
+            : joinParts(t(`common.roles.${member.role}`), member.inviteEmail)
+        }
         actions={[
           ...(canResend
             ? [{ icon: Send, label: t('members.invite.resend'), onPress: resendInvitation }]

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Member } from '../../../shared/domain/models';
+import { compareNames } from '../../../shared/domain/names';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { memberTable } from '../../../shared/infrastructure/database/schema';
 import { applyQueuedWrites } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
@@ -19,7 +20,7 @@ export function listMembers(database: LocalDatabase, projectId: string): LocalMe
   );
   return applyQueuedWrites(database, { entity: 'member', projectId }, serverCopies)
     .filter(({ id }) => !removedIds.has(id))
-    .sort((first, second) => getMemberName(first).localeCompare(getMemberName(second)));
+    .sort((first, second) => compareNames(getMemberName(first), getMemberName(second)));
 }
 
 /** Returns the user's active membership, or else a removed one, as the server has it. */

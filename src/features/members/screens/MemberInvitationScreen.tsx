@@ -23,7 +23,6 @@ import { listMembers } from '../infrastructure/memberQueries';
 import { createBlankInvitation, createMemberRequest } from '../infrastructure/memberWrites';
 
 export function MemberInvitationScreen({
-  navigation,
   route,
 }: MainScreenProps<'MemberInvitation'>): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +42,6 @@ export function MemberInvitationScreen({
     createRequest: createMemberRequest,
     fieldByFailureCode: { duplicate_member: 'inviteEmail' },
     successMessage: t('members.invite.done'),
-    onSaved: () => navigation.goBack(),
   });
   const headerProps = { title: t('members.invite.title'), subtitle: project.name };
 
@@ -68,6 +66,7 @@ export function MemberInvitationScreen({
         icon={Mail}
         label={t('members.invite.email')}
         hint={t('members.invite.emailHint')}
+        autoFocus
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}

@@ -59,6 +59,16 @@ describe('inviting', () => {
     expect(screen.getByText('This person is already on the project.')).toBeOnTheScreen();
   });
 
+  it('marks an invitation that the mail server refused', async () => {
+    const fixture = createProjectFixture();
+    fixture.server.refuseMailTo(EMAIL);
+    fixture.inviteMember('contractor', EMAIL);
+
+    await openMembersScreen(fixture);
+
+    expect(screen.getByText('Not delivered')).toBeOnTheScreen();
+  });
+
   it('resends an invitation', async () => {
     const fixture = createProjectFixture();
     fixture.inviteMember('contractor', EMAIL);

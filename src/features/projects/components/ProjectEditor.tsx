@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import type { RoadProject } from '../../../shared/domain/models';
 import { getLengthKilometers } from '../../../shared/domain/stakes';
@@ -17,17 +18,19 @@ import { createProjectRequest } from '../infrastructure/projectWrites';
 interface ProjectEditorProps {
   project: RoadProject;
   isNew: boolean;
-  onSaved: (project: RoadProject) => void;
+  closeForm?: () => void;
   children?: ReactNode;
 }
 
 export function ProjectEditor({
   project,
   isNew,
-  onSaved,
+  closeForm,
   children,
 }: ProjectEditorProps): ReactElement {
   const { t } = useTranslation();
+  const codeInputRef = useRef<TextInput>(null);
+  const supervisorInputRef = useRef<TextInput>(null);
   const { form, conflictSheet } = useResourceForm({
     resource: project,
     getValues: getProjectFormValues,
@@ -35,7 +38,7 @@ export function ProjectEditor({
     createRequest: createProjectRequest,
     fieldByFailureCode: { duplicate_project_code: 'code' },
     successMessage: t(isNew ? 'projects.created' : 'projects.saved'),
-    onSaved,
+    closeForm,
   });
   const kilometers = getLengthKilometers({
     stakeFrom: form.values.startStake,
@@ -50,12 +53,18 @@ export function ProjectEditor({
       submitLabel={t(isNew ? 'projects.create' : 'common.save')}
     >
       <TextField
+        isWrapping
         label={t('projects.fields.name')}
         placeholder={t('projects.fields.namePlaceholder')}
         autoCapitalize="words"
+        autoFocus={isNew}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => codeInputRef.current?.focus()}
         {...bindTextField(form, 'name')}
       />
       <TextField
+        ref={codeInputRef}
         label={t('projects.fields.code')}
         hint={t('projects.fields.codeHint')}
         isMonospaced
@@ -72,11 +81,17 @@ export function ProjectEditor({
       </Section>
       <Section title={t('projects.sections.organisations')}>
         <TextField
+          isWrapping
           label={t('projects.fields.contractorOrg')}
           autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => supervisorInputRef.current?.focus()}
           {...bindTextField(form, 'contractorOrg')}
         />
         <TextField
+          ref={supervisorInputRef}
+          isWrapping
           label={t('projects.fields.supervisorOrg')}
           hint={t('projects.fields.organisationHint')}
           autoCapitalize="words"

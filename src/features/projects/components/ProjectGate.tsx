@@ -17,8 +17,9 @@ export function ProjectGate({
   const navigation = useNavigation();
   const query = useLocalQuery(['project', projectId], database => findProject(database, projectId));
 
-  if (query.data)
+  if (query.data) {
     return <CurrentProjectContext value={query.data}>{children}</CurrentProjectContext>;
+  }
   if (query.isPending) return <Screen />;
   return (
     <Screen>

@@ -16,7 +16,7 @@ export function ProjectCreationScreen({
     <ProjectEditor
       isNew
       project={project}
-      onSaved={() => navigation.replace('ProjectTabs', { projectId: project.id })}
+      closeForm={() => navigation.replace('ProjectTabs', { projectId: project.id })}
     />
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
-import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   ConfirmSheet,
   EmptyView,
@@ -20,9 +19,7 @@ import {
 import { ProjectEditor } from '../components/ProjectEditor';
 import { useProjectArchiving } from '../hooks/useProjectArchiving';
 
-export function ProjectSettingsScreen({
-  navigation,
-}: MainScreenProps<'ProjectSettings'>): ReactElement {
+export function ProjectSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const project = useCurrentProject();
   const setArchived = useProjectArchiving();
@@ -52,7 +49,7 @@ export function ProjectSettingsScreen({
   }
 
   return (
-    <ProjectEditor isNew={false} project={project} onSaved={() => navigation.goBack()}>
+    <ProjectEditor isNew={false} project={project}>
       <Section title={t('projects.sections.archive')}>
         <ListCard>
           <ListRow

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
+import { isSameName } from '../../../shared/domain/names';
 import { formatStakeRange, isOutsideRange } from '../../../shared/domain/stakes';
 import { NEW_VERSION } from '../../../shared/infrastructure/outbox/operations';
 import {
@@ -13,7 +13,7 @@ import {
   TextField,
   useResourceForm,
 } from '../../../shared/ui';
-import { WorkProcessField } from '../../work-processes';
+import { useWorkProcesses, WorkProcessField } from '../../work-processes';
 import {
   getEnclosingRange,
   getWorkItemFormValues,
@@ -25,7 +25,6 @@ import { createWorkItemRequest } from '../infrastructure/workItemWrites';
 
 export function WorkItemEditor({ workItem, ancestors }: WorkItemWithAncestors): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const bounds = getEnclosingRange(useCurrentProject(), ancestors.at(-1));
   const isNew = workItem.version === NEW_VERSION;
   const { form, conflictSheet } = useResourceForm({
@@ -34,11 +33,14 @@ export function WorkItemEditor({ workItem, ancestors }: WorkItemWithAncestors): 
     schema: workItemFormSchema,
     createRequest: createWorkItemRequest,
     successMessage: t(isNew ? 'workItems.toasts.added' : 'workItems.toasts.saved'),
-    onSaved: () => navigation.goBack(),
   });
   const rangeWarning = isOutsideRange(form.values, bounds)
     ? t('workItems.editor.outsideRange', { name: bounds.name, range: formatStakeRange(bounds) })
     : undefined;
+  const { data: processes } = useWorkProcesses();
+  const { workProcess } = form.values;
+  const isProcessUnknown =
+    workProcess !== '' && processes?.every(({ name }) => !isSameName(name, workProcess));
 
   return (
     <ResourceFormScreen
@@ -50,6 +52,7 @@ export function WorkItemEditor({ workItem, ancestors }: WorkItemWithAncestors): 
       <TextField
         label={t('workItems.editor.name')}
         placeholder={t(`workItems.editor.namePlaceholders.${workItem.level}`)}
+        isWrapping
         autoFocus={isNew}
         returnKeyType="done"
         {...bindTextField(form, 'name')}
@@ -62,7 +65,9 @@ export function WorkItemEditor({ workItem, ancestors }: WorkItemWithAncestors): 
       <Section title={t('workItems.editor.optional')}>
         <WorkProcessField
           label={t('workItems.editor.workProcess')}
-          value={form.values.workProcess}
+          hint={t('workItems.editor.workProcessHint')}
+          warning={isProcessUnknown ? t('workItems.editor.unknownProcess') : undefined}
+          value={workProcess}
           error={form.errors.workProcess}
           onChange={name => void form.setFieldValue('workProcess', name)}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Workflow from 'lucide-react-native/icons/workflow';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +18,7 @@ import {
   QueryView,
   ScreenList,
   SearchField,
+  Text,
   useSheet,
 } from '../../../shared/ui';
 import type { LocalWorkItem, WorkItemEntry } from '../domain/workItemTree';
@@ -24,6 +26,18 @@ import type { WorkItemBrowser } from '../hooks/useWorkItemBrowser';
 import { MatchLimitNote } from './MatchLimitNote';
 import { WorkItemMenu } from './WorkItemMenu';
 import { WorkItemRow } from './WorkItemRow';
+
+function ProcessLabel({ name }: { name: string }): ReactElement | null {
+  if (name === '') return null;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon icon={Workflow} size={13} color="muted-foreground" />
+      <Text variant="secondary" numberOfLines={1} className="flex-1">
+        {name}
+      </Text>
+    </View>
+  );
+}
 
 function StateChips({ workItem }: { workItem: LocalWorkItem }): ReactElement | null {
   const { t } = useTranslation();
@@ -87,6 +101,7 @@ export function WorkItemTree({ browser }: { browser: WorkItemBrowser }): ReactEl
                   onPress={() => selectEntry(entry)}
                   onExpandedChange={browser.isSearching ? undefined : browser.setExpanded}
                 >
+                  <ProcessLabel name={entry.workItem.workProcess} />
                   <StateChips workItem={entry.workItem} />
                 </WorkItemRow>
               </CardSegment>

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createPhone,
   createProjectFixture,
+  flushUpdates,
   pressButton,
   renderApp,
   typeInto,
@@ -10,10 +11,11 @@ import {
 
 async function openWorkItemsScreen(fixture = createProjectFixture(), user = fixture.admin) {
   const { server, projectId } = fixture;
-  const app = await renderApp(createPhone(server, user), 'WorkItems', { projectId });
+  const phone = createPhone(server, user);
+  const app = await renderApp(phone, 'WorkItems', { projectId });
   const findServerItem = (name: string) =>
     [...server.state.workItem.values()].find(workItem => workItem.name === name);
-  return { ...fixture, app, findServerItem };
+  return { ...fixture, app, phone, findServerItem };
 }
 
 describe('adding', () => {
@@ -87,6 +89,34 @@ describe('editing', () => {
     await pressButton('Save');
 
     expect(findServerItem('Pier caps')?.stakeTo).toBe('K6+000');
+  });
+
+  it('warns about a process that the project does not have', async () => {
+    await openEditor();
+
+    await typeInto('Work process', 'Gabions');
+
+    expect(screen.getByText(/no process with this name/)).toBeOnTheScreen();
+  });
+
+  it('shows the saved process in the tree', async () => {
+    await openEditor();
+    await typeInto('Work process', 'Gabions');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Pier caps/ })).toHaveTextContent(/Gabions/);
+  });
+
+  it('closes no other screen when a save ends after the user has left', async () => {
+    const { app, phone } = await openEditor();
+    const releaseResponse = phone.network.holdResponse(/work-items/);
+    await pressButton('Save');
+    await app.goBack();
+
+    await flushUpdates(releaseResponse);
+
+    expect(app.getCurrentRoute()?.name).toBe('WorkItems');
   });
 
   it('keeps what was typed when the item is deleted on another device', async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +11,10 @@ import {
   ResourceFormScreen,
   Section,
   TextField,
-  useResourceForm,
+  useLookupEntryForm,
 } from '../../../shared/ui';
 import { MeasurementsField } from '../../measurements';
+import type { StarterKey } from '../domain/starterProcesses';
 import { BRIEFING_TEXT_KEYS } from '../domain/workProcesses';
 import { createProcessFormSchema, getProcessFormValues } from '../domain/workProcessForm';
 import { createProcessRequest } from '../infrastructure/workProcessWrites';
@@ -24,7 +24,7 @@ interface WorkProcessEditorProps {
   title: string;
   process: WorkProcess;
   isNew: boolean;
-  isStarter: boolean;
+  starterKey: StarterKey | undefined;
   isInUse: boolean;
   otherNames: string[];
 }
@@ -33,27 +33,26 @@ export function WorkProcessEditor({
   title,
   process,
   isNew,
-  isStarter,
+  starterKey,
   isInUse,
   otherNames,
 }: WorkProcessEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const schema = useMemo(() => createProcessFormSchema(otherNames), [otherNames]);
-  const { form, conflictSheet } = useResourceForm({
+  const { form, ...screenProps } = useLookupEntryForm({
+    kind: 'workProcess',
+    templateKey: starterKey,
     resource: process,
     getValues: getProcessFormValues,
     schema,
     createRequest: createProcessRequest,
-    fieldByFailureCode: { duplicate_name: 'name', name_in_use: 'name' },
     successMessage: t('workProcesses.saved'),
-    onSaved: () => navigation.goBack(),
   });
   const isRenamed = !isNew && !isSameName(form.values.name, process.name);
 
   return (
-    <ResourceFormScreen form={form} conflictSheet={conflictSheet} title={title}>
-      {isStarter && (
+    <ResourceFormScreen {...screenProps} form={form} title={title}>
+      {starterKey && (
         <Banner
           icon={TriangleAlert}
           tone="amber"

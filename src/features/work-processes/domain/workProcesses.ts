@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { RoadProject, WorkProcess } from '../../../shared/domain/models';
 
 export const BRIEFING_TEXT_KEYS = ['method', 'qualityRequirements', 'safetyMeasures'] as const;
@@ -13,8 +14,8 @@ export function canEditWorkProcesses({ role, archived }: RoadProject): boolean {
 
 /** `5 inspection points · 4 measured items` */
 export function describeProcess({ checkpoints, measurements }: ProcessContent): string {
-  return [
+  return joinParts(
     t('workProcesses.checkpointCount', { count: checkpoints.length }),
     t('workProcesses.measurementCount', { count: measurements.length }),
-  ].join(' · ');
+  );
 }

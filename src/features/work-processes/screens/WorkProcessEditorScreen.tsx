@@ -36,7 +36,7 @@ export function WorkProcessEditorScreen({
         title={title}
         process={process}
         isNew={isNew}
-        isStarter={starterKey !== undefined}
+        starterKey={starterKey}
       />
     );
   }

@@ -30,10 +30,15 @@ export function WorkProcessesScreen({
   const query = useWorkProcesses();
   const creationSheet = useSheet();
   const count = query.data?.length ?? 0;
-  const createAction = {
-    icon: Plus,
-    label: t('workProcesses.create'),
-    onPress: creationSheet.open,
+  const libraryAction = {
+    icon: LibraryBig,
+    label: t('workProcesses.creation.fromLibrary'),
+    onPress: () => navigation.navigate('StarterProcesses', params),
+  };
+  const blankAction = {
+    icon: PenLine,
+    label: t('workProcesses.creation.blank'),
+    onPress: () => navigation.navigate('WorkProcessEditor', params),
   };
 
   return (
@@ -50,7 +55,8 @@ export function WorkProcessesScreen({
               icon={Workflow}
               title={t('workProcesses.empty.title')}
               hint={t('workProcesses.empty.hint')}
-              action={canEdit ? createAction : undefined}
+              action={canEdit ? libraryAction : undefined}
+              secondaryAction={canEdit ? blankAction : undefined}
             />
           ) : (
             <LookupList
@@ -66,24 +72,20 @@ export function WorkProcessesScreen({
           )
         }
       </QueryView>
-      {canEdit && count > 0 && <FloatingButton {...createAction} />}
+      {canEdit && count > 0 && (
+        <FloatingButton
+          icon={Plus}
+          label={t('workProcesses.create')}
+          onPress={creationSheet.open}
+        />
+      )}
       <MenuSheet
         isVisible={creationSheet.isVisible}
         onClose={creationSheet.close}
         title={t('workProcesses.create')}
         actions={[
-          {
-            icon: LibraryBig,
-            label: t('workProcesses.creation.fromLibrary'),
-            description: t('workProcesses.creation.fromLibraryHint'),
-            onPress: () => navigation.navigate('StarterProcesses', params),
-          },
-          {
-            icon: PenLine,
-            label: t('workProcesses.creation.blank'),
-            description: t('workProcesses.creation.blankHint'),
-            onPress: () => navigation.navigate('WorkProcessEditor', params),
-          },
+          { ...libraryAction, description: t('workProcesses.creation.fromLibraryHint') },
+          { ...blankAction, description: t('workProcesses.creation.blankHint') },
         ]}
       />
     </Screen>

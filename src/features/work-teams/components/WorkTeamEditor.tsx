@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import {
   LookupNameField,
   ResourceFormScreen,
   TextField,
-  useResourceForm,
+  useLookupEntryForm,
 } from '../../../shared/ui';
 import { createTeamFormSchema, getTeamFormValues } from '../domain/workTeamForm';
 import { createTeamRequest } from '../infrastructure/workTeamWrites';
@@ -29,20 +28,18 @@ export function WorkTeamEditor({
   otherNames,
 }: WorkTeamEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const schema = useMemo(() => createTeamFormSchema(otherNames), [otherNames]);
-  const { form, conflictSheet } = useResourceForm({
+  const { form, ...screenProps } = useLookupEntryForm({
+    kind: 'workTeam',
     resource: team,
     getValues: getTeamFormValues,
     schema,
     createRequest: createTeamRequest,
-    fieldByFailureCode: { duplicate_name: 'name', name_in_use: 'name' },
     successMessage: t('workTeams.saved'),
-    onSaved: () => navigation.goBack(),
   });
 
   return (
-    <ResourceFormScreen form={form} conflictSheet={conflictSheet} title={title}>
+    <ResourceFormScreen {...screenProps} form={form} title={title}>
       <LookupNameField
         label={t('workTeams.fields.name')}
         placeholder={t('workTeams.fields.namePlaceholder')}

@@ -43,9 +43,9 @@ function checkRoster({ roster, rosterText }: TeamFormValues, context: z.Refineme
 
   const seenKeys = new Set<string>();
   workers.forEach(({ name }, index) => {
-    if (seenKeys.has(getNameKey(name)))
-      addIssue(index, t('workTeams.errors.duplicateWorker', { name }));
-    seenKeys.add(getNameKey(name));
+    const key = getNameKey(name);
+    if (seenKeys.has(key)) addIssue(index, t('workTeams.errors.duplicateWorker', { name }));
+    seenKeys.add(key);
   });
 }
 

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { RoadProject, WorkTeam } from '../../../shared/domain/models';
 import { isSameName } from '../../../shared/domain/names';
 
@@ -22,5 +23,5 @@ export function describeTeam({ leader, roster }: WorkTeam): string {
     roster.length > 0
       ? t('workTeams.workerCount', { count: roster.length })
       : t('workTeams.noRoster');
-  return leader ? `${t('workTeams.ledBy', { leader })} · ${sizeText}` : sizeText;
+  return joinParts(leader && t('workTeams.ledBy', { leader }), sizeText);
 }

@@ -24,8 +24,9 @@ export function WorkTeamEditorScreen({
   const canEdit = canEditWorkTeams(project);
   const title = t(isNew ? 'workTeams.create' : 'workTeams.edit');
 
-  if (canEdit && query.data && team)
+  if (canEdit && query.data && team) {
     return <WorkTeamEditor {...query.data} title={title} team={team} />;
+  }
   return (
     <Screen>
       <ScreenHeader variant="editor" title={title} />

@@ -71,6 +71,17 @@ describe('the list of teams', () => {
   });
 });
 
+it('restores a roster that was being typed when the app was killed', async () => {
+  const { server, contractor, projectId } = fixture;
+  const app = await renderApp(createPhone(server, contractor), 'WorkTeamEditor', { projectId });
+  await typeInto('Add workers', 'Ana Silva, Welder');
+  await app.setForeground(false);
+
+  await app.restartApp('WorkTeamEditor', { projectId });
+
+  expect(screen.getByLabelText('Add workers')).toHaveDisplayValue('Ana Silva, Welder');
+});
+
 describe('WorkTeamField', () => {
   function renderField(value = '') {
     const phone = createPhone(fixture.server, fixture.contractor);

@@ -21,6 +21,11 @@ export const members = {
     resend: 'Resend invitation',
     resent: 'Invitation sent again',
   },
+  undeliverable: {
+    label: 'Not delivered',
+    message:
+      'Mail to {{email}} was refused. If the address is wrong, withdraw this invitation and send a new one.',
+  },
   role: {
     label: 'Role',
     change: 'Change role',

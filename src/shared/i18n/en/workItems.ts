@@ -23,7 +23,7 @@ export const workItems = {
   menu: {
     open: 'See progress and records',
     archive: 'Archive',
-    archiveHint: 'It’s no longer offered for new records.',
+    archiveHint: 'Stop offering it for new records.',
     inUseHint: 'It holds records or items, so it can’t be deleted.',
     restore: 'Restore',
     restoreHint: 'Offer it for new records again.',
@@ -58,6 +58,9 @@ export const workItems = {
     alignmentHint:
       'The letter before K: Z or Y for a carriageway, A for ramp A. Empty for the main line.',
     workProcess: 'Work process',
+    workProcessHint: 'New records here start with its checklist and limits.',
+    unknownProcess:
+      'The project has no process with this name yet, so new records get no checklist.',
     missingTitle: 'This work item is gone',
     missingHint: 'It was deleted on another device.',
   },

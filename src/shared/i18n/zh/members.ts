@@ -23,6 +23,10 @@ export const members: Translations['members'] = {
     resend: '重新发送邀请',
     resent: '邀请已重新发送',
   },
+  undeliverable: {
+    label: '未送达',
+    message: '发往 {{email}} 的邮件被退回。如邮箱有误，请撤回邀请后重新邀请。',
+  },
   role: {
     label: '角色',
     change: '更改角色',

@@ -59,6 +59,8 @@ export const workItems: Translations['workItems'] = {
     alignment: '线别',
     alignmentHint: '桩号 K 前的字母：左线 Z、右线 Y、A 匝道 A。主线留空。',
     workProcess: '工序',
+    workProcessHint: '在此部位新建记录时，自动填入该工序的检查项和限值。',
+    unknownProcess: '项目中还没有同名工序，新记录不会自动填入检查项。',
     missingTitle: '该工程部位已不存在',
     missingHint: '它已在其他设备上被删除。',
   },

@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../buttons/Button';
+import { Banner } from '../feedback/Banner';
 import { ActionBar } from '../layout/ActionBar';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -15,6 +17,9 @@ interface ResourceFormScreenProps<Values> extends ResourceForm<Values> {
   title: string;
   subtitle?: string;
   submitLabel?: string;
+  /** The initial values came from a draft, so they are unsaved although the form is not dirty. */
+  isRestored?: boolean;
+  onDiscard?: () => void;
   children: ReactNode;
 }
 
@@ -24,13 +29,20 @@ export function ResourceFormScreen<Values>({
   title,
   subtitle,
   submitLabel,
+  isRestored = false,
+  onDiscard,
   children,
 }: ResourceFormScreenProps<Values>): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader variant="editor" title={title} subtitle={subtitle} />
-      <FormScrollView form={form}>{children}</FormScrollView>
+      <FormScrollView form={form}>
+        {isRestored && (
+          <Banner icon={RotateCcwClock} tone="blue" message={t('common.unsavedChanges.restored')} />
+        )}
+        {children}
+      </FormScrollView>
       <ActionBar>
         <Button
           icon={Check}
@@ -40,7 +52,10 @@ export function ResourceFormScreen<Values>({
           className="flex-1"
         />
       </ActionBar>
-      <UnsavedChangesGuard form={form} />
+      <UnsavedChangesGuard
+        form={{ dirty: form.dirty || isRestored, isSubmitting: form.isSubmitting }}
+        onDiscard={onDiscard}
+      />
       <ConflictSheet {...conflictSheet} />
     </Screen>
   );

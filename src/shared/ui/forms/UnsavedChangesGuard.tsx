@@ -9,10 +9,11 @@ import { useSheet } from '../sheets/useSheet';
 
 interface UnsavedChangesGuardProps {
   form: Pick<FormikProps<unknown>, 'dirty' | 'isSubmitting'>;
+  onDiscard?: () => void;
 }
 
-/** Asks before leaving a changed form that has no autosave. The form's own submit may leave. */
-export function UnsavedChangesGuard({ form }: UnsavedChangesGuardProps): ReactElement {
+/** Asks before leaving a form with unsaved changes. The form's own submit may leave. */
+export function UnsavedChangesGuard({ form, onDiscard }: UnsavedChangesGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
@@ -22,6 +23,11 @@ export function UnsavedChangesGuard({ form }: UnsavedChangesGuardProps): ReactEl
     blockedAction.current = data.action;
     sheet.open();
   });
+
+  const discardChanges = (): void => {
+    onDiscard?.();
+    if (blockedAction.current) navigation.dispatch(blockedAction.current);
+  };
 
   return (
     <ConfirmSheet
@@ -33,7 +39,7 @@ export function UnsavedChangesGuard({ form }: UnsavedChangesGuardProps): ReactEl
       message={t('common.unsavedChanges.message')}
       confirmLabel={t('common.unsavedChanges.discard')}
       cancelLabel={t('common.unsavedChanges.keepEditing')}
-      onConfirm={() => blockedAction.current && navigation.dispatch(blockedAction.current)}
+      onConfirm={discardChanges}
     />
   );
 }

@@ -10,6 +10,14 @@ export function LookupNameField({
   ...fieldProps
 }: TextFieldProps & { isInUse: boolean }): ReactElement {
   const { t } = useTranslation();
-  if (!isInUse) return <TextField {...fieldProps} />;
-  return <TextField {...fieldProps} readOnly icon={Lock} hint={t('common.lookup.nameLocked')} />;
+  if (!isInUse) return <TextField {...fieldProps} isWrapping />;
+  return (
+    <TextField
+      {...fieldProps}
+      isWrapping
+      readOnly
+      icon={Lock}
+      hint={t('common.lookup.nameLocked')}
+    />
+  );
 }
