@@ -20,6 +20,7 @@ import {
   ScreenHeader,
   SyncBanner,
   TextField,
+  UnsavedChangesGuard,
   useAutosaveText,
   useSheet,
 } from '../../../shared/ui';
@@ -97,6 +98,9 @@ export function LogEditor({ day, state }: { day: LogDay; state: OwnEntryState })
         confirmLabel={t('common.unsavedChanges.discard')}
         cancelLabel={t('common.unsavedChanges.keepEditing')}
         onConfirm={discardDraft}
+      />
+      <UnsavedChangesGuard
+        form={{ dirty: autosave.saveError !== null, isSubmitting: form.isSubmitting }}
       />
     </Screen>
   );

@@ -21,14 +21,14 @@ export function LogEntryCard({ entry }: { entry: LocalLogEntry }): ReactElement 
         <View className="max-w-full flex-row items-center gap-3">
           <Avatar name={entry.authorName} />
           <View className="shrink">
-            <Text variant="rowTitle">{entry.authorName}</Text>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {entry.authorName}
+            </Text>
             <Text variant="secondary">{t('log.updated', { time })}</Text>
           </View>
         </View>
         {conditions !== '' && (
-          <View className="max-w-full overflow-hidden rounded-full">
-            <Chip tone="blue" icon={getWeatherIcon(entry.weather)} label={conditions} />
-          </View>
+          <Chip tone="blue" icon={getWeatherIcon(entry.weather)} label={conditions} />
         )}
       </View>
       {LOG_TEXT_KEYS.filter(key => entry[key] !== '').map(key => (

@@ -21,6 +21,8 @@ interface MonthCalendarProps {
   selectedDate: string;
   today: string;
   entryDates: Set<string>;
+  /** The dates of the user's own entries, or null for a user who does not write the log. */
+  ownEntryDates: Set<string> | null;
   onSelect: (date: string) => void;
 }
 
@@ -35,11 +37,15 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
   const isSelected = date === calendar.selectedDate;
   const isFuture = date > calendar.today;
   const hasEntry = calendar.entryDates.has(date);
+  const isMissed = calendar.ownEntryDates?.has(date) === false;
+  const dotClassName = isMissed ? 'border border-muted-foreground' : 'bg-green-solid';
+  const selectedDotClassName = isMissed ? 'border border-on-primary' : 'bg-on-primary';
   const day = formatLogDay(date);
+  const entryLabel = t(`log.calendar.${isMissed ? 'dayWithOtherEntry' : 'dayWithEntry'}`, { day });
   const idleClassName = date === calendar.today ? 'bg-blue-fill' : 'bg-card';
   return (
     <Touchable
-      aria-label={hasEntry ? t('log.calendar.dayWithEntry', { day }) : day}
+      aria-label={hasEntry ? entryLabel : day}
       accessibilityState={{ selected: isSelected }}
       disabled={isFuture}
       onPress={() => calendar.onSelect(date)}
@@ -51,7 +57,7 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
       <View className="h-1.5">
         {hasEntry && (
           <View
-            className={`h-1.5 w-1.5 rounded-full ${isSelected ? 'bg-on-primary' : 'bg-green-solid'}`}
+            className={`h-1.5 w-1.5 rounded-full ${isSelected ? selectedDotClassName : dotClassName}`}
           />
         )}
       </View>
@@ -59,7 +65,7 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
   );
 }
 
-/** Shows the month of `selectedDate`. No day after `today` can be selected. */
+/** Shows the month of `selectedDate`. A hollow dot marks a day that only others have written. */
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_GUTTERS;

@@ -6,6 +6,7 @@ import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useNow } from '../../../shared/application/useNow';
 import { useRefresh } from '../../../shared/application/useRefresh';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   IconButton,
@@ -31,6 +32,7 @@ export function SupervisionLogScreen({
   const { t } = useTranslation();
   const { projectId } = route.params;
   const project = useCurrentProject();
+  const { userId } = useWorkspace();
   const refresh = useRefresh();
   const today = getLocalDate(useNow());
   const [date, setDate] = useState(route.params.date ?? today);
@@ -39,6 +41,7 @@ export function SupervisionLogScreen({
     listMonthEntries(database, projectId, month),
   );
   const entries = query.data ?? [];
+  const ownDates = entries.filter(entry => entry.authorId === userId).map(entry => entry.date);
 
   if (project.role === 'contractor') {
     return (
@@ -69,6 +72,7 @@ export function SupervisionLogScreen({
           selectedDate={date}
           today={today}
           entryDates={new Set(entries.map(entry => entry.date))}
+          ownEntryDates={canWriteLog(project) ? new Set(ownDates) : null}
           onSelect={setDate}
         />
         <QueryView query={query}>

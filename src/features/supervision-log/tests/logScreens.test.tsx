@@ -57,6 +57,17 @@ describe('the calendar', () => {
     expect(screen.getByText('Base course rolled.')).toBeOnTheScreen();
   });
 
+  it('marks a day that only a colleague has written', async () => {
+    fixture.addLogEntry({
+      date: '2027-03-15',
+      author: fixture.addMember('supervisor', 'Wang Fang'),
+    });
+
+    await renderLog();
+
+    expect(screen.getByLabelText('Monday 15 March, written only by others')).toBeOnTheScreen();
+  });
+
   it('offers no future date', async () => {
     await renderLog();
 
@@ -117,6 +128,20 @@ describe('the editor', () => {
 
     await app.goBack();
     await pressButton('Continue your draft');
+
+    expect(screen.getByLabelText('Site activities')).toHaveDisplayValue('Pier 2 poured.');
+  });
+
+  it('asks before closing an entry that the full disk could not store', async () => {
+    const phone = createPhone(fixture.server, fixture.supervisor);
+    const app = await renderApp(phone, 'SupervisionLog', { projectId: fixture.projectId });
+    await pressButton('Write entry');
+    await typeInto('Site activities', 'Pier 2 poured.');
+    phone.setStorageFull(true);
+    await app.advanceTime(500);
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Site activities')).toHaveDisplayValue('Pier 2 poured.');
   });

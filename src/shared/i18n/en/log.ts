@@ -1,5 +1,6 @@
 export const log = {
   title: 'Supervision log',
+  monthCount_zero: 'No entries this month',
   monthCount_one: '{{count}} entry this month',
   monthCount_other: '{{count}} entries this month',
   share: 'Share this month as a PDF',
@@ -14,6 +15,7 @@ export const log = {
     dayPattern: 'dddd D MMMM',
     weekdayInitials: 'MTWTFSS',
     dayWithEntry: '{{day}}, has an entry',
+    dayWithOtherEntry: '{{day}}, written only by others',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
   },

@@ -2,6 +2,7 @@ import type { Translations } from '../en';
 
 export const log: Translations['log'] = {
   title: '监理日志',
+  monthCount_zero: '本月暂无日志',
   monthCount_one: '本月 {{count}} 篇',
   monthCount_other: '本月 {{count}} 篇',
   share: '导出本月日志 PDF',
@@ -16,6 +17,7 @@ export const log: Translations['log'] = {
     dayPattern: 'M月D日 dddd',
     weekdayInitials: '一二三四五六日',
     dayWithEntry: '{{day}}，已有日志',
+    dayWithOtherEntry: '{{day}}，仅有他人的日志',
     previousMonth: '上个月',
     nextMonth: '下个月',
   },
