@@ -69,7 +69,7 @@ export async function uploadDrawing(
 }
 
 /** Taps the button that opens the gallery or the document picker, and picks `file` there. */
-export async function pickFile(phone: Phone, buttonName: string, file: PickedFile) {
+export async function pickFile(phone: Phone, buttonName: string | RegExp, file: PickedFile) {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.tapButton(buttonName);
   await (await fileChooser).setFiles(file);

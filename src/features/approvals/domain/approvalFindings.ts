@@ -16,6 +16,7 @@ import {
 import { listFailedTestItems } from './actionRules';
 import { formatTestResult } from './itemTexts';
 import { type ItemPair, pairByName } from './pairByName';
+import { compareParameters, EMPTY_VALUE } from './sampleComparison';
 import { listMeasurements } from './submissions';
 
 /** The other types cover one step of a process, to which only some of its measurements apply. */
@@ -71,6 +72,24 @@ function describeMeasurementWarning(
   return evaluateMeasurement(measurement).status === 'incomplete'
     ? t('approvals.findings.notChecked')
     : null;
+}
+
+/** Returns a warning for each method parameter in which a team departs from the approved sample. */
+export function listParameterWarnings(
+  sample: RecordContent<'firstPiece'>,
+  teamPiece: RecordContent<'teamFirstPiece'>,
+): Finding[] {
+  return compareParameters(sample, teamPiece)
+    .filter(row => row.isFlagged)
+    .map(({ name, sampleValue, teamValue }) =>
+      createWarning(
+        name,
+        t('approvals.findings.differentParameter', {
+          sampleValue: sampleValue || EMPTY_VALUE,
+          teamValue: teamValue || EMPTY_VALUE,
+        }),
+      ),
+    );
 }
 
 /** Returns the failures, then the measurements that are missing or depart from those of `process`. */

@@ -4,6 +4,7 @@ import type { QualityRecord, RecordOfType, RoadProject } from '../../../shared/d
 import type { OutboxItem } from '../../../shared/infrastructure/database/schema/localTables';
 import {
   canCreateRecord,
+  getActionLabel,
   getWorkflowPosition,
   listAllowedActions,
   type RecordState,
@@ -44,6 +45,15 @@ export function canCorrectWrite(
   if (!record) return !project.archived && canCreateRecord(project.role, content.type);
   const payload = outboxItem?.payload;
   return allowedActions.includes(payload?.kind === 'action' ? payload.action : 'submit');
+}
+
+/** Returns the latest timeline entry as the parameters of a translation. */
+export function getLatestActionTexts({ type, actions }: QualityRecord): {
+  action?: string;
+  name?: string;
+} {
+  const latest = actions.at(-1);
+  return { action: latest && getActionLabel(type, latest.action), name: latest?.actorName };
 }
 
 /** Returns who must act next, or null when the record is final or orphaned. */

@@ -5,6 +5,8 @@ import { pairByName } from './pairByName';
 
 type Piece = RecordContent<'firstPiece' | 'teamFirstPiece'>;
 
+export const EMPTY_VALUE = '–';
+
 /** A value is empty where that record has none. */
 export interface ComparisonRow {
   name: string;

@@ -19,6 +19,8 @@ import { findUnsentValues, getActionDraftId } from '../infrastructure/unsentActi
 interface ActionFormOptions {
   record: QualityRecord;
   action: RecordAction;
+  /** The comment to start with, unless the user has an unsent one. */
+  suggestedComment?: string;
   onSent: () => void;
 }
 
@@ -32,15 +34,20 @@ interface ActionForm {
 }
 
 /** The form of a decision or a reply. It is sent with the version that the record had when it opened. */
-export function useActionForm({ record, action, onSent }: ActionFormOptions): ActionForm {
+export function useActionForm({
+  record,
+  action,
+  suggestedComment = '',
+  onSent,
+}: ActionFormOptions): ActionForm {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const toast = useToast();
   const [{ version, actions }] = useState(record);
   const lastActionId = actions.at(-1)?.id;
   const [initialValues] = useState(() => {
-    const blankValues: ActionValues = { title: record.title, comment: '', files: [] };
-    return findUnsentValues(workspace.database, record.id, action) ?? blankValues;
+    const newValues: ActionValues = { title: record.title, comment: suggestedComment, files: [] };
+    return findUnsentValues(workspace.database, record.id, action) ?? newValues;
   });
   const [sendError, setSendError] = useState<Error | null>(null);
   // A ref, because a second tap can arrive before the next render.
@@ -83,10 +90,12 @@ export function useActionForm({ record, action, onSent }: ActionFormOptions): Ac
     baseVersion: version,
   });
 
+  // A server that was restored from a backup assigns the same versions again.
+  const hasChanged = record.version !== version || record.actions.at(-1)?.id !== lastActionId;
   return {
     form,
     autosave,
-    isOutdated: !isSent.current && record.version !== version,
+    isOutdated: !isSent.current && hasChanged,
     storageError: sendError ?? autosave.saveError,
   };
 }

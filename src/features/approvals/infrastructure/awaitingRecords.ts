@@ -32,11 +32,12 @@ export function createActionableCondition(
   );
 }
 
-/** Returns the records on which the user must act, oldest first. */
+/** Returns the records on which the user must act, oldest first. A negative `limit` means all. */
 export function listAwaitingRecords(
   database: LocalDatabase,
   project: RoadProject,
   userId: string,
+  limit = -1,
 ): AwaitingRecord[] {
   const { id, type, status, dueAt, requestedFor, statusChangedAt } = recordSummaryTable;
   return database
@@ -44,5 +45,6 @@ export function listAwaitingRecords(
     .from(recordSummaryTable)
     .where(createActionableCondition(database, project, userId))
     .orderBy(asc(statusChangedAt))
+    .limit(limit)
     .all();
 }

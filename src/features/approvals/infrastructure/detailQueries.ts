@@ -25,18 +25,13 @@ export function findRecordDetail(
   const { record, outboxItem, draft, content, files } = state;
   if (!content) return draft ? 'draft' : 'missing';
 
-  // A later rename of the work item must not change what was submitted.
-  const submission = record && content === record ? listSubmissions(record).at(-1) : undefined;
-  const { workItemPath, alignment } =
-    submission ?? getCurrentLocation(database, content.workItemId);
   return {
+    ...getRecordLocation(database, content, record),
     id: recordId,
     record,
     outboxItem,
     content,
     files,
-    workItemPath,
-    alignment,
     sample: findSample(database, content),
     hasDraft: draft !== null,
     allowedActions: listAvailableActions(state, project, userId),
@@ -44,17 +39,25 @@ export function findRecordDetail(
   };
 }
 
-function getCurrentLocation(
+/** The server's copy keeps the work item as it was submitted, so that a later rename changes nothing. */
+export function getRecordLocation(
   database: LocalDatabase,
-  workItemId: string,
+  content: RecordContent,
+  record: QualityRecord | null,
 ): Pick<Submission, 'workItemPath' | 'alignment'> {
+  const submission = record && content === record ? listSubmissions(record).at(-1) : undefined;
+  if (submission) return { workItemPath: submission.workItemPath, alignment: submission.alignment };
+  const { workItemId } = content;
   return {
     workItemPath: getWorkItemPaths(database, [workItemId]).get(workItemId) ?? [],
     alignment: findWorkItem(database, workItemId)?.alignment ?? '',
   };
 }
 
-function findSample(database: LocalDatabase, content: RecordContent): RecordDetail['sample'] {
+export function findSample(
+  database: LocalDatabase,
+  content: RecordContent,
+): RecordDetail['sample'] {
   if (content.type !== 'teamFirstPiece' || !content.extra.sampleRecordId) return null;
   const sample = findRecordDocument(database, content.extra.sampleRecordId);
   return sample?.type === 'firstPiece' ? sample : null;

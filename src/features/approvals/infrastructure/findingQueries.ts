@@ -6,8 +6,14 @@ import type { LocalDatabase } from '../../../shared/infrastructure/database/Loca
 import type { AttachmentStore } from '../../../shared/infrastructure/files/AttachmentStore';
 import { getSubmittedFiles, listMissingSteps, listSigningWarnings } from '../../records';
 import { findWorkProcessByName } from '../../work-processes';
-import { createWarning, type Finding, listContentFindings } from '../domain/approvalFindings';
+import {
+  createWarning,
+  type Finding,
+  listContentFindings,
+  listParameterWarnings,
+} from '../domain/approvalFindings';
 import { listPhotos } from '../domain/submissions';
+import { findSample } from './detailQueries';
 
 export function listApprovalFindings(database: LocalDatabase, record: QualityRecord): Finding[] {
   const process = findWorkProcessByName(database, record.projectId, getProcessName(record));
@@ -15,10 +21,12 @@ export function listApprovalFindings(database: LocalDatabase, record: QualityRec
     record.type === 'briefing'
       ? listSigningWarnings(record, getSubmittedFiles(record))
       : listMissingSteps(database, record);
+  const sample = findSample(database, record);
   const findings = listContentFindings(record, process);
   return [
     ...findings.filter(({ severity }) => severity === 'failure'),
     ...stepWarnings.map(warning => createWarning(warning)),
+    ...(record.type === 'teamFirstPiece' && sample ? listParameterWarnings(sample, record) : []),
     ...findings.filter(({ severity }) => severity === 'warning'),
   ];
 }

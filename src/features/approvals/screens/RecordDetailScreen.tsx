@@ -8,6 +8,7 @@ import { AbsentRecordView } from '../components/detail/AbsentRecordView';
 import { RecordDetailView } from '../components/detail/RecordDetailView';
 import { useRecordDetail } from '../hooks/useRecordDetail';
 import { useRecordNavigation } from '../hooks/useRecordNavigation';
+import { useReviewedSubmission } from '../hooks/useReviewedSubmission';
 
 export function RecordDetailScreen({ route }: MainScreenProps<'RecordDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +16,8 @@ export function RecordDetailScreen({ route }: MainScreenProps<'RecordDetail'>): 
   const query = useRecordDetail(recordId);
   const { openDocument } = useRecordNavigation(recordId);
   const detail = typeof query.data === 'object' ? query.data : null;
+  // The view unmounts while a resync has removed the record, and the review must outlive that.
+  const review = useReviewedSubmission(detail);
   const serialNo = detail?.record?.serialNo;
 
   return (
@@ -25,7 +28,7 @@ export function RecordDetailScreen({ route }: MainScreenProps<'RecordDetail'>): 
         )}
         subtitle={serialNo && <Text variant="mono">{serialNo}</Text>}
       >
-        {detail?.record && (
+        {detail && (
           <IconButton icon={Share} label={t('approvals.detail.share')} onPress={openDocument} />
         )}
       </ScreenHeader>
@@ -35,7 +38,7 @@ export function RecordDetailScreen({ route }: MainScreenProps<'RecordDetail'>): 
           typeof result === 'string' ? (
             <AbsentRecordView recordId={recordId} reason={result} />
           ) : (
-            <RecordDetailView key={result.id} detail={result} />
+            <RecordDetailView key={result.id} detail={result} review={review} />
           )
         }
       </QueryView>

@@ -35,6 +35,50 @@ it('lists what failed and what is missing before an approval', async () => {
   expect(getTopLayer().getByText(/No approved briefing/)).toBeOnTheScreen();
 });
 
+it('lists a method parameter that differs from the approved sample’s', async () => {
+  const fixture = createProjectFixture();
+  const sample = fixture.addRecord('firstPiece', {
+    status: 'approved',
+    extra: { parameters: [{ name: 'Passes', value: '8' }] },
+  });
+  const record = fixture.addRecord('teamFirstPiece', {
+    extra: { sampleRecordId: sample.id, parameters: [{ name: 'Passes', value: '6' }] },
+  });
+  await renderRecordDetail(fixture, fixture.supervisor, record);
+
+  await pressButton('Approve');
+
+  expect(getTopLayer().getByText('This team: 6\nApproved sample: 8')).toBeOnTheScreen();
+});
+
+describe('concealed works without a photo', () => {
+  async function openConcealedWork() {
+    const fixture = createProjectFixture();
+    const record = fixture.addRecord('concealedWork', { photoCount: 0 });
+    await renderRecordDetail(fixture, fixture.supervisor, record);
+    return { fixture, record };
+  }
+
+  it('say so before any decision', async () => {
+    await openConcealedWork();
+
+    expect(screen.getByText('No photo.')).toBeOnTheScreen();
+  });
+
+  it('are returned for one without typing', async () => {
+    const { fixture, record } = await openConcealedWork();
+
+    await pressButton('Approve');
+    await pressButton('Return for a photo');
+    await pressButton('Return to contractor');
+
+    expect(fixture.getRecord(record.id).actions.at(-1)).toMatchObject({
+      action: 'return',
+      comment: 'Add a photo of the work before it is covered.',
+    });
+  });
+});
+
 it('queues one approval on a double tap, and offers no second decision', async () => {
   const { app } = await openForReview();
   await app.goOffline();
@@ -98,6 +142,51 @@ describe('a record that is resubmitted while it is being read', () => {
 
     expect(fixture.getRecord(record.id).status).toBe('approved');
   });
+});
+
+describe('another submission with the same version, after a server restore', () => {
+  async function openResubmission() {
+    const fixture = createProjectFixture();
+    const record = fixture.addRecord('firstPiece', { status: 'returned' });
+    const backup = fixture.server.createBackup();
+    fixture.applyAction(record, 'submit');
+    const { app } = await renderRecordDetail(fixture, fixture.supervisor, record);
+    const replaceSubmission = async () => {
+      fixture.server.restoreBackup(backup);
+      fixture.applyAction(record, 'submit');
+      await app.syncNow();
+    };
+    return { replaceSubmission };
+  }
+
+  it('withdraws the decision buttons', async () => {
+    const { replaceSubmission } = await openResubmission();
+
+    await replaceSubmission();
+
+    expect(screen.getByText('This record has changed.')).toBeOnTheScreen();
+  });
+
+  it('stops a decision that is open', async () => {
+    const { replaceSubmission } = await openResubmission();
+    await pressButton('Approve');
+
+    await replaceSubmission();
+
+    expect(screen.queryByText('Confirm approval')).toBeNull();
+  });
+});
+
+it('names the colleague who decided first', async () => {
+  const { app, fixture, record } = await openForReview();
+  await app.goOffline();
+  await typeReturnComment();
+  await pressButton('Return to contractor');
+  fixture.applyAction(record, 'approve', { actor: fixture.addMember('supervisor', 'Wang Fang') });
+
+  await app.syncNow();
+
+  expect(getTopLayer().getByText(/^Approved by Wang Fang before/)).toBeOnTheScreen();
 });
 
 it('opens the next record in one tap after a decision', async () => {

@@ -7,6 +7,7 @@ export const approvals = {
     passed: '{{passCount}} of {{totalCount}} passed',
     testResult: '{{measured}} against {{limits}}',
     notSigned: 'Not signed',
+    author: 'Written by',
     raisedInstructions: 'Instructions raised',
   },
   absent: {
@@ -24,6 +25,8 @@ export const approvals = {
   notices: {
     overdue: 'Reply was due {{day}}.',
     lateBy: '{{duration}} late.',
+    noPhoto: 'No photo.',
+    noPhotoHint: 'Concealed works can’t be approved without one.',
     orphaned: '{{name}} is no longer a contractor here.',
     orphanedHint: 'This record can’t be resubmitted. A contractor can copy it to a new draft.',
     unsentChanges: 'You have corrections that aren’t submitted yet.',
@@ -104,6 +107,7 @@ export const approvals = {
     photosOfflineHint: 'Photos download when there is a signal.',
     notMeasured: 'Not measured',
     notChecked: 'Not checked: a limit, the design value or a second reading is missing',
+    differentParameter: 'This team: {{teamValue}}\nApproved sample: {{sampleValue}}',
     differentLimits: 'Limits here: {{limits}}\nIn the process: {{processLimits}}',
   },
   actions: {
@@ -167,16 +171,21 @@ export const approvals = {
     },
     reply: { action: 'Reply', done: 'Reply to {{serialNo}} sent' },
   },
-  photoRequired: { title: 'This can’t be approved yet', return: 'Return for a photo' },
+  photoRequired: {
+    title: 'This can’t be approved yet',
+    return: 'Return for a photo',
+    comment: 'Add a photo of the work before it is covered.',
+  },
   outdated: {
     message:
-      'The record changed while you were deciding. Nothing was sent, and what you typed is kept.',
+      '{{action}} by {{name}} while you were deciding. Nothing was sent, and what you typed is kept.',
     unreviewedTitle: 'This record has changed.',
     unreviewed: 'Check the latest version before you decide.',
     review: 'See the latest version',
   },
   conflict: {
     open: 'Resolve the conflict',
+    superseded: '{{action}} by {{name}} before your upload arrived, so yours wasn’t applied.',
     message:
       'The record changed before your upload arrived, so it wasn’t applied. Reload and check the latest version.',
   },

@@ -9,6 +9,7 @@ export const approvals: Translations['approvals'] = {
     passed: '{{totalCount}} 项中 {{passCount}} 项合格',
     testResult: '实测 {{measured}}，要求 {{limits}}',
     notSigned: '未签字',
+    author: '填写人',
     raisedInstructions: '已签发的监理指令',
   },
   absent: {
@@ -22,6 +23,8 @@ export const approvals: Translations['approvals'] = {
   notices: {
     overdue: '回复期限为 {{day}}。',
     lateBy: '已逾期 {{duration}}。',
+    noPhoto: '没有照片。',
+    noPhotoHint: '隐蔽工程须有照片才能批准。',
     orphaned: '{{name}} 已不再是本项目的施工单位人员。',
     orphanedHint: '本记录无法重新提交，施工单位可将其复制为新草稿。',
     unsentChanges: '您有尚未提交的修改。',
@@ -102,6 +105,7 @@ export const approvals: Translations['approvals'] = {
     photosOfflineHint: '有信号后即可下载。',
     notMeasured: '未实测',
     notChecked: '未判定：缺少允许偏差、设计值或第二个实测值',
+    differentParameter: '本班组：{{teamValue}}\n样板：{{sampleValue}}',
     differentLimits: '本记录要求：{{limits}}\n工序要求：{{processLimits}}',
   },
   actions: {
@@ -164,15 +168,21 @@ export const approvals: Translations['approvals'] = {
     },
     reply: { action: '回复', done: '{{serialNo}} 已回复' },
   },
-  photoRequired: { title: '暂时不能批准', return: '退回补充照片' },
+  photoRequired: {
+    title: '暂时不能批准',
+    return: '退回补充照片',
+    comment: '请补充隐蔽前的现场照片。',
+  },
   outdated: {
-    message: '在您审批期间，记录已发生变化。尚未发送任何内容，您填写的意见已保留。',
+    message:
+      '在您审批期间，{{name}} 处理了本记录（{{action}}）。尚未发送任何内容，您填写的意见已保留。',
     unreviewedTitle: '本记录已发生变化。',
     unreviewed: '请先查看最新版本，再作决定。',
     review: '查看最新版本',
   },
   conflict: {
     open: '处理冲突',
+    superseded: '您的内容上传前，{{name}} 已先处理本记录（{{action}}），因此未生效。',
     message: '您的内容上传前，记录已发生变化，因此未生效。请重新加载并查看最新版本。',
   },
   refusal: { correct: '修改' },

@@ -13,7 +13,13 @@ import {
   Sheet,
   TextField,
 } from '../../../../shared/ui';
-import { type Decision, getActionKind, isOverride } from '../../domain/actionRules';
+import {
+  type Decision,
+  getActionKind,
+  isOverride,
+  isRequiredPhotoMissing,
+} from '../../domain/actionRules';
+import { getLatestActionTexts } from '../../domain/recordDetail';
 import { useActionForm } from '../../hooks/useActionForm';
 import { ACTION_STYLES } from '../actionStyles';
 import { ApprovalFindings } from './ApprovalFindings';
@@ -41,6 +47,10 @@ export function DecisionSheet({
   const { form, isOutdated, storageError } = useActionForm({
     record,
     action: decision,
+    suggestedComment:
+      decision === 'return' && isRequiredPhotoMissing(record)
+        ? t('approvals.photoRequired.comment')
+        : '',
     onSent: () => {
       closeSheet();
       onSent();
@@ -59,7 +69,7 @@ export function DecisionSheet({
         {...sheetProps}
         {...OUTBOX_STATE_STYLES.conflict}
         title={t('sync.states.conflict')}
-        message={t('approvals.outdated.message')}
+        message={t('approvals.outdated.message', getLatestActionTexts(record))}
         footer={<Button label={t('approvals.outdated.review')} onPress={reviewLatestVersion} />}
       >
         {comment !== '' && <CopyableText label={t('sync.conflict.yourText')} text={comment} />}
@@ -93,6 +103,8 @@ export function DecisionSheet({
       {isCommentOptional && findings}
       <TextField
         multiline
+        // The keyboard would cover the findings of an override.
+        autoFocus={!isCommentOptional && !findings}
         label={t(`approvals.actions.${textKey}.comment`)}
         {...bindTextField(form, 'comment')}
       />

@@ -11,7 +11,6 @@ import { type Decision, isRequiredPhotoMissing } from '../../domain/actionRules'
 import { canCorrectWrite, type RecordDetail } from '../../domain/recordDetail';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { useReviewedVersion } from '../../hooks/useReviewedVersion';
 import { ConflictBar } from './ConflictBar';
 import { DecisionSheet } from './DecisionSheet';
 import { NextRecordBar } from './NextRecordBar';
@@ -21,12 +20,17 @@ import { WorkflowBar } from './WorkflowBar';
 
 interface RecordActionsProps {
   detail: RecordDetail;
+  hasUnreviewedChange: boolean;
   /** Called when the user asks for the version that has replaced the one they were reading. */
   onReviewLatest: () => void;
 }
 
 /** The bar below a record, and the sheets that it opens. */
-export function RecordActions({ detail, onReviewLatest }: RecordActionsProps): ReactElement {
+export function RecordActions({
+  detail,
+  hasUnreviewedChange,
+  onReviewLatest,
+}: RecordActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const project = useCurrentProject();
@@ -35,13 +39,7 @@ export function RecordActions({ detail, onReviewLatest }: RecordActionsProps): R
   const photoSheet = useSheet();
   const [decision, setDecision] = useState<Decision | null>(null);
   const [hasDecided, setHasDecided] = useState(false);
-  const { hasUnreviewedChange, restartReview } = useReviewedVersion(detail);
   const { record, outboxItem, allowedActions } = detail;
-
-  const reviewLatestVersion = (): void => {
-    restartReview();
-    onReviewLatest();
-  };
 
   const startAction = (action: RequestedAction): void => {
     if (action === 'submit') openEditor();
@@ -61,9 +59,11 @@ export function RecordActions({ detail, onReviewLatest }: RecordActionsProps): R
   const renderBar = (): ReactNode => {
     // iOS presents no sheet while another is closing, so a conflict waits for the decision's.
     if (outboxItem?.state === 'conflict') {
-      return !decision && <ConflictBar item={outboxItem} onReloaded={reviewLatestVersion} />;
+      return (
+        !decision && <ConflictBar item={outboxItem} record={record} onReloaded={onReviewLatest} />
+      );
     }
-    if (hasUnreviewedChange) return <UnreviewedChangeBar onReview={reviewLatestVersion} />;
+    if (hasUnreviewedChange) return <UnreviewedChangeBar onReview={onReviewLatest} />;
     if (outboxItem?.state === 'failed') {
       return (
         <RefusalBar
@@ -86,7 +86,7 @@ export function RecordActions({ detail, onReviewLatest }: RecordActionsProps): R
           record={record}
           decision={decision}
           onSent={() => setHasDecided(true)}
-          onReviewLatest={reviewLatestVersion}
+          onReviewLatest={onReviewLatest}
           onHidden={() => setDecision(null)}
         />
       )}

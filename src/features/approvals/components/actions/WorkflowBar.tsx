@@ -1,9 +1,15 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { ActionBar, Button, IconButton, MenuSheet, useSheet } from '../../../../shared/ui';
+import {
+  ActionBar,
+  Button,
+  IconButton,
+  MenuSheet,
+  useSheet,
+  useWindowLayout,
+} from '../../../../shared/ui';
 import type { RequestedAction } from '../../../records';
 import type { RecordDetail } from '../../domain/recordDetail';
 import { useWorkflowButtons } from '../../hooks/useWorkflowButtons';
@@ -20,11 +26,11 @@ interface WorkflowBarProps {
 export function WorkflowBar({ detail, onStart }: WorkflowBarProps): ReactElement | null {
   const { t } = useTranslation();
   const menu = useSheet();
-  const { width, fontScale } = useWindowDimensions();
+  const { scaledWidth } = useWindowLayout();
   const { main, secondary, menuActions } = useWorkflowButtons(detail, onStart);
   if (!main && !secondary) return null;
   const isBarShared = Boolean(main && secondary) || menuActions.length > 0;
-  const iconOverride = isBarShared && width / fontScale < MIN_ICON_WIDTH && { icon: undefined };
+  const iconOverride = isBarShared && scaledWidth < MIN_ICON_WIDTH && { icon: undefined };
 
   return (
     <>

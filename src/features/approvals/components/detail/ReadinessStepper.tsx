@@ -50,12 +50,9 @@ export function ReadinessStepper({ recordId }: { recordId: string }): ReactEleme
         {steps.map((step, index) => {
           const targetId =
             step.recordId === recordId || step.state === 'draft' ? null : step.recordId;
-          const name = t(`readiness.steps.${step.type}`);
-          const state = t(`readiness.states.${step.state}`);
           return (
             <Touchable
               key={step.type}
-              aria-label={`${name}: ${state}`}
               disabled={targetId === null}
               onPress={() => targetId && openRecord(targetId)}
               className="flex-1 items-center py-3"
@@ -66,10 +63,10 @@ export function ReadinessStepper({ recordId }: { recordId: string }): ReactEleme
                 <View className={`h-0.5 flex-1 ${index < steps.length - 1 ? 'bg-border' : ''}`} />
               </View>
               <Text variant="captionStrong" className="text-center">
-                {name}
+                {t(`readiness.steps.${step.type}`)}
               </Text>
               <Text variant="caption" color="muted-foreground" className="text-center">
-                {state}
+                {t(`readiness.states.${step.state}`)}
               </Text>
             </Touchable>
           );

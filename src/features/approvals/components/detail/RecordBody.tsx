@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { getProcessName, TEAM_RECORD_TYPES } from '../../../../shared/domain/recordFields';
-import { getDetailRows, isSavedAsFinal, RecordLinkCard } from '../../../records';
+import { type DetailRow, getDetailRows, isSavedAsFinal, RecordLinkCard } from '../../../records';
 import type { RecordDetail } from '../../domain/recordDetail';
 import { FactGrid } from './FactGrid';
 import { RaisedInstructions } from './RaisedInstructions';
@@ -15,17 +16,24 @@ const COMPARED_ROW_KEYS = ['parameters', 'sample'];
 
 /** The record's facts, texts, lists and links. */
 export function RecordBody({ detail }: { detail: RecordDetail }): ReactElement {
-  const { id, content, sample } = detail;
+  const { t } = useTranslation();
+  const { id, record, content, sample } = detail;
   const allRows = useMemo(() => getDetailRows(content), [content]);
   const shownKeys = sample ? [...LEADING_ROW_KEYS, ...COMPARED_ROW_KEYS] : LEADING_ROW_KEYS;
   const rows = allRows.filter(row => !shownKeys.includes(row.key));
+  const authorRow: DetailRow = {
+    kind: 'fact',
+    key: 'author',
+    label: t('approvals.detail.author'),
+    text: record?.actions[0]?.actorName ?? t('approvals.timeline.you'),
+  };
   const hasSteps =
     TEAM_RECORD_TYPES.some(type => type === content.type) && getProcessName(content) !== '';
 
   return (
     <>
       {hasSteps && <ReadinessStepper recordId={id} />}
-      <FactGrid rows={rows} />
+      <FactGrid rows={[...rows, authorRow]} />
       {rows.map(row => (
         <RowSection key={row.key} row={row} />
       ))}

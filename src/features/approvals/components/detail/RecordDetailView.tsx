@@ -5,6 +5,7 @@ import { useRefresh } from '../../../../shared/application/useRefresh';
 import { ScreenScrollView } from '../../../../shared/ui';
 import { listChangesSinceReturn } from '../../domain/recordChanges';
 import type { RecordDetail } from '../../domain/recordDetail';
+import type { ReviewedSubmission } from '../../hooks/useReviewedSubmission';
 import { RecordActions } from '../actions/RecordActions';
 import { UnsentDraftNotice } from '../actions/UnsentDraftNotice';
 import { ChangesBanner, ChangesSection } from '../review/ChangesSection';
@@ -14,7 +15,12 @@ import { RecordHeading } from './RecordHeading';
 import { StatusNotices } from './StatusNotices';
 import { Timeline } from './Timeline';
 
-export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactElement {
+interface RecordDetailViewProps {
+  detail: RecordDetail;
+  review: ReviewedSubmission;
+}
+
+export function RecordDetailView({ detail, review }: RecordDetailViewProps): ReactElement {
   const { record } = detail;
   const refresh = useRefresh();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -29,6 +35,11 @@ export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactEle
     changesAnchorRef.current?.measureLayout(contentRef.current, (_left, top) =>
       scrollViewRef.current?.scrollTo({ y: top }),
     );
+  };
+
+  const reviewLatestVersion = (): void => {
+    review.restartReview();
+    scrollViewRef.current?.scrollTo({ y: 0 });
   };
 
   return (
@@ -52,7 +63,8 @@ export function RecordDetailView({ detail }: { detail: RecordDetail }): ReactEle
       </ScreenScrollView>
       <RecordActions
         detail={detail}
-        onReviewLatest={() => scrollViewRef.current?.scrollTo({ y: 0 })}
+        hasUnreviewedChange={review.hasUnreviewedChange}
+        onReviewLatest={reviewLatestVersion}
       />
     </>
   );

@@ -41,10 +41,12 @@ export function RecordHeading({ detail }: { detail: RecordDetail }): ReactElemen
         className="min-h-touch flex-row items-center gap-2 py-1.5"
       >
         <View className="flex-1">
-          <Text variant="note" color="muted-foreground">
+          <Text variant="note" color="muted-foreground" numberOfLines={4}>
             {formatWorkItemPath(workItemPath)}
           </Text>
-          <Text variant="mono">{formatStakeRange(content, alignment)}</Text>
+          <Text variant="mono" numberOfLines={2}>
+            {formatStakeRange(content, alignment)}
+          </Text>
         </View>
         <Icon icon={ChevronRight} size={18} color="muted-foreground" />
       </Touchable>

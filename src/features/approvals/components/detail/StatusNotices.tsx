@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -11,6 +12,7 @@ import { useCurrentProject } from '../../../../shared/application/projectContext
 import { useNow } from '../../../../shared/application/useNow';
 import { useWorkspace } from '../../../../shared/application/workspaceContext';
 import type { QualityRecord } from '../../../../shared/domain/models';
+import { preventLineBreaks } from '../../../../shared/domain/preventLineBreaks';
 import { getProcessName, OPEN_STATUSES } from '../../../../shared/domain/recordFields';
 import {
   formatElapsedTime,
@@ -20,7 +22,7 @@ import {
 } from '../../../../shared/i18n/dateFormats';
 import { Banner } from '../../../../shared/ui';
 import { FirstPieceWarning, isOverdue } from '../../../records';
-import { getActionKind } from '../../domain/actionRules';
+import { getActionKind, isRequiredPhotoMissing } from '../../domain/actionRules';
 import type { RecordDetail } from '../../domain/recordDetail';
 import { ACTION_STYLES } from '../actionStyles';
 
@@ -35,9 +37,9 @@ export function ScheduleBanner({ record }: { record: QualityRecord }): ReactElem
         icon={AlarmClock}
         tone="red"
         title={t('approvals.notices.overdue', { day: formatFullDate(record.dueAt) })}
-        message={t('approvals.notices.lateBy', {
-          duration: formatElapsedTime(record.dueAt, nowMs),
-        })}
+        message={preventLineBreaks(
+          t('approvals.notices.lateBy', { duration: formatElapsedTime(record.dueAt, nowMs) }),
+        )}
       />
     ) : (
       <Banner
@@ -91,6 +93,14 @@ export function StatusNotices({ detail }: { detail: RecordDetail }): ReactElemen
       )}
       {record && <ScheduleBanner record={record} />}
       {record && !detail.outboxItem && <ReasonBanner record={record} />}
+      {record?.status === 'submitted' && isRequiredPhotoMissing(record) && (
+        <Banner
+          icon={ImageOff}
+          tone="red"
+          title={t('approvals.notices.noPhoto')}
+          message={t('approvals.notices.noPhotoHint')}
+        />
+      )}
       {isOrphaned && !project.archived && (
         <Banner
           icon={UserX}

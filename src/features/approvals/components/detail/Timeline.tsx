@@ -9,6 +9,7 @@ import { useCurrentProject } from '../../../../shared/application/projectContext
 import { useNow } from '../../../../shared/application/useNow';
 import { joinParts } from '../../../../shared/domain/joinParts';
 import type { AttachedFile, QualityRecord } from '../../../../shared/domain/models';
+import { preventLineBreaks } from '../../../../shared/domain/preventLineBreaks';
 import { formatElapsedTime, formatRelativeDateTime } from '../../../../shared/i18n/dateFormats';
 import {
   Card,
@@ -22,7 +23,6 @@ import {
 } from '../../../../shared/ui';
 import { AttachmentGallery } from '../../../attachments';
 import { getActionLabel } from '../../../records';
-import { preventLineBreaks } from '../../../../shared/domain/preventLineBreaks';
 import { describeNextActor, type RecordDetail } from '../../domain/recordDetail';
 import { getActionFiles } from '../../domain/submissions';
 import { getActionStyle } from '../actionStyles';

@@ -50,19 +50,21 @@ export function QueueCard({ entry, nowMs }: { entry: QueueEntry; nowMs: number }
             {entry.returnCount > 0 && (
               <Chip icon={Repeat2} tone="blue" label={t('records.actions.resubmit')} />
             )}
-            {requestedFor !== null && (
-              <Chip
-                icon={CalendarClock}
-                tone="teal"
-                label={t('inspections.requestedAt', {
-                  time: formatRelativeDateTime(requestedFor, nowMs),
-                })}
-              />
-            )}
           </View>
         </View>
         {entry.coverPhotoId !== null && <PhotoThumbnail photoId={entry.coverPhotoId} />}
       </View>
+      {requestedFor !== null && (
+        <View className="items-start">
+          <Chip
+            icon={CalendarClock}
+            tone="teal"
+            label={t('inspections.requestedAt', {
+              time: formatRelativeDateTime(requestedFor, nowMs),
+            })}
+          />
+        </View>
+      )}
     </Card>
   );
 }

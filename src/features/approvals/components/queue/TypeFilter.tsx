@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { joinParts } from '../../../../shared/domain/joinParts';
 import type { RecordType } from '../../../../shared/domain/models';
 import { Pill, PillRow } from '../../../../shared/ui';
 import type { QueuePage } from '../../infrastructure/queueQueries';
@@ -22,22 +22,20 @@ export function TypeFilter({ page, onSelect }: TypeFilterProps): ReactElement | 
   if (!isUseful) return null;
 
   return (
-    <View className="pb-1">
-      <PillRow>
+    <PillRow>
+      <Pill
+        label={t('approvals.queue.all')}
+        isSelected={appliedType === null}
+        onPress={() => onSelect(null)}
+      />
+      {typeCounts.map(({ type, count }) => (
         <Pill
-          label={t('approvals.queue.all')}
-          isSelected={appliedType === null}
-          onPress={() => onSelect(null)}
+          key={type}
+          label={joinParts(t(`records.types.${type}.name`), String(count))}
+          isSelected={type === appliedType}
+          onPress={() => onSelect(type)}
         />
-        {typeCounts.map(({ type, count }) => (
-          <Pill
-            key={type}
-            label={`${t(`records.types.${type}.name`)} · ${count}`}
-            isSelected={type === appliedType}
-            onPress={() => onSelect(type)}
-          />
-        ))}
-      </PillRow>
-    </View>
+      ))}
+    </PillRow>
   );
 }

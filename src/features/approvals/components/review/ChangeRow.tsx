@@ -1,5 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Chip, Icon, Text } from '../../../../shared/ui';
 import { AttachmentGallery } from '../../../attachments';
 import { RecordLinkCard } from '../../../records';
 import type { RecordChange, ValueChange } from '../../domain/recordChanges';
-import { getTextDifference } from '../../domain/textDifference';
+import { getTextDifference, type TextSegment } from '../../domain/textDifference';
 import { ResultChip } from '../ResultChip';
 
 function ResultChange({ previous, current }: ValueChange): ReactElement {
@@ -30,9 +30,22 @@ function ResultChange({ previous, current }: ValueChange): ReactElement {
   );
 }
 
+function SegmentText({ kind, text }: TextSegment): ReactElement | string {
+  if (kind === 'unchanged') return text;
+  return kind === 'removed' ? (
+    <Text variant="label" color="red" className="bg-red-fill line-through">
+      {text}
+    </Text>
+  ) : (
+    <Text variant="labelStrong" color="green" className="bg-green-fill">
+      {text}
+    </Text>
+  );
+}
+
 function TextChange({ previous, current }: ValueChange): ReactElement {
   const { t } = useTranslation();
-  const { prefix, removedText, addedText, suffix } = getTextDifference(previous, current);
+  const segments = useMemo(() => getTextDifference(previous, current), [previous, current]);
   const emptyText = t('approvals.changes.empty');
 
   return (
@@ -44,19 +57,12 @@ function TextChange({ previous, current }: ValueChange): ReactElement {
         current: current || emptyText,
       })}
     >
-      {prefix}
-      {removedText !== '' && (
-        <Text variant="label" color="red" className="bg-red-fill line-through">
-          {removedText}
-        </Text>
-      )}
-      {removedText !== '' && addedText !== '' && ' → '}
-      {addedText !== '' && (
-        <Text variant="labelStrong" color="green" className="bg-green-fill">
-          {addedText}
-        </Text>
-      )}
-      {suffix}
+      {segments.map((segment, index) => (
+        <Fragment key={index}>
+          {segment.kind === 'added' && segments[index - 1]?.kind === 'removed' && ' → '}
+          <SegmentText {...segment} />
+        </Fragment>
+      ))}
     </Text>
   );
 }

@@ -5,10 +5,8 @@ import { View } from 'react-native';
 
 import { joinParts } from '../../../../shared/domain/joinParts';
 import { Icon, ListCard, Text } from '../../../../shared/ui';
-import type { ComparisonRow } from '../../domain/sampleComparison';
+import { type ComparisonRow, EMPTY_VALUE } from '../../domain/sampleComparison';
 import { ExpandableList } from '../ExpandableList';
-
-const EMPTY_VALUE = '–';
 
 interface ComparisonTableProps {
   heading: string;

@@ -47,6 +47,7 @@ function PhotoTile({ label, photos }: { label: string; photos: AttachedFile[] })
         className="flex-1"
       >
         <PhotoImage photoId={coverPhoto.id} variant="preview" className="flex-1" />
+        {labelView}
         {photos.length > 1 && (
           <View className="absolute right-2 top-2 flex-row items-center gap-1 rounded-full bg-scrim px-2 py-1">
             <Icon icon={Images} size={13} color="on-primary" />
@@ -55,7 +56,6 @@ function PhotoTile({ label, photos }: { label: string; photos: AttachedFile[] })
             </Text>
           </View>
         )}
-        {labelView}
       </Touchable>
       {viewer.isVisible && <PhotoViewer photos={photos} initialIndex={0} onClose={viewer.close} />}
     </View>
