@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import { Chip, Icon, IconTile, ListCard, Text, TextButton, Touchable } from '../../../shared/ui';
 import { RECORD_TYPE_STYLES } from '../../records';
 import { formatWorkItemPath, formatWorkItemStakes } from '../../work-items';
@@ -47,7 +48,9 @@ export function GroupCard({ group, isExpanded, onToggle }: GroupCardProps): Reac
                 {formatWorkItemPath(ancestorNames)}
               </Text>
             )}
-            <Text variant="mono">{formatWorkItemStakes(workItem)}</Text>
+            <Text variant="mono" numberOfLines={2}>
+              {formatWorkItemStakes(workItem)}
+            </Text>
           </View>
           <Icon icon={ChevronRight} size={18} color="muted-foreground" />
         </View>
@@ -56,7 +59,7 @@ export function GroupCard({ group, isExpanded, onToggle }: GroupCardProps): Reac
             <Chip
               key={type}
               tone={RECORD_TYPE_STYLES[type].tone}
-              label={`${t(`records.types.${type}.name`)} · ${count}`}
+              label={joinParts(t(`records.types.${type}.name`), String(count))}
             />
           ))}
         </View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import {
   Banner,
   Button,
@@ -52,7 +53,7 @@ export function MissingPhotosNotice({
         <PagedListCard
           items={missingPhotos}
           renderItem={({ reference, labels }) => (
-            <ListRow key={reference} title={reference} subtitle={labels.join(' · ')} />
+            <ListRow key={reference} title={reference} subtitle={joinParts(...labels)} />
           )}
         />
       </Sheet>

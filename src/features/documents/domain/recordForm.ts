@@ -12,6 +12,7 @@ import type {
 } from '../../../shared/domain/models';
 import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
 import type { OutboxState } from '../../../shared/infrastructure/outbox/operations';
+import { getActionFiles, listPhotos } from '../../approvals';
 import { formatAddedTime } from '../../attachments';
 import {
   type DetailRow,
@@ -112,21 +113,19 @@ function listPhotoBlocks({ files, record }: PrintableRecord): PhotoBlock[] {
     .filter(({ action }) => action === 'reply')
     .map((reply, index) => ({
       title: t('documents.form.replyPhotos', { number: index + 1 }),
-      files: reply.attachmentIds.flatMap(id => record.attachments.filter(file => file.id === id)),
+      files: getActionFiles(record, reply),
     }));
   const groups = [{ title: t('documents.form.photos'), files }, ...(replyGroups ?? [])];
-  const allPhotos = groups.flatMap(group => group.files).filter(file => file.kind === 'photo');
+  const allPhotos = listPhotos(groups.flatMap(group => group.files));
   return groups.map(group => ({
     kind: 'photos',
     title: group.title,
-    photos: group.files
-      .filter(file => file.kind === 'photo')
-      .map(photo => ({
-        id: photo.id,
-        label: t('attachments.photoNumber', { number: allPhotos.indexOf(photo) + 1 }),
-        caption: photo.caption,
-        addedAtText: formatAddedTime(photo),
-      })),
+    photos: listPhotos(group.files).map(photo => ({
+      id: photo.id,
+      label: t('attachments.photoNumber', { number: allPhotos.indexOf(photo) + 1 }),
+      caption: photo.caption,
+      addedAtText: formatAddedTime(photo),
+    })),
   }));
 }
 

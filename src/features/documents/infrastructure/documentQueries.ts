@@ -1,10 +1,11 @@
 import { and, inArray } from 'drizzle-orm';
 import { t } from 'i18next';
 
-import type { RecordContent, RoadProject } from '../../../shared/domain/models';
+import type { RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { recordSummaryTable } from '../../../shared/infrastructure/database/schema';
 import { findPullState } from '../../../shared/infrastructure/sync/pullChanges';
+import { getRecordLocation } from '../../approvals';
 import { findRecordSummary, getRecordState, RECORD_TYPES } from '../../records';
 import { listDayDecisions, listDayRecords, listMonthEntries } from '../../supervision-log';
 import { findWorkItem, getWorkItemPaths, selectSubtreeIds } from '../../work-items';
@@ -21,7 +22,6 @@ export interface DocumentVolume {
   volumeCount: number;
 }
 
-/** Reads the latest submission as it was made, so that a later rename changes no document. */
 function findPrintableRecord(database: LocalDatabase, recordId: string): PrintableRecord | null {
   const { record, content, files, outboxItem } = getRecordState(database, recordId);
   if (!content) return null;
@@ -30,20 +30,13 @@ function findPrintableRecord(database: LocalDatabase, recordId: string): Printab
     return linked ? `${linked.serialNo} ${linked.title}` : '';
   };
 
-  const isServerCopy = content === record;
-  const snapshot = isServerCopy
-    ? record?.actions.flatMap(action => action.snapshot ?? []).at(-1)
-    : undefined;
-  const { workItemId } = content;
   return {
-    content: { ...content, ...snapshot } as RecordContent,
+    ...getRecordLocation(database, content, record),
+    content,
     files,
     record,
     describeLink,
-    outboxState: isServerCopy ? null : (outboxItem?.state ?? null),
-    workItemPath:
-      snapshot?.workItemPath ?? getWorkItemPaths(database, [workItemId]).get(workItemId) ?? [],
-    alignment: snapshot?.alignment ?? findWorkItem(database, workItemId)?.alignment ?? '',
+    outboxState: content === record ? null : (outboxItem?.state ?? null),
   };
 }
 

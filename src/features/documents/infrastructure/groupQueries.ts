@@ -3,15 +3,13 @@ import { and, count, desc, eq, exists, inArray, or, type SQL, sql } from 'drizzl
 import type { RecordType, WorkItem } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
+  approvedTextTable,
   type RecordSummary,
   recordSummaryTable,
   workItemTable,
 } from '../../../shared/infrastructure/database/schema';
 import { RECORD_TYPES } from '../../records';
 import { createSearchCondition, getWorkItemPaths } from '../../work-items';
-
-/** A title or serial number finds the groups of this many of the latest matching records. */
-const MAX_RECORD_MATCH_COUNT = 200;
 
 /** The approved records of one work item. */
 export interface DocumentGroup {
@@ -20,7 +18,7 @@ export interface DocumentGroup {
   typeCounts: { type: RecordType; count: number }[];
 }
 
-const { occurredAt, searchText: recordText, status, type, workItemId } = recordSummaryTable;
+const { occurredAt, status, type, workItemId } = recordSummaryTable;
 const isApproved = eq(status, 'approved');
 
 function createMatchCondition(
@@ -29,19 +27,12 @@ function createMatchCondition(
   searchText: string,
 ): SQL | undefined {
   if (searchText === '') return undefined;
+  // On long rows, GLOB is twice as fast as instr. Brackets make a wildcard match itself.
+  const pattern = `*${searchText.toLowerCase().replace(/[*?[]/g, '[$&]')}*`;
   const matchingRecords = database
-    .select({ workItemId })
-    .from(recordSummaryTable)
-    .where(
-      and(
-        eq(recordSummaryTable.projectId, projectId),
-        sql`instr(${recordText}, ${searchText.toLowerCase()})`,
-        // The unary plus keeps SQLite on the index that holds the text.
-        sql`+${status} = 'approved'`,
-      ),
-    )
-    .orderBy(desc(occurredAt))
-    .limit(MAX_RECORD_MATCH_COUNT);
+    .select({ workItemId: approvedTextTable.workItemId })
+    .from(approvedTextTable)
+    .where(sql`${approvedTextTable.searchText} glob ${pattern}`);
   return or(
     createSearchCondition(database, projectId, searchText),
     inArray(workItemTable.id, matchingRecords),

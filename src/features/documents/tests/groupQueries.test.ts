@@ -37,6 +37,26 @@ it('leaves out an approval that the server has not confirmed', async () => {
   expect(listDocumentGroups(workspace.database, projectId, '', 30)).toEqual([]);
 });
 
+it('finds a group by a record that was approved after its first one', async () => {
+  const { server, admin, projectId, addRecord } = createProjectFixture();
+  addRecord('qualityCheck', { status: 'approved' });
+  const { database, syncEngine } = await openTestWorkspace(createPhone(server, admin));
+  addRecord('qualityCheck', { status: 'approved', title: 'Honeycomb repair' });
+
+  await syncEngine.syncNow();
+
+  expect(listDocumentGroups(database, projectId, 'honeycomb', 30)).toHaveLength(1);
+});
+
+it('finds no group by a record that is not approved', async () => {
+  const { server, admin, projectId, addRecord } = createProjectFixture();
+  addRecord('qualityCheck', { status: 'approved' });
+  addRecord('qualityCheck', { title: 'Honeycomb repair' });
+  const { database } = await openTestWorkspace(createPhone(server, admin));
+
+  expect(listDocumentGroups(database, projectId, 'honeycomb', 30)).toEqual([]);
+});
+
 it.each([
   ['pier caps', 1],
   ['river', 1],
@@ -44,6 +64,8 @@ it.each([
   ['honeycomb', 1],
   ['qc-0001', 1],
   ['%', 0],
+  ['*', 0],
+  ['[h]', 0],
   ['tunnel', 0],
 ])('finds for %j %i groups', async (searchText, expected) => {
   const { server, admin, projectId, addRecord } = createProjectFixture();

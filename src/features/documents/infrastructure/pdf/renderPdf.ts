@@ -1,6 +1,7 @@
 import { PDFDocument } from 'pdf-lib/cjs';
 
 import type { FileStore } from '../../../../shared/application/ports/FileStore';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { getLanguage } from '../../../../shared/i18n/language';
 import type { DocumentContent, Form } from '../../domain/documentModel';
 import { drawCover, drawIndex, drawPageNumber, HEADING_FONT_SIZE } from './drawCover';
@@ -50,7 +51,7 @@ export async function renderPdf(
 ): Promise<Uint8Array> {
   const { cover, forms, name, project, title } = content;
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.setTitle(`${title} · ${name}`);
+  pdf.setTitle(joinParts(title, name));
   pdf.setSubject(project.name);
   pdf.setCreator('Kilopost');
   pdf.setLanguage(getLanguage());
