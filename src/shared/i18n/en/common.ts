@@ -3,6 +3,7 @@ export const common = {
   alertChannel: 'Reminders',
   back: 'Back',
   cancel: 'Cancel',
+  checkFields: 'Some fields need correcting.',
   choose: 'Choose',
   clearFilters: 'Clear filters',
   clearSearch: 'Clear search',
@@ -56,6 +57,7 @@ export const common = {
     message: 'What you typed here hasn’t been saved.',
     discard: 'Discard changes',
     keepEditing: 'Keep editing',
+    restored: 'This is what you were typing last time. It isn’t saved yet.',
   },
   crash: { title: 'Something went wrong', storageTitle: 'Couldn’t open your records' },
 };

@@ -5,6 +5,7 @@ export const common: Translations['common'] = {
   alertChannel: '提醒',
   back: '返回',
   cancel: '取消',
+  checkFields: '部分内容需要修改。',
   choose: '请选择',
   clearFilters: '清除筛选',
   clearSearch: '清除搜索',
@@ -58,6 +59,7 @@ export const common: Translations['common'] = {
     message: '此处填写的内容尚未保存。',
     discard: '放弃修改',
     keepEditing: '继续编辑',
+    restored: '已恢复上次填写的内容，尚未保存。',
   },
   crash: { title: '出现了问题', storageTitle: '无法打开您的记录' },
 };

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useWindowLayout } from '../layout/useWindowLayout';
+import { FirstLineIcon } from '../primitives/FirstLineIcon';
 import { Icon, type IconSource } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -10,8 +10,6 @@ import { usePalette } from '../theme/themeContext';
 import type { Tone } from '../theme/tokens';
 
 const BANNER_CLASS_NAME = 'min-h-touch flex-row items-center gap-2.5 rounded-button px-3.5 py-3';
-/** Of the `note` variant. The icon is centered on the first line. */
-const LINE_HEIGHT = 20;
 /** Full-width punctuation includes its own spacing, so no space follows it. */
 const FULL_WIDTH_SENTENCE_END = /[。？！]$/;
 
@@ -25,13 +23,10 @@ interface BannerProps {
 }
 
 export function Banner({ icon, tone, title, message, onPress }: BannerProps): ReactElement {
-  const { fontScale } = useWindowLayout();
   const style = { backgroundColor: usePalette()[`${tone}-fill`] };
   const content = (
     <>
-      <View className="justify-center self-start" style={{ height: LINE_HEIGHT * fontScale }}>
-        <Icon icon={icon} size={18} color={tone} />
-      </View>
+      <FirstLineIcon icon={icon} size={18} color={tone} lineHeight={20} />
       <Text variant="note" color={tone} className="flex-1">
         {title ? (
           <Text variant="labelStrong" color={tone}>

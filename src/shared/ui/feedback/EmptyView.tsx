@@ -38,14 +38,14 @@ export function EmptyView({
       contentContainerClassName={`grow items-center justify-center px-8 ${isShort ? 'py-6' : 'pb-16 pt-8'}`}
     >
       {!isShort && <EmptyIllustration icon={icon} tone={tone} />}
-      <Text variant="heading" className={`text-center ${isShort ? '' : 'mt-5'}`}>
+      <Text variant="heading" className={`w-full max-w-md text-center ${isShort ? '' : 'mt-5'}`}>
         {title}
       </Text>
-      <Text color="muted-foreground" className="mt-1.5 max-w-80 text-center">
+      <Text color="muted-foreground" className="mt-1.5 w-full max-w-80 text-center">
         {hint}
       </Text>
-      {action && <Button {...action} className="mt-5 min-w-36" />}
-      {secondaryAction && <TextButton {...secondaryAction} className="mt-2" />}
+      {action && <Button {...action} className="mt-5 min-w-36 max-w-full" />}
+      {secondaryAction && <TextButton {...secondaryAction} className="mt-2 max-w-full" />}
     </ScrollView>
   );
 }

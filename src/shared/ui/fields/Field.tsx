@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../primitives/Icon';
+import { FirstLineIcon } from '../primitives/FirstLineIcon';
 import { Text } from '../primitives/Text';
 import { useErrorViewRef } from './errorViewRegistry';
 
@@ -34,9 +34,12 @@ export function Field({
       {children}
       {message ? (
         <View role="alert" className="flex-row gap-1.5">
-          <View className="pt-0.5">
-            <Icon icon={error ? CircleAlert : TriangleAlert} size={15} color={color} />
-          </View>
+          <FirstLineIcon
+            icon={error ? CircleAlert : TriangleAlert}
+            size={15}
+            color={color}
+            lineHeight={18}
+          />
           <Text variant="secondary" color={color} className="flex-1">
             {message}
           </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../layout/useWindowLayout';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -15,7 +16,7 @@ interface SegmentedControlProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** Two to four exclusive choices in a row. */
+/** Two to four exclusive choices in a row, which wraps with large text. */
 export function SegmentedControl<Value extends string | number>({
   label,
   choices,
@@ -23,8 +24,9 @@ export function SegmentedControl<Value extends string | number>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {choices.map(({ value, icon, tone = 'blue', label: choiceLabel }) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? tone : 'muted-foreground';
@@ -34,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            className="min-h-touch flex-1 flex-row items-center justify-center gap-1 rounded-input border-[1.5px] px-1"
+            className={`min-h-touch flex-row items-center justify-center gap-1 rounded-input border-[1.5px] ${hasLargeText ? 'max-w-full grow px-1.5' : 'flex-1 px-1'}`}
             style={{
               backgroundColor: palette[isSelected ? (`${tone}-fill` as const) : 'muted'],
               borderColor: palette[isSelected ? tone : 'muted'],

@@ -33,7 +33,7 @@ export function StakeBox({ value, onChangeText, ref, ...boxProps }: StakeBoxProp
       keyboardType="decimal-pad"
       returnKeyType="done"
       autoCorrect={false}
-      placeholder="K0+000"
+      placeholder="K__+___"
       value={value}
       onChangeText={text => onChangeText(maskStakeText(text))}
       trailing={

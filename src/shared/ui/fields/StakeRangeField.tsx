@@ -1,8 +1,9 @@
 import { type ReactElement, useRef } from 'react';
-import { type TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import type { TextBinding } from '../forms/bindTextField';
 import { Field, type FieldProps } from './Field';
+import { FieldRow } from './FieldRow';
 import { StakeBox } from './StakeBox';
 
 interface StakeRangeFieldProps extends Pick<FieldProps, 'warning' | 'hint'> {
@@ -14,8 +15,8 @@ export function StakeRangeField({ from, to, ...fieldProps }: StakeRangeFieldProp
   const toInputRef = useRef<TextInput>(null);
   return (
     <Field error={from.error ?? to.error} {...fieldProps}>
-      <View className="flex-row items-end gap-2.5">
-        <Field label={from.label} className="flex-1">
+      <FieldRow>
+        <Field label={from.label}>
           <StakeBox
             label={from.label}
             value={from.value}
@@ -26,7 +27,7 @@ export function StakeRangeField({ from, to, ...fieldProps }: StakeRangeFieldProp
             onSubmitEditing={() => toInputRef.current?.focus()}
           />
         </Field>
-        <Field label={to.label} className="flex-1">
+        <Field label={to.label}>
           <StakeBox
             ref={toInputRef}
             label={to.label}
@@ -35,7 +36,7 @@ export function StakeRangeField({ from, to, ...fieldProps }: StakeRangeFieldProp
             hasError={Boolean(to.error)}
           />
         </Field>
-      </View>
+      </FieldRow>
     </Field>
   );
 }

@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconSource } from '../primitives/Icon';
 import { useActiveColorScheme, usePalette } from '../theme/themeContext';
 import { MAX_FONT_SCALE } from '../theme/tokens';
 import { getInputBoxClassName } from './Field';
+import { InputFocusContext } from './inputFocusContext';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className'> {
   /** Read by screen readers. */
@@ -32,9 +33,12 @@ export function TextBox({
 }: TextBoxProps): ReactElement {
   const palette = usePalette();
   const colorScheme = useActiveColorScheme();
+  const notifyFocus = useContext(InputFocusContext);
+  const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
+      ref={boxRef}
       className={getInputBoxClassName(hasError, isFocused)}
       style={
         isFocused && [
@@ -56,6 +60,7 @@ export function TextBox({
         style={styles.input}
         onFocus={event => {
           setIsFocused(true);
+          notifyFocus?.(boxRef.current);
           onFocus?.(event);
         }}
         onBlur={event => {

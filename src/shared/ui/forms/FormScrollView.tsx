@@ -8,7 +8,8 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, type ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import { useServices } from '../../application/servicesContext';
 import { ErrorViewRegistryContext } from '../fields/errorViewRegistry';
@@ -32,6 +33,7 @@ export function FormScrollView({
   onScroll,
   ref,
 }: FormScrollViewProps): ReactElement {
+  const { t } = useTranslation();
   const { views } = useServices();
   const ownRef = useRef<ScrollView>(null);
   const scrollViewRef = ref ?? ownRef;
@@ -42,6 +44,7 @@ export function FormScrollView({
   const scrollToFirstError = useEffectEvent(async () => {
     const content = contentRef.current;
     if (!content || errorViews.size === 0) return;
+    AccessibilityInfo.announceForAccessibility(t('common.checkFields'));
     const tops = await Promise.all([...errorViews].map(view => measureTop(view, content)));
     scrollViewRef.current?.scrollTo({ y: Math.max(Math.min(...tops) - GUTTER, 0) });
   });

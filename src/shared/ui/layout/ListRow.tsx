@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useWindowLayout } from './useWindowLayout';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-3.5 py-3';
 
@@ -26,15 +27,16 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const maxLineCount = useWindowLayout().hasLargeText ? 4 : 2;
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-px">
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}
@@ -44,7 +46,7 @@ export function ListRow({
   );
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} className={ROW_CLASS_NAME}>
+    <Touchable onPress={() => onPress()} className={`active:bg-muted ${ROW_CLASS_NAME}`}>
       {content}
     </Touchable>
   );

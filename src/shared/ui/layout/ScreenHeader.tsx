@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../buttons/IconButton';
-import { Text } from '../primitives/Text';
+import { Text, type TextVariant } from '../primitives/Text';
 import { HeaderTitleArea } from './HeaderTitleArea';
 import { useWindowLayout } from './useWindowLayout';
 
@@ -18,6 +18,12 @@ interface ScreenHeaderProps {
   variant?: 'page' | 'detail' | 'editor';
   /** Controls at the trailing edge. */
   children?: ReactNode;
+}
+
+/** A header never scrolls away, so with large text its title is one size smaller. */
+function getTitleVariant(isPage: boolean, hasLargeText: boolean): TextVariant {
+  if (hasLargeText) return isPage ? 'heading' : 'cardTitle';
+  return isPage ? 'title' : 'heading';
 }
 
 export function ScreenHeader({
@@ -48,11 +54,7 @@ export function ScreenHeader({
         <IconButton icon={X} iconSize={24} label={t('common.close')} onPress={navigation.goBack} />
       )}
       <HeaderTitleArea>
-        <Text
-          role="heading"
-          variant={isPage && !hasLargeText ? 'title' : 'heading'}
-          numberOfLines={2}
-        >
+        <Text role="heading" variant={getTitleVariant(isPage, hasLargeText)} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

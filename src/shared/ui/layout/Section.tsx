@@ -15,11 +15,11 @@ interface SectionProps extends Pick<ViewProps, 'onLayout'> {
 export function Section({ title, action, children, onLayout }: SectionProps): ReactElement {
   return (
     <View className="-mt-1.5" onLayout={onLayout}>
-      <View className="min-h-touch flex-row items-center justify-between gap-3">
-        <Text role="heading" variant="section" className="shrink">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
+        <Text role="heading" variant="section" className="max-w-full py-1">
           {title}
         </Text>
-        {action && <TextButton {...action} />}
+        {action && <TextButton {...action} className="max-w-full" />}
       </View>
       <View className="gap-3">{children}</View>
     </View>

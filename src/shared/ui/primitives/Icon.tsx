@@ -7,7 +7,7 @@ import type { ColorName } from '../theme/tokens';
 
 export type IconSource = LucideIcon;
 
-interface IconProps {
+export interface IconProps {
   icon: IconSource;
   size?: number;
   color?: ColorName;

@@ -34,7 +34,7 @@ export function ChoiceRow({
       role={role}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-button flex-row items-center gap-3 px-3.5 py-2.5"
+      className="min-h-button flex-row items-center gap-3 px-3.5 py-2.5 active:bg-muted"
     >
       {choice.icon && <IconTile icon={choice.icon} tone={choice.tone} />}
       <View className="flex-1">

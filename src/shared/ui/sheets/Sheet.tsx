@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '../buttons/IconButton';
 import { useWindowLayout } from '../layout/useWindowLayout';
@@ -11,6 +11,7 @@ import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
 import type { Tone } from '../theme/tokens';
 import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 
 /** A longer title, such as one that quotes a name, is set in a smaller font. */
 const MAX_LARGE_TITLE_LENGTH = 40;
@@ -87,16 +88,10 @@ function ScrollingBody({ message, footer, children }: SheetProps): ReactElement 
   const { isShort } = useWindowLayout();
   return (
     <>
-      <ScrollView
-        // A hardware keyboard can then scroll content that has no controls.
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        className="grow-0"
-      >
+      <SheetScrollView>
         <SheetContent message={message}>{children}</SheetContent>
         {isShort && <SheetFooter footer={footer} />}
-      </ScrollView>
+      </SheetScrollView>
       {!isShort && <SheetFooter footer={footer} />}
     </>
   );
@@ -127,5 +122,5 @@ function SheetContent({
 }
 
 function SheetFooter({ footer }: Pick<SheetProps, 'footer'>): ReactElement | null {
-  return footer ? <View className="gap-2.5 px-gutter pt-4">{footer}</View> : null;
+  return footer ? <View className="gap-2.5 px-gutter pt-3.5">{footer}</View> : null;
 }

@@ -7,11 +7,10 @@ import { Toast } from '../feedback/Toast';
 import { useToastHost } from '../feedback/toastHosts';
 import { useSlideOffset } from '../motion/useSlideOffset';
 import { ThemeRoot } from '../theme/ThemeRoot';
-import { GAP, GUTTER } from '../theme/tokens';
+import { GAP, GUTTER, MAX_CONTENT_WIDTH } from '../theme/tokens';
 import { useDragToClose } from './useDragToClose';
 
 const SLIDE_DISTANCE = 120;
-const MAX_SHEET_WIDTH = 640;
 
 interface SheetModalProps {
   /** Read by screen readers. */
@@ -92,7 +91,7 @@ export function SheetModal({
             ]}
           >
             <View
-              className="shrink grow rounded-t-sheet bg-card"
+              className={`shrink rounded-t-sheet bg-card ${isFullHeight ? 'grow' : ''}`}
               style={{ paddingBottom: insets.bottom + GUTTER }}
               onAccessibilityEscape={onClose}
             >
@@ -116,10 +115,10 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_SHEET_WIDTH },
+  sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   toast: {
     width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: GUTTER,
     paddingBottom: GAP,
   },
