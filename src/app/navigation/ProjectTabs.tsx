@@ -18,6 +18,7 @@ import { HomeScreen, TodoScreen, useTodoCount } from '../../features/project-hom
 import { RouteScreen } from '../../features/stake-map';
 import type { ProjectTabParams } from '../../shared/navigation/routes';
 import { formatBadgeCount, type IconSource, usePalette } from '../../shared/ui';
+import { CrashBoundary } from '../providers/CrashBoundary';
 
 const TAB_BAR_HEIGHT = 58;
 const BADGE_STYLE: TextStyle = {
@@ -49,6 +50,7 @@ export function ProjectTabs(): ReactElement {
   const todoCount = useTodoCount();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
         headerShown: false,
         // The bar's height is fixed, so Android's large text would clip the five labels.

@@ -3,11 +3,17 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { ErrorView, Screen } from '../../shared/ui';
 
+interface CrashBoundaryProps extends PropsWithChildren {
+  /** Shown above the error, to leave a screen that fails again. */
+  header?: ReactNode;
+}
+
 interface CrashState {
   error: Error | null;
 }
 
-export class CrashBoundary extends Component<PropsWithChildren, CrashState> {
+/** Replaces children that throw while rendering with the error and a retry. */
+export class CrashBoundary extends Component<CrashBoundaryProps, CrashState> {
   override state: CrashState = { error: null };
 
   static getDerivedStateFromError(error: Error): CrashState {
@@ -18,6 +24,7 @@ export class CrashBoundary extends Component<PropsWithChildren, CrashState> {
     if (!this.state.error) return this.props.children;
     return (
       <Screen>
+        {this.props.header}
         <ErrorView
           title={t('common.crash.title')}
           error={this.state.error}
