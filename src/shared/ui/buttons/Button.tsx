@@ -14,7 +14,7 @@ export type ButtonVariant = 'primary' | 'secondary' | 'destructive';
 
 const VARIANTS: Record<ButtonVariant, { className: string; color: ColorName }> = {
   primary: { className: 'bg-primary', color: 'on-primary' },
-  secondary: { className: 'border border-border bg-card', color: 'foreground' },
+  secondary: { className: 'border border-gray-solid bg-card', color: 'foreground' },
   destructive: { className: 'bg-red-fill', color: 'red' },
 };
 

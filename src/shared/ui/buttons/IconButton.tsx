@@ -26,7 +26,7 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   const shapeClassName = isOutlined
-    ? 'h-button w-button rounded-button border border-border bg-card'
+    ? 'h-button w-button rounded-button border border-gray-solid bg-card'
     : 'h-touch w-touch';
   return (
     <Touchable

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useWindowLayout } from '../layout/useWindowLayout';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -21,6 +22,7 @@ export function Pill({
   isSelected = false,
   hasMenu = false,
 }: PillProps): ReactElement {
+  const widthClassName = useWindowLayout().hasLargeText ? 'max-w-80' : 'max-w-56';
   const color = isSelected ? 'on-primary' : 'foreground';
   return (
     <Touchable
@@ -29,7 +31,7 @@ export function Pill({
       className="min-h-touch min-w-touch justify-center"
     >
       <View
-        className={`min-h-9 max-w-56 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${widthClassName} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
       >
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} className="shrink">

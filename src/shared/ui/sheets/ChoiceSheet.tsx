@@ -74,6 +74,7 @@ function SearchableChoices<Value>({
         data={matches}
         keyExtractor={choice => String(choice.value)}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<NoMatchView onClear={() => setSearchText('')} />}
         renderItem={({ item, index }) => (
