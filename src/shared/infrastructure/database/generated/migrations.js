@@ -2,15 +2,13 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
-import m0001 from './0001_invitation_and_lost_copy_flags.sql';
-import m0002 from './0002_approval_totals.sql';
+import m0001 from './0001_approval_totals_and_flags.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
-m0001,
-m0002
+m0001
     }
   }
   

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ActionName, QualityRecord, RecordStatus, RecordType } from '../../../domain/models';
@@ -8,6 +9,9 @@ export const recordDocumentTable = sqliteTable('record_documents', {
   projectId: text().notNull(),
   data: text({ mode: 'json' }).$type<QualityRecord>().notNull(),
 });
+
+/** Few records are longer, and they have an index of their own. */
+export const MAX_SHORT_RECORD_METERS = 1_000;
 
 /** The columns that lists filter and sort by. `summarizeRecord` derives them from the document. */
 export const recordSummaryTable = sqliteTable(
@@ -81,6 +85,9 @@ export const recordSummaryTable = sqliteTable(
       table.returnCount,
     ),
     index('record_summaries_by_stake').on(table.projectId, table.fromMeters, table.toMeters),
+    index('long_record_summaries')
+      .on(table.projectId)
+      .where(sql.raw(`to_meters - from_meters > ${MAX_SHORT_RECORD_METERS}`)),
     index('record_summaries_by_time').on(table.projectId, table.occurredAt, table.searchText),
     index('record_summaries_by_source').on(table.sourceRecordId),
   ],
