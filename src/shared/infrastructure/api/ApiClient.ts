@@ -2,6 +2,7 @@ import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
 import type { Services } from '../../application/ports/Services';
 import type { ApiSchemas } from '../../domain/models';
+import { isStorageFull } from '../isStorageFull';
 import { ApiError, TransportError } from './errors';
 
 const INACTIVITY_TIMEOUT_MS = 30_000;
@@ -35,7 +36,7 @@ function readServerTimeMs(headers: Record<string, unknown>): number | null {
   return Number.isNaN(timeMs) ? null : timeMs;
 }
 
-/** Calls the API. Every failure is an ApiError or a TransportError. */
+/** Calls the API. Every failure but a full disk is an ApiError or a TransportError. */
 export class ApiClient {
   private readonly services: Pick<Services, 'apiUrl' | 'fileStore'>;
   private readonly http: AxiosInstance;
@@ -102,6 +103,7 @@ export class ApiClient {
         onProgress,
       })
       .catch((cause: unknown) => {
+        if (isStorageFull(cause)) throw cause;
         throw this.reportTransportError(`download of ${path} failed`, cause);
       });
     // The server's time is not reported: the header is as old as the download was long.

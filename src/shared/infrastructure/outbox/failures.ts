@@ -1,7 +1,6 @@
 import { ApiError, TransportError } from '../api/errors';
+import { isStorageFull } from '../isStorageFull';
 import type { FailureCode, OutboxFailure, OutboxState } from './operations';
-
-const STORAGE_FULL_PATTERN = /ENOSPC|SQLITE_FULL|disk is full|no space left|out of space/i;
 
 /** The server refuses these fields when it lacks the row that they refer to. */
 const FAILURE_CODES_BY_FIELD: Record<string, FailureCode> = {
@@ -27,13 +26,6 @@ export class FileUploadError extends Error {
     this.name = 'FileUploadError';
     this.fileId = fileId;
   }
-}
-
-function isStorageFull(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    (STORAGE_FULL_PATTERN.test(error.message) || isStorageFull(error.cause))
-  );
 }
 
 function getFailureCode({ code, body }: ApiError): FailureCode {

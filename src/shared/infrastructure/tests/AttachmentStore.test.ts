@@ -79,6 +79,15 @@ describe('a download', () => {
     expect(await fetchPdf().catch(classifyError)).toEqual({ code: 'storage_full' });
   });
 
+  it('does not take a full disk for a lost connection', async () => {
+    const { phone, workspace, fetchPdf } = await createFixtureWithDrawing();
+    phone.setStorageFull(true);
+
+    await expect(fetchPdf()).rejects.toThrow();
+
+    expect(workspace.statusStore.getStatus().isOffline).toBe(false);
+  });
+
   it('still opens when the disk has filled up since', async () => {
     const { phone, fetchPdf } = await createFixtureWithDrawing();
     const path = await fetchPdf();
