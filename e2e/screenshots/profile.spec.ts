@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { respondWithError, respondWithRestore, stallRequests } from '../support/apiFaults';
 import { test } from '../support/fixtures';
+import { createLongTextFixture } from '../support/longTextFixture';
 import type { Phone } from '../support/Phone';
 import { createProjectFixture } from '../support/projectFixture';
 import { applyAction, createSubmittedRecord } from '../support/recordBuilders';
@@ -31,6 +32,12 @@ async function submitQualityCheck(phone: Phone, t: TFunction, title: string, pho
 async function returnToHome(phone: Phone, t: TFunction) {
   do await phone.tapButton(t('common.back'));
   while (!(await phone.page.getByRole('tablist').isVisible()));
+}
+
+/** A network change starts a pull. */
+async function pullChanges(phone: Phone) {
+  await phone.setOffline(true);
+  await phone.setOffline(false);
 }
 
 function scrollToAccount(phone: Phone, t: TFunction) {
@@ -97,7 +104,7 @@ test('what only the phone holds', async ({ openPhone, captureScreen, t }) => {
   await admin.saveResource('projects', { ...project, archived: true }, project.id);
   await respondWithRestore(phone);
   await phone.page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
-  await phone.setOffline(false);
+  await pullChanges(phone);
   await phone.expectText(t('profile.retained.cause'));
   await captureScreen(phone, 'profile--notices');
 
@@ -108,4 +115,27 @@ test('what only the phone holds', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, 'retained-copies--default');
   await phone.tapText(record.title);
   await captureScreen(phone, 'retained-copy--record');
+});
+
+test('recovery after a restore, with the longest texts', async ({
+  openPhone,
+  captureScreen,
+  language,
+  t,
+}) => {
+  const { supervisor, project, records } = await createLongTextFixture(language);
+  const phone = await openPhone(supervisor.email);
+  await phone.tapText(project.name);
+  await phone.tapTab(t('common.tabs.profile'));
+  // The to-do badge appears once the records are on the phone.
+  await phone.page.getByRole('tab', { name: /\d/ }).waitFor();
+  await respondWithRestore(phone);
+  await pullChanges(phone);
+  await phone.expectText(t('profile.retained.cause'));
+  await captureScreen(phone, 'profile--long-text');
+
+  await phone.tapText(t('profile.retained.cause'));
+  await captureScreen(phone, 'retained-copies--long-text');
+  await phone.tapButton(new RegExp(records.patrol.serialNo ?? ''));
+  await captureScreen(phone, 'retained-copy--recoverable');
 });

@@ -8,7 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { ActionBar, Button, type ButtonAction, useToast } from '../../../shared/ui';
-import { recoverLostRecord, resendLostLogEntry } from '../infrastructure/copyRecovery';
+import {
+  recoverLostRecord,
+  recoverLostReply,
+  resendLostLogEntry,
+} from '../infrastructure/copyRecovery';
 import type { RetainedCopyDetails } from '../infrastructure/retainedCopies';
 
 function useRecoveryAction(copy: RetainedCopyDetails): ButtonAction | null {
@@ -27,7 +31,7 @@ function useRecoveryAction(copy: RetainedCopyDetails): ButtonAction | null {
     };
   }
   switch (copy.status) {
-    case 'recoverable':
+    case 'ownRecord':
       return {
         icon: FilePen,
         label: t('profile.actions.recover'),
@@ -36,14 +40,22 @@ function useRecoveryAction(copy: RetainedCopyDetails): ButtonAction | null {
           navigation.replace('RecordEditor', params);
         },
       };
+    case 'ownReply':
+      return {
+        icon: FilePen,
+        label: t('profile.actions.recover'),
+        onPress: () => {
+          recoverLostReply(workspace, copy.data);
+          navigation.replace('InstructionReply', params);
+        },
+      };
     case 'drafted':
       return {
         icon: FilePen,
         label: t('profile.retained.openDraft'),
         onPress: () => navigation.replace('RecordEditor', params),
       };
-    case 'outdated':
-    case 'reentered':
+    default:
       return {
         icon: FileText,
         label: t('profile.actions.openRecord'),

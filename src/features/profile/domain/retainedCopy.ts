@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { joinParts } from '../../../shared/domain/joinParts';
 import type {
+  ApprovalAction,
   AttachedFile,
   Drawing,
   QualityRecord,
@@ -19,13 +20,14 @@ export type RetainedCopy = { id: string; projectId: string } & (
 );
 
 /**
- * - `recoverable`: the user wrote it and can send it again
+ * - `ownRecord`, `ownReply`, `ownLogEntry`: the user wrote it and can send it again
  * - `drafted`: the user has a draft of the record
  * - `reentered`: it has been sent again since the restore
  * - `outdated`: the server has the record, without its latest timeline entries
  * - `missing`: somebody else has to enter it again, or its project is unavailable
  */
-export type RecoveryStatus = 'recoverable' | 'drafted' | 'reentered' | 'outdated' | 'missing';
+export type RecoveryStatus =
+  'ownRecord' | 'ownReply' | 'ownLogEntry' | 'drafted' | 'reentered' | 'outdated' | 'missing';
 
 export function getCopyTitle({ entity, data }: RetainedCopy): string {
   if (entity === 'logEntry') return joinParts(formatFullDate(data.date), data.authorName);
@@ -55,7 +57,10 @@ export function getCopyFiles({ entity, data }: RetainedCopy): AttachedFile[] {
   ];
 }
 
-export function getCopyAdvice({ entity }: RetainedCopy, status: RecoveryStatus): string {
-  if (status !== 'recoverable') return t(`profile.retained.copyAdvice.${status}`);
-  return t(`profile.retained.copyAdvice.${entity === 'logEntry' ? 'logEntry' : 'record'}`);
+/** Returns the first timeline entry of `lostRecord` that the server's `record` lacks. */
+export function findFirstLostAction(
+  lostRecord: QualityRecord,
+  record: QualityRecord,
+): ApprovalAction | undefined {
+  return lostRecord.actions.find(({ id }) => !record.actions.some(action => action.id === id));
 }

@@ -1,13 +1,19 @@
 import type { QualityRecord, SupervisionLogEntry } from '../../../shared/domain/models';
 import { formatFullDate } from '../../../shared/i18n/dateFormats';
+import {
+  findDraft,
+  getActionDraftId,
+  writeDraft,
+} from '../../../shared/infrastructure/database/draftStore';
 import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
 import { NEW_VERSION } from '../../../shared/infrastructure/outbox/operations';
 import {
-  findRecordSummary,
+  findRecordDocument,
   getRecordFormValues,
   getSubmittedFiles,
   writeRecordDraft,
 } from '../../records';
+import { findFirstLostAction } from '../domain/retainedCopy';
 import { deleteRetainedCopy } from './retainedCopies';
 
 /**
@@ -21,9 +27,31 @@ export function recoverLostRecord(
   const draft = {
     id: record.id,
     values: getRecordFormValues(record, getSubmittedFiles(record)),
-    baseVersion: findRecordSummary(database, record.id)?.version ?? null,
+    baseVersion: findRecordDocument(database, record.id)?.version ?? null,
   };
   writeRecordDraft(database, draft, serverClock.getTimestamp());
+  notifyDataChanged();
+}
+
+/** Makes a draft of the reply that the instruction lost, unless the user has started a new one. */
+export function recoverLostReply(
+  { database, notifyDataChanged, serverClock }: Workspace,
+  lostRecord: QualityRecord,
+): void {
+  const id = getActionDraftId(lostRecord.id, 'reply');
+  const record = findRecordDocument(database, lostRecord.id);
+  const reply = record && findFirstLostAction(lostRecord, record);
+  if (!reply || findDraft(database, 'action', id)) return;
+
+  const files = lostRecord.attachments.filter(file => reply.attachmentIds.includes(file.id));
+  writeDraft(database, {
+    kind: 'action',
+    id,
+    projectId: record.projectId,
+    values: { title: record.title, comment: reply.comment, files },
+    baseVersion: record.version,
+    updatedAt: serverClock.getTimestamp(),
+  });
   notifyDataChanged();
 }
 

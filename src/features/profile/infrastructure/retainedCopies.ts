@@ -7,7 +7,11 @@ import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
 import { createLossCondition } from '../../../shared/infrastructure/sync/lostCopies';
 import { findProject } from '../../projects';
 import { canCreateRecord, canEditRecord, getRecordState } from '../../records';
-import type { RecoveryStatus, RetainedCopy } from '../domain/retainedCopy';
+import {
+  findFirstLostAction,
+  type RecoveryStatus,
+  type RetainedCopy,
+} from '../domain/retainedCopy';
 
 export type RetainedCopyDetails = RetainedCopy & { status: RecoveryStatus };
 
@@ -18,15 +22,19 @@ function getRecordRecoveryStatus(
 ): RecoveryStatus {
   const { record, draft, outboxItem } = getRecordState(database, lostRecord.id);
   if (draft) return 'drafted';
-  if (outboxItem?.payload.kind === 'submit') return 'reentered';
+  if (outboxItem?.payload.kind === 'submit' || outboxItem?.state === 'pending') return 'reentered';
   if (!record) {
     const isAuthor = userIds.includes(lostRecord.createdBy);
-    return isAuthor && canCreateRecord(project.role, lostRecord.type) ? 'recoverable' : 'missing';
+    return isAuthor && canCreateRecord(project.role, lostRecord.type) ? 'ownRecord' : 'missing';
   }
   const lastActionId = record.actions.at(-1)?.id;
   if (!lostRecord.actions.some(action => action.id === lastActionId)) return 'reentered';
+
+  const lostAction = findFirstLostAction(lostRecord, record);
+  const isOwnReply = lostAction?.action === 'reply' && userIds.includes(lostAction.actorId);
+  if (isOwnReply && project.role === 'contractor') return 'ownReply';
   // A record that is returned again has lost its resubmission.
-  return canEditRecord(record, project, userId) ? 'recoverable' : 'outdated';
+  return canEditRecord(record, project, userId) ? 'ownRecord' : 'outdated';
 }
 
 function getRecoveryStatus(workspace: Workspace, copy: RetainedCopy): RecoveryStatus {
@@ -34,7 +42,7 @@ function getRecoveryStatus(workspace: Workspace, copy: RetainedCopy): RecoverySt
   if (!project || project.archived || copy.entity === 'drawing') return 'missing';
   if (copy.entity === 'record') return getRecordRecoveryStatus(workspace, project, copy.data);
   const isAuthor = workspace.userIds.includes(copy.data.authorId);
-  return isAuthor && project.role === 'supervisor' ? 'recoverable' : 'missing';
+  return isAuthor && project.role === 'supervisor' ? 'ownLogEntry' : 'missing';
 }
 
 function addRecoveryStatus(workspace: Workspace, copy: RetainedCopy): RetainedCopyDetails {

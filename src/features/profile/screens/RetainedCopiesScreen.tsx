@@ -27,7 +27,9 @@ import {
 
 const PAGE_SIZE = 30;
 const STATUS_COLORS = {
-  recoverable: 'amber',
+  ownRecord: 'amber',
+  ownReply: 'amber',
+  ownLogEntry: 'amber',
   drafted: 'amber',
   reentered: 'green',
   outdated: 'muted-foreground',

@@ -10,13 +10,7 @@ import { LocalCopyLayout } from '../components/LocalCopyLayout';
 import { MissingCopyLayout } from '../components/MissingCopyLayout';
 import { RecoveryBar } from '../components/RecoveryBar';
 import { getTimelineText } from '../domain/recordText';
-import {
-  getCopyAdvice,
-  getCopyFiles,
-  getCopyLabel,
-  getCopyText,
-  getCopyTitle,
-} from '../domain/retainedCopy';
+import { getCopyFiles, getCopyLabel, getCopyText, getCopyTitle } from '../domain/retainedCopy';
 import { useCopyDeletion } from '../hooks/useCopyDeletion';
 import { deleteRetainedCopy, findRetainedCopy } from '../infrastructure/retainedCopies';
 
@@ -48,7 +42,7 @@ export function RetainedCopyScreen({ route }: MainScreenProps<'RetainedCopy'>): 
           icon={DatabaseBackup}
           tone="amber"
           title={t('profile.retained.cause')}
-          message={getCopyAdvice(copy, copy.status)}
+          message={t(`profile.retained.copyAdvice.${copy.status}`)}
         />
       }
       text={getCopyText(copy)}

@@ -4,6 +4,7 @@ import {
   createPhone,
   createProjectFixture,
   createSubmitRequest,
+  DAY_MS,
   HOUR_MS,
   MINUTE_MS,
   pressButton,
@@ -147,4 +148,13 @@ describe('the clock notice', () => {
 
     expect(screen.queryByText(/phone’s clock/)).toBeNull();
   });
+});
+
+it('says how old the data is after days without a signal', async () => {
+  const { server, app } = await openProfileScreen();
+  server.clock.advanceTime(3 * DAY_MS + HOUR_MS);
+
+  await app.goOffline();
+
+  expect(screen.getByText('Offline. Last updated 3 days ago.')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createActionRequest,
   createPhone,
   createProjectFixture,
   createRecordContent,
@@ -149,6 +150,28 @@ it('recovers a lost resubmission onto its returned record', async () => {
   expect(getRecord(record.id)).toMatchObject({ status: 'submitted', serialNo: record.serialNo });
 });
 
+it('recovers a lost reply with its photo', async () => {
+  const { server, contractor, addRecord, getRecord } = createProjectFixture();
+  const record = addRecord('instruction');
+  const backup = server.createBackup();
+  const phone = createPhone(server, contractor);
+  const workspace = await openTestWorkspace(phone);
+  const files = [await storeLocalPhoto(workspace)];
+  workspace.enqueueWrite(createActionRequest(record, 'reply', { comment: 'Cleared', files }));
+  await workspace.syncEngine.push();
+  workspace.syncEngine.stop();
+  server.restoreBackup(backup);
+  await renderApp(phone, 'RetainedCopy', { copyId: record.id });
+
+  await pressButton('Recover as draft');
+  await pressButton('Send reply');
+
+  expect(getRecord(record.id)).toMatchObject({
+    extra: { replyText: 'Cleared' },
+    attachments: [{ kind: 'photo' }],
+  });
+});
+
 it('lets an account that was created after the backup recover its earlier records', async () => {
   const { server, addMember, addRecord } = createProjectFixture();
   const backup = server.createBackup();
@@ -161,7 +184,7 @@ it('lets an account that was created after the backup recover its earlier record
   phone.storeSession(addMember('contractor', 'Zhao Min'));
 
   expect(listRetainedCopies(await openTestWorkspace(phone), 10)).toMatchObject([
-    { status: 'recoverable' },
+    { status: 'ownRecord' },
   ]);
 });
 

@@ -89,7 +89,8 @@ export const profile = {
       projectArchived: 'This project is archived.',
       roleChanged: 'Your role on this project has changed.',
     },
-    advice: 'This draft can’t be sent. You can copy its text and share its photos.',
+    advice:
+      'This draft can’t be sent unless the project’s admin undoes that. You can copy its text and share its photos.',
     unblockedTitle: 'This draft can be sent again',
     unblockedHint: 'Open it from its project to carry on.',
   },
@@ -101,16 +102,19 @@ export const profile = {
     advice:
       'It lost these, or their latest changes. Recover your own, and tell the project’s admin about the rest.',
     statuses: {
-      recoverable: 'Yours to recover',
+      ownRecord: 'Yours to recover',
+      ownReply: 'Your reply to recover',
+      ownLogEntry: 'Yours to upload again',
       drafted: 'Draft, not submitted yet',
       reentered: 'Entered again',
       outdated: 'Latest steps lost',
       missing: 'Not entered again yet',
     },
     copyAdvice: {
-      record:
+      ownReply: 'It lost your reply. Recover it as a draft and send it again.',
+      ownRecord:
         'Recover it as a draft, check it and submit it again. Earlier decisions on it have to be made again.',
-      logEntry: 'It lost this entry, or your latest changes to it. You can upload it again.',
+      ownLogEntry: 'It lost this entry, or your latest changes to it. You can upload it again.',
       drafted: 'You have a draft of this record. Open it and submit it again.',
       reentered: 'This has been entered again since. Discard this copy once you no longer need it.',
       outdated:

@@ -8,6 +8,7 @@ export const sync = {
   savedOffline: 'Saved. It will upload later.',
   offline: {
     title: 'You’re offline.',
+    staleTitle: 'Offline. Last updated {{duration}} ago.',
     message: 'You can keep working.',
     records_one: '{{count}} record will upload later.',
     records_other: '{{count}} records will upload later.',
@@ -17,6 +18,10 @@ export const sync = {
   expired: { title: 'Sign in again.', message: 'Your work is safe and uploads once you do.' },
   pullFailed: 'Couldn’t update.',
   downloading: 'Downloading the project’s history',
+  stillDownloading: {
+    title: 'Still downloading',
+    hint: 'This fills in as the project reaches your phone.',
+  },
   conflict: {
     message:
       'This was updated on another device while you worked. Your version is kept in Profile.',

@@ -10,6 +10,7 @@ export const sync: Translations['sync'] = {
   savedOffline: '已保存，稍后上传。',
   offline: {
     title: '当前离线。',
+    staleTitle: '当前离线，上次更新于 {{duration}}前。',
     message: '您可以继续工作。',
     records_one: '{{count}} 条记录将稍后上传。',
     records_other: '{{count}} 条记录将稍后上传。',
@@ -19,6 +20,7 @@ export const sync: Translations['sync'] = {
   expired: { title: '请重新登录。', message: '内容不会丢失，登录后继续上传。' },
   pullFailed: '更新失败。',
   downloading: '正在下载项目历史记录',
+  stillDownloading: { title: '仍在下载', hint: '项目数据下载到本机后会陆续显示。' },
   conflict: {
     message: '在您编辑期间，该内容已在其他设备上更新。您的版本会保留在“我的”中。',
     yourText: '您填写的内容',

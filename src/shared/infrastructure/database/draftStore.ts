@@ -1,5 +1,6 @@
 import { and, desc, eq } from 'drizzle-orm';
 
+import type { ActionName } from '../../domain/models';
 import type { LocalDatabase } from './LocalDatabase';
 import { draftTable } from './schema';
 
@@ -8,6 +9,11 @@ export type DraftKind = DraftRow['kind'];
 
 export interface StoredDraft<Values> extends DraftRow {
   values: Values;
+}
+
+/** Each action has its own draft, so that a reason for returning never ends up in an approval. */
+export function getActionDraftId(recordId: string, action: ActionName): string {
+  return `${recordId}:${action}`;
 }
 
 export function findDraft<Values>(

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 
 import type { ApiSchemas, Change, QualityRecord } from '../../domain/models';
 import { OPEN_STATUSES } from '../../domain/recordFields';
@@ -33,6 +33,15 @@ export function findPullState(database: LocalDatabase, projectId: string): PullS
     database.select().from(pullStateTable).where(eq(pullStateTable.projectId, projectId)).get() ??
     null
   );
+}
+
+/** Returns when a pull last reached the end of a project's feed, or null before the first did. */
+export function findLastPullTime(database: LocalDatabase): string | null {
+  const row = database
+    .select({ completedAt: max(pullStateTable.completedAt) })
+    .from(pullStateTable)
+    .get();
+  return row?.completedAt ?? null;
 }
 
 async function applyInBatches(database: LocalDatabase, changes: Change[]): Promise<void> {

@@ -8,24 +8,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocalQuery } from '../../application/useLocalQuery';
+import { useNow } from '../../application/useNow';
 import { useRefresh } from '../../application/useRefresh';
 import { useSyncStatus } from '../../application/useSyncStatus';
+import { MS_PER_MINUTE } from '../../domain/timeUnits';
+import { formatElapsedTime } from '../../i18n/dateFormats';
 import { describeError } from '../../i18n/describeError';
 import { listOutboxHeaders } from '../../infrastructure/outbox/outboxStore';
 import { countLostCopies } from '../../infrastructure/sync/lostCopies';
+import { findLastPullTime } from '../../infrastructure/sync/pullChanges';
 import { Banner } from '../feedback/Banner';
+
+/** After this long, the banner says how old the phone's data is. */
+const STALE_DATA_AGE_MS = 60 * MS_PER_MINUTE;
 
 function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
   const { data: items = [] } = useLocalQuery(['pendingOutboxHeaders'], database =>
     listOutboxHeaders(database, { states: ['pending'] }),
   );
+  const { data: pulledAt } = useLocalQuery(['lastPullTime'], findLastPullTime);
+  const nowMs = useNow();
+  const title =
+    pulledAt && nowMs - Date.parse(pulledAt) >= STALE_DATA_AGE_MS
+      ? t('sync.offline.staleTitle', { duration: formatElapsedTime(pulledAt, nowMs) })
+      : t('sync.offline.title');
   const countKey = items.every(item => item.entity === 'record') ? 'records' : 'changes';
   const message =
     items.length === 0
       ? t('sync.offline.message')
       : t(`sync.offline.${countKey}`, { count: items.length });
-  return <Banner icon={CloudOff} tone="gray" title={t('sync.offline.title')} message={message} />;
+  return <Banner icon={CloudOff} tone="gray" title={title} message={message} />;
 }
 
 export function RestoreBanner({ lostCount }: { lostCount: number }): ReactElement {
