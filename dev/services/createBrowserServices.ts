@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
 import type { FileSharer } from '../../src/shared/application/ports/FileSharer';
 import type { Geolocator } from '../../src/shared/application/ports/Geolocator';
@@ -72,6 +72,7 @@ export function createBrowserServices(): Services {
     sessionStorage: browserSessionStorage,
     views: {
       DateTimeDialog: BrowserDateTimeDialog,
+      KeyboardAvoidingView,
       KeyboardAwareScrollView: ScrollView,
       PdfView: BrowserPdfView,
     },

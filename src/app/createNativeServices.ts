@@ -1,24 +1,20 @@
 import axios from 'axios';
-import { Platform } from 'react-native';
 
 import type { Services } from '../shared/application/ports/Services';
-import { AndroidDateTimeDialog } from '../shared/infrastructure/native/AndroidDateTimeDialog';
 import { createAlertScheduler } from '../shared/infrastructure/native/createAlertScheduler';
 import { createDeviceEvents } from '../shared/infrastructure/native/createDeviceEvents';
 import { createPasskeyAuthenticator } from '../shared/infrastructure/native/createPasskeyAuthenticator';
 import { createSessionStorage } from '../shared/infrastructure/native/createSessionStorage';
-import { IosDateTimeDialog } from '../shared/infrastructure/native/IosDateTimeDialog';
 import { nativeDocumentPicker } from '../shared/infrastructure/native/nativeDocumentPicker';
 import { nativeFileSharer } from '../shared/infrastructure/native/nativeFileSharer';
 import { nativeFileStore } from '../shared/infrastructure/native/nativeFileStore';
 import { nativeGeolocator } from '../shared/infrastructure/native/nativeGeolocator';
 import { nativeJpegEncoder } from '../shared/infrastructure/native/nativeJpegEncoder';
-import { NativeKeyboardAwareScrollView } from '../shared/infrastructure/native/NativeKeyboardAwareScrollView';
 import { nativeOperatingSystem } from '../shared/infrastructure/native/nativeOperatingSystem';
 import { nativePdfThumbnailer } from '../shared/infrastructure/native/nativePdfThumbnailer';
-import { NativePdfView } from '../shared/infrastructure/native/NativePdfView';
 import { nativePhotoPicker } from '../shared/infrastructure/native/nativePhotoPicker';
 import { nativePreferenceStorage } from '../shared/infrastructure/native/nativePreferenceStorage';
+import { nativeViews } from '../shared/infrastructure/native/nativeViews';
 import { openNativeSqliteClient } from '../shared/infrastructure/native/openNativeSqliteClient';
 import { resolveApiUrl } from '../shared/infrastructure/native/resolveApiUrl';
 
@@ -43,10 +39,6 @@ export function createNativeServices(): Services {
     photoPicker: nativePhotoPicker,
     preferenceStorage: nativePreferenceStorage,
     sessionStorage: createSessionStorage(nativePreferenceStorage),
-    views: {
-      DateTimeDialog: Platform.OS === 'android' ? AndroidDateTimeDialog : IosDateTimeDialog,
-      KeyboardAwareScrollView: NativeKeyboardAwareScrollView,
-      PdfView: NativePdfView,
-    },
+    views: nativeViews,
   };
 }

@@ -1,5 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Pressable, ScrollView, Text, TextInput, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  Text,
+  TextInput,
+  View,
+} from 'react-native';
 
 import type {
   DateTimeDialogProps,
@@ -47,6 +55,7 @@ export function createFakeViews(fileStore: FakeFileStore): PlatformViews {
   return {
     PdfView,
     DateTimeDialog: props => (props.isVisible ? <OpenDateTimeDialog {...props} /> : null),
-    KeyboardAwareScrollView: props => <ScrollView {...props} />,
+    KeyboardAvoidingView,
+    KeyboardAwareScrollView: ScrollView,
   };
 }

@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import type { KeyboardAvoidingViewProps, ScrollView, ScrollViewProps } from 'react-native';
 
 export interface DateTimeDialogProps {
   isVisible: boolean;
@@ -32,5 +32,7 @@ export interface PlatformViews {
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   /** Fills its parent with one page at a time, with pinch-zoom. */
   PdfView: ComponentType<PdfViewProps>;
+  /** Works in a Modal too. On Android, React Native's own observes only the main window. */
+  KeyboardAvoidingView: ComponentType<KeyboardAvoidingViewProps>;
   KeyboardAwareScrollView: ComponentType<KeyboardAwareScrollViewProps>;
 }

@@ -3,7 +3,9 @@ import '../../../i18n/language';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { createPhone, FakeServer } from '../../../../../test';
 import type { DateTimeDialogProps } from '../../../application/ports/PlatformViews';
+import { ServicesContext } from '../../../application/servicesContext';
 import { AndroidDateTimeDialog } from '../AndroidDateTimeDialog';
 import { IosDateTimeDialog } from '../IosDateTimeDialog';
 
@@ -79,7 +81,11 @@ describe('IosDateTimeDialog', () => {
   function renderAndChangeDate() {
     jest.useFakeTimers();
     const props = createProps();
-    render(<IosDateTimeDialog {...props} />);
+    render(
+      <ServicesContext value={createPhone(new FakeServer())}>
+        <IosDateTimeDialog {...props} />
+      </ServicesContext>,
+    );
     fireEvent(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', {}, evening);
     return props;
   }
