@@ -5,7 +5,7 @@ import { PERMISSIONS, request, requestMultiple } from 'react-native-permissions'
 import type { Geolocator, PositionResult } from '../../application/ports/Geolocator';
 
 const POSITION_TIMEOUT_MS = 30_000;
-const MAX_POSITION_AGE_MS = 120_000;
+const MAX_POSITION_AGE_MS = 15_000;
 
 type LocationAccess = 'precise' | 'approximate' | 'denied' | 'unavailable';
 
@@ -21,7 +21,13 @@ async function requestLocationAccess(): Promise<LocationAccess> {
   return statuses[ACCESS_COARSE_LOCATION] === 'granted' ? 'approximate' : 'denied';
 }
 
-function requestPosition(enableHighAccuracy: boolean): Promise<GeolocationResponse> {
+/** iOS reports its cached position first. Android reports only new ones, stamped with GPS time. */
+function isCachedPosition({ timestamp }: GeolocationResponse): boolean {
+  return Platform.OS === 'ios' && Date.now() - timestamp > MAX_POSITION_AGE_MS;
+}
+
+/** Watches the position, because `getCurrentPosition` stops at a cached one. */
+function waitForNewPosition(enableHighAccuracy: boolean): Promise<GeolocationResponse> {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     authorizationLevel: 'whenInUse',
@@ -30,18 +36,26 @@ function requestPosition(enableHighAccuracy: boolean): Promise<GeolocationRespon
     locationProvider: 'android',
   });
   let timer: ReturnType<typeof setTimeout>;
+  let watchId: number;
   return new Promise<GeolocationResponse>((resolve, reject) => {
-    // The native timeout stops the receiver. This one settles the call if no callback arrives.
     timer = setTimeout(
       () => reject(new Error(`no position after ${POSITION_TIMEOUT_MS} ms`)),
       POSITION_TIMEOUT_MS,
     );
-    Geolocation.getCurrentPosition(resolve, reject, {
-      enableHighAccuracy,
-      maximumAge: 0,
-      timeout: POSITION_TIMEOUT_MS,
-    });
-  }).finally(() => clearTimeout(timer));
+    watchId = Geolocation.watchPosition(
+      position => {
+        if (!isCachedPosition(position)) resolve(position);
+      },
+      error => {
+        // Android 9 and earlier report TIMEOUT while the receiver is still searching.
+        if (error.code !== error.TIMEOUT) reject(new Error(error.message));
+      },
+      { enableHighAccuracy, distanceFilter: 0 },
+    );
+  }).finally(() => {
+    clearTimeout(timer);
+    Geolocation.clearWatch(watchId);
+  });
 }
 
 async function findPosition(): Promise<PositionResult> {
@@ -49,8 +63,7 @@ async function findPosition(): Promise<PositionResult> {
   if (access === 'denied' || access === 'unavailable') return { status: access };
 
   // With approximate access, Android fails a high-accuracy request and has no fallback.
-  const { coords, timestamp } = await requestPosition(access === 'precise');
-  if (Math.abs(Date.now() - timestamp) > MAX_POSITION_AGE_MS) return { status: 'unavailable' };
+  const { coords } = await waitForNewPosition(access === 'precise');
   return { status: 'found', position: { lat: coords.latitude, lng: coords.longitude } };
 }
 
