@@ -1,7 +1,7 @@
 import * as Keychain from 'react-native-keychain';
 
+import { createFakePreferenceStorage } from '../../../../../test/fake-services/fakeSystemServices';
 import { createSessionStorage } from '../createSessionStorage';
-import { createMemoryPreferences } from './createMemoryPreferences';
 
 jest.mock('react-native-keychain', () => {
   let entry: { password: string } | false = false;
@@ -15,7 +15,7 @@ jest.mock('react-native-keychain', () => {
 });
 
 async function createSignedInStorage() {
-  const storage = createSessionStorage(createMemoryPreferences());
+  const storage = createSessionStorage(createFakePreferenceStorage());
   await storage.writeSession('token');
   return storage;
 }
@@ -37,7 +37,7 @@ it('returns null after the session is cleared', async () => {
 it('deletes the session of an earlier installation', async () => {
   await createSignedInStorage();
 
-  expect(await createSessionStorage(createMemoryPreferences()).readSession()).toBeNull();
+  expect(await createSessionStorage(createFakePreferenceStorage()).readSession()).toBeNull();
   expect(await Keychain.getGenericPassword()).toBe(false);
 });
 
