@@ -6,6 +6,10 @@ import path from 'node:path';
 const CODEGEN_SCRIPT = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
 const FONT_DIRECTORY = 'assets/fonts';
 const ANDROID_FONT_DIRECTORY = 'android/app/src/main/res/font';
+const VERSION_PATTERNS_BY_PATH = {
+  'android/app/build.gradle': /versionName "(.+)"/g,
+  'ios/Kilopost.xcodeproj/project.pbxproj': /MARKETING_VERSION = (.+);/g,
+};
 
 /** Returns the standard output. The error of a failed command includes it. */
 function runCommand(command, ...commandArguments) {
@@ -72,6 +76,19 @@ function checkAndroidFonts() {
   console.log(`Android's fonts match ${FONT_DIRECTORY}`);
 }
 
+function checkVersions() {
+  const { version: expectedVersion } = JSON.parse(readFileSync('package.json', 'utf8'));
+  for (const [filePath, pattern] of Object.entries(VERSION_PATTERNS_BY_PATH)) {
+    for (const [, version] of readFileSync(filePath, 'utf8').matchAll(pattern)) {
+      if (version !== expectedVersion) {
+        throw new Error(`${filePath} has version ${version}, expected ${expectedVersion}`);
+      }
+    }
+  }
+  console.log(`Both projects have version ${expectedVersion}`);
+}
+
+checkVersions();
 checkAutolinking();
 checkCodegen();
 checkAndroidFonts();
