@@ -1,4 +1,4 @@
-export interface TestLogin {
+interface TestLogin {
   email: string;
   name: string;
   description: string;

@@ -15,10 +15,15 @@ export const browserHttpAdapter: AxiosAdapter = async config => {
 export const browserDeviceEvents: DeviceEvents = {
   onNetworkChange: listener => {
     const subscription = new AbortController();
-    // The panel's switch arrives as a storage event.
-    for (const eventName of ['online', 'offline', 'storage']) {
-      window.addEventListener(eventName, listener, subscription);
-    }
+    let wasOffline = readPreviewSettings().isOffline;
+    const handleSettingsChange = (): void => {
+      const { isOffline } = readPreviewSettings();
+      if (isOffline !== wasOffline) listener();
+      wasOffline = isOffline;
+    };
+    window.addEventListener('online', listener, subscription);
+    window.addEventListener('offline', listener, subscription);
+    window.addEventListener('storage', handleSettingsChange, subscription);
     return () => subscription.abort();
   },
   onForegroundChange: listener => {
