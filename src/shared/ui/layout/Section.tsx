@@ -4,6 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import type { ButtonAction } from '../buttons/Button';
 import { TextButton } from '../buttons/TextButton';
 import { Text } from '../primitives/Text';
+import { useWindowLayout } from './useWindowLayout';
 
 interface SectionProps extends Pick<ViewProps, 'onLayout'> {
   title: string;
@@ -13,13 +14,14 @@ interface SectionProps extends Pick<ViewProps, 'onLayout'> {
 
 /** A capitalized label, with an optional link, above a group of cards. */
 export function Section({ title, action, children, onLayout }: SectionProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
     <View className="-mt-1.5" onLayout={onLayout}>
-      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <Text role="heading" variant="section" className="max-w-full py-1">
+      <View className="min-h-touch flex-row items-center justify-between gap-3">
+        <Text role="heading" variant="section" className="shrink py-1.5">
           {title}
         </Text>
-        {action && <TextButton {...action} className="max-w-full" />}
+        {action && <TextButton {...action} className={hasLargeText ? 'max-w-[45%]' : ''} />}
       </View>
       <View className="gap-3">{children}</View>
     </View>
