@@ -74,7 +74,7 @@ export type MainStackParams = {
   InstructionReply: ProjectParams & { recordId: string };
   ApprovalQueue: ProjectParams;
   SummaryRecords: ProjectParams & { figure: 'approved' | 'overdue' | 'passedFirstTime' };
-  Search: ProjectParams & { searchText?: string };
+  Search: ProjectParams;
 
   SupervisionLog: ProjectParams & { date?: string };
   LogEditor: ProjectParams & { date: string };
