@@ -18,7 +18,7 @@ export function Section({ title, action, children, onLayout }: SectionProps): Re
   return (
     <View className="-mt-1.5" onLayout={onLayout}>
       <View className="min-h-touch flex-row items-center justify-between gap-3">
-        <Text role="heading" variant="section" className="shrink py-1.5">
+        <Text role="heading" variant="section" numberOfLines={3} className="shrink py-1.5">
           {title}
         </Text>
         {action && <TextButton {...action} className={hasLargeText ? 'max-w-[45%]' : ''} />}

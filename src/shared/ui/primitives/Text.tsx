@@ -46,7 +46,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: palette[color] }, style]}
       {...textProps}
     />
