@@ -72,7 +72,7 @@ async function runSeed(
   console.log(`Seeding database ${databaseName}…`);
   await setSeedState(ownerDatabase, databaseName, 'started');
   const server = await startServer(app, '127.0.0.1', 0);
-  await seedDevDatabase(getServerUrl(server), ownerDatabase);
+  await seedDevDatabase({ apiUrl: getServerUrl(server), authSecret: AUTH_SECRET, ownerDatabase });
   server.close();
   // The demo data is history, so none of it is e-mailed.
   await ownerDatabase.raw('truncate invitation_mails, notifications');

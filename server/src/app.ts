@@ -3,11 +3,12 @@ import compression from 'compression';
 import express, { type Express, type NextFunction, type Request, type Response } from 'express';
 import helmet, { type HelmetOptions } from 'helmet';
 import onHeaders from 'on-headers';
-import { createErrorHandler, MAX_JSON_BYTES } from './http/errorHandler.js';
+import { createErrorHandler } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
 import { retainRawBody } from './http/idempotency.js';
 import { createRequestLogger } from './http/logging.js';
 import { createRouter } from './http/route.js';
+import { MAX_JSON_BYTES } from './http/sizeLimits.js';
 import { routesByResource } from './routes.js';
 import type { Services } from './services.js';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hashCredential } from '../../src/auth/credentials.js';
+import { hashSignInCode } from '../../src/auth/credentials.js';
 import { selectValue } from '../../src/database/connection.js';
 import type { Passkey } from '../../src/passkeys/schemas.js';
 import { signInWithoutCode } from '../signInWithoutCode.js';
@@ -47,7 +47,7 @@ export const ACCOUNT_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   requestSignInCode: () => ({ body: { email: `${randomUUID()}@example.com` } }),
   async verifySignInCode({ ownerDatabase, authSecret }) {
     const email = `${randomUUID()}@example.com`;
-    const codeHash = hashCredential(authSecret, `${email}:${SIGN_IN_CODE}`);
+    const codeHash = hashSignInCode(authSecret, email, SIGN_IN_CODE);
     await selectValue(ownerDatabase, "app.store_sign_in_code(?, ?, 'en')", [email, codeHash]);
     return { body: { email, code: SIGN_IN_CODE } };
   },

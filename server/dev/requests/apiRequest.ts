@@ -15,7 +15,7 @@ export interface ApiRequest {
   file?: Uint8Array;
 }
 
-export interface ApiResponse {
+interface ApiResponse {
   status: number;
   headerSizeBytes: number;
   /** The body, after decompression. */

@@ -4,21 +4,20 @@ import { writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
 import { ApiError } from '../http/errors.js';
+import { BYTES_PER_MEGABYTE, limitFileSize } from '../http/sizeLimits.js';
 import type { FileMetadata } from './queries.js';
 import type { AttachmentFields, AttachmentKind } from './schemas.js';
 
-const MEGABYTE = 1_048_576;
 const PDF_TRAILER_BYTES = 2048;
 
 const FILE_RULES: Record<AttachmentKind, { maxBytes: number; mediaTypes: string[] }> = {
-  photo: { maxBytes: 2 * MEGABYTE, mediaTypes: ['image/jpeg', 'image/png'] },
-  pdf: { maxBytes: 50 * MEGABYTE, mediaTypes: ['application/pdf'] },
+  photo: { maxBytes: 2 * BYTES_PER_MEGABYTE, mediaTypes: ['image/jpeg', 'image/png'] },
+  pdf: { maxBytes: 50 * BYTES_PER_MEGABYTE, mediaTypes: ['application/pdf'] },
 };
 
-async function writeLimitedFile(
+async function writeHashedFile(
   chunks: AsyncIterable<Buffer>,
   filePath: string,
-  maxBytes: number,
 ): Promise<Pick<FileMetadata, 'sizeBytes' | 'sha256'>> {
   const hash = createHash('sha256');
   let sizeBytes = 0;
@@ -26,9 +25,6 @@ async function writeLimitedFile(
   async function* measureChunks(): AsyncIterable<Buffer> {
     for await (const chunk of chunks) {
       sizeBytes += chunk.length;
-      if (sizeBytes > maxBytes) {
-        throw new ApiError('file_too_large', `file must have at most ${maxBytes} bytes`);
-      }
       hash.update(chunk);
       yield chunk;
     }
@@ -57,7 +53,7 @@ export async function receiveFile(
   { kind, sha256: expectedSha256 }: AttachmentFields,
 ): Promise<FileMetadata> {
   const { maxBytes, mediaTypes } = FILE_RULES[kind];
-  const { sizeBytes, sha256 } = await writeLimitedFile(chunks, filePath, maxBytes);
+  const { sizeBytes, sha256 } = await writeHashedFile(limitFileSize(chunks, maxBytes), filePath);
   if (sizeBytes === 0) {
     throw new ApiError('file_invalid', 'file is empty');
   }

@@ -58,11 +58,6 @@ export async function authorizeUpload(
   ]);
 }
 
-/** Serialises concurrent uploads of one id until the transaction ends. */
-export async function lockAttachmentId(transaction: Knex.Transaction, id: string): Promise<void> {
-  await selectValue(transaction, 'pg_advisory_xact_lock(hashtextextended(?, 0))', [id]);
-}
-
 export async function insertAttachment(
   transaction: Knex.Transaction,
   fields: AttachmentFields,

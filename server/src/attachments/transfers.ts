@@ -1,17 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { acquireLock } from '../database/locks.js';
 import { createFieldError } from '../http/errors.js';
 import type { Download, UploadContext } from '../http/fileRoute.js';
 import type { FileStorage } from '../storage/fileStorage.js';
 import { receiveFile } from './fileValidation.js';
 import { createReducedPhotos } from './photos.js';
-import {
-  authorizeUpload,
-  findAttachment,
-  insertAttachment,
-  lockAttachmentId,
-  type FileMetadata,
-} from './queries.js';
+import { authorizeUpload, findAttachment, insertAttachment, type FileMetadata } from './queries.js';
 import type { Attachment, AttachmentFields, PhotoSize } from './schemas.js';
 
 /** Keys derive from the content, so no upload can overwrite a stored file with other bytes. */
@@ -54,7 +49,7 @@ export async function storeAttachment(
     }
 
     return runTransaction(async ({ transaction }) => {
-      await lockAttachmentId(transaction, fields.id);
+      await acquireLock(transaction, fields.id);
       const stored = await findAttachment(transaction, fields.id);
       if (stored) {
         assertSameUpload(stored, fields, metadata.sha256);

@@ -12,3 +12,7 @@ export function generateToken(): string {
 export function hashCredential(authSecret: string, credential: string): string {
   return createHmac('sha256', authSecret).update(credential).digest('hex');
 }
+
+export function hashSignInCode(authSecret: string, email: string, code: string): string {
+  return hashCredential(authSecret, `${email}:${code}`);
+}

@@ -6,14 +6,15 @@ import { UndeliverableMailError } from '../mail/mailer.js';
 import { activateInvitations } from '../members/queries.js';
 import type { Services } from '../services.js';
 import { getCurrentUser } from '../users/queries.js';
-import { generateSignInCode, generateToken, hashCredential } from './credentials.js';
+import {
+  generateSignInCode,
+  generateToken,
+  hashCredential,
+  hashSignInCode,
+} from './credentials.js';
 import { consumeRateLimit, refundRateLimit } from './rateLimits.js';
 import type { CodeRequestInput, CodeVerificationInput, Session } from './schemas.js';
 import { createSignInMail } from './signInMail.js';
-
-function hashSignInCode(services: Services, email: string, code: string): string {
-  return hashCredential(services.authSecret, `${email}:${code}`);
-}
 
 export async function sendSignInCode(
   services: Services,
@@ -26,7 +27,7 @@ export async function sendSignInCode(
   const code = generateSignInCode();
   await selectValue(services.database, 'app.store_sign_in_code(?, ?, ?)', [
     email,
-    hashSignInCode(services, email, code),
+    hashSignInCode(services.authSecret, email, code),
     language,
   ]);
 
@@ -65,7 +66,11 @@ export async function verifySignInCode(
     const outcome = await selectValue<'verified' | 'invalid' | 'expired'>(
       transaction,
       'app.verify_sign_in_code(?, ?, ?)',
-      [email, hashSignInCode(services, email, code), hashCredential(services.authSecret, token)],
+      [
+        email,
+        hashSignInCode(services.authSecret, email, code),
+        hashCredential(services.authSecret, token),
+      ],
     );
     return outcome === 'verified' ? completeSignIn(transaction, token) : outcome;
   });

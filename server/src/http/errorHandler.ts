@@ -4,8 +4,7 @@ import type { Logger } from 'pino';
 import { translateDatabaseError } from '../database/errors.js';
 import { ApiError } from './errors.js';
 import { describeError } from './logging.js';
-
-export const MAX_JSON_BYTES = 2 * 1_048_576;
+import { MAX_JSON_BYTES } from './sizeLimits.js';
 
 /** Express and its body parser give their errors about a malformed request a 4xx `status`. */
 function isClientError(error: unknown): error is Error & { status: number } {

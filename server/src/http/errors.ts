@@ -60,7 +60,7 @@ export const apiErrorBodySchema = z
   })
   .meta({ id: 'ApiErrorBody' });
 
-export type ApiErrorBody = z.output<typeof apiErrorBodySchema>;
+type ApiErrorBody = z.output<typeof apiErrorBodySchema>;
 
 export class ApiError extends Error {
   readonly status: number;

@@ -2,9 +2,10 @@ import { finished, type Readable } from 'node:stream';
 import busboy from 'busboy';
 import type { Request } from 'express';
 import { ApiError, createFieldError } from './errors.js';
+import { BYTES_PER_MEGABYTE } from './sizeLimits.js';
 
 const PARSER_LIMITS = { fields: 20, fieldSize: 16_384, files: 1 };
-const MAX_DISCARDED_BYTES = 100 * 1_048_576;
+const MAX_DISCARDED_BYTES = 100 * BYTES_PER_MEGABYTE;
 
 interface MultipartBody {
   /** The text fields that precede the file. */

@@ -1,15 +1,11 @@
 import { z } from 'zod';
+import { getStakeMeters } from '../stakes.js';
 
 const STAKE_PATTERN = /^K\d{1,4}\+\d{3}$/;
 
 export const stakeSchema = z
   .string()
   .regex(STAKE_PATTERN, { error: 'must have the form K12+340', abort: true });
-
-export function getStakeMeters(stake: string): number {
-  const [kilometers, meters] = stake.slice(1).split('+');
-  return Number(kilometers) * 1000 + Number(meters);
-}
 
 /** Returns an object check that reports on `toField` when its stake precedes that of `fromField`. */
 export function createStakeOrderCheck<Field extends string>(

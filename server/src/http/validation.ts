@@ -3,7 +3,7 @@ import { ApiError } from './errors.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
 
-/** Returns the parsed value, or throws 422 with a message per field. No schema accepts anything. */
+/** Returns the parsed value, or throws 422 with a message per field. */
 export function parseInput<Output>(schema: z.ZodType<Output> | undefined, value: unknown): Output {
   if (!schema) {
     return value as Output;

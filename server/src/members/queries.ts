@@ -4,6 +4,7 @@ import { selectPage } from '../database/pagination.js';
 import { requireRow } from '../database/rows.js';
 import { ApiError, createFieldError, createNotFoundError } from '../http/errors.js';
 import type { Page, PageQuery } from '../http/pageSchemas.js';
+import { assertProjectWritable } from '../projects/archiving.js';
 import { requireRole } from './roles.js';
 import type { Member, MemberInput } from './schemas.js';
 
@@ -90,9 +91,7 @@ export async function resendInvitation(transaction: Knex.Transaction, id: string
   if (status === 'removed') {
     throw new ApiError('member_removed', `member ${id} was removed`);
   }
-  if (await transaction('projects').where({ id: projectId, archived: true }).first('id')) {
-    throw new ApiError('project_archived', `project ${projectId} is archived`);
-  }
+  await assertProjectWritable(transaction, projectId);
   await selectValue(transaction, 'app.requeue_invitation_mail(?)', [id]);
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   createTextSchema,
   idSchema,
+  MAX_NAME_LENGTH,
   requiredNameSchema,
   timestampSchema,
 } from '../http/fieldSchemas.js';
@@ -24,7 +25,7 @@ export const userSchema = z
 export const profileInputSchema = z
   .object({
     displayName: requiredNameSchema,
-    organisation: createTextSchema(200).trim(),
+    organisation: createTextSchema(MAX_NAME_LENGTH).trim(),
     language: languageSchema,
     isDigestEnabled: z.boolean(),
   })

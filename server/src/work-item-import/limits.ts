@@ -1,4 +1,4 @@
-const BYTES_PER_MEGABYTE = 1_048_576;
+import { BYTES_PER_MEGABYTE } from '../http/sizeLimits.js';
 
 export const MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const MAX_UNPACKED_BYTES = 50 * BYTES_PER_MEGABYTE;

@@ -1,7 +1,6 @@
 import type { Knex } from 'knex';
-import { selectValue } from '../database/connection.js';
-import { ApiError } from '../http/errors.js';
 import { requireRole } from '../members/roles.js';
+import { assertProjectWritable } from '../projects/archiving.js';
 import { selectWorkItems } from '../work-items/queries.js';
 import type { WorkItem } from '../work-items/schemas.js';
 import type { PlannedNode } from './plan.js';
@@ -11,21 +10,7 @@ export async function authorizeImport(
   projectId: string,
 ): Promise<void> {
   await requireRole(transaction, projectId, ['admin']);
-  const isArchived = await selectValue<boolean>(
-    transaction,
-    '(select archived from projects where id = ?)',
-    [projectId],
-  );
-  if (isArchived) {
-    throw new ApiError('project_archived', `project ${projectId} is archived`);
-  }
-}
-
-/** Serializes a project's imports until commit, so that the later one sees the earlier one's rows. */
-export async function lockImports(transaction: Knex.Transaction, projectId: string): Promise<void> {
-  await selectValue(transaction, 'pg_advisory_xact_lock(hashtextextended(?, 0))', [
-    `work-item-import:${projectId}`,
-  ]);
+  await assertProjectWritable(transaction, projectId);
 }
 
 export async function listStoredItems(

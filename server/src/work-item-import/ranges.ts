@@ -1,4 +1,4 @@
-import { getStakeMeters } from '../http/stakeSchemas.js';
+import { formatStake, getStakeMeters } from '../stakes.js';
 import type { WorkItem } from '../work-items/schemas.js';
 
 /** No prefix, and the left and right carriageways. Any other alignment is a ramp. */
@@ -10,10 +10,6 @@ export interface StakeRange {
   alignment: string;
   fromMeters: number;
   toMeters: number;
-}
-
-function formatStake(meters: number): string {
-  return `K${Math.floor(meters / 1000)}+${String(meters % 1000).padStart(3, '0')}`;
 }
 
 export function formatRange({ alignment, fromMeters, toMeters }: StakeRange): StakeFields {

@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { expect } from 'vitest';
+import { OPERATIONS } from '../../dev/requests/apiRequest.js';
 import { signInWithoutCode } from '../../dev/signInWithoutCode.js';
 import { apiErrorBodySchema } from '../../src/http/errors.js';
-import { routesByResource } from '../../src/routes.js';
 import { apiUrl, ownerDatabase, services } from './testServer.js';
 
-const operations = Object.values(routesByResource).flatMap(routes =>
-  routes.map(route => route.operation),
-);
-
 function findResponseSchema(method, url) {
-  return operations.find(
+  return OPERATIONS.find(
     operation =>
       operation.method === method &&
       new RegExp(`^${operation.path.replace(/:\w+/g, '[^/]+')}(\\?|$)`).test(url),
@@ -27,9 +23,9 @@ function assertMatchesSchema(method, url, response) {
 }
 
 /** Each method returns a supertest request whose response is checked against the route's schema. */
-export function createClient(token, serverUrl = apiUrl) {
+export function createClient(token, urlOrApp = apiUrl) {
   function sendRequest(method, url, body) {
-    const request = supertest(serverUrl)[method](url);
+    const request = supertest(urlOrApp)[method](url);
     return request
       .set(token ? { Authorization: `Bearer ${token}` } : {})
       .send(body)

@@ -1,7 +1,7 @@
+import { formatStake } from '../../../src/stakes.js';
 import { formatLocalDate, getEndOfDay } from './calendar.js';
 import type { LogEntryPlan, RecordPlan } from './plans.js';
 import { expandTemplate, generateInteger, pickText } from './random.js';
-import { formatStake } from './stakes.js';
 
 const LOGGED_DAY_COUNT = 34;
 const DAYS_OFF_AGO = [9, 16, 23, 30];

@@ -1,9 +1,5 @@
 export type StakeRange = [fromMeters: number, toMeters: number];
 
-export function formatStake(meters: number): string {
-  return `K${Math.floor(meters / 1000)}+${String(meters % 1000).padStart(3, '0')}`;
-}
-
 /** Returns the ranges between consecutive `boundaries`. */
 export function listRanges(...boundaries: number[]): StakeRange[] {
   return boundaries.slice(1).map((toMeters, index) => [boundaries[index] ?? 0, toMeters]);

@@ -1,27 +1,30 @@
 import type { LogEntry } from '../../../src/log-entries/schemas.js';
 import type { ProjectWithRole } from '../../../src/projects/schemas.js';
+import { formatStake } from '../../../src/stakes.js';
 import type { WorkItem } from '../../../src/work-items/schemas.js';
 import { TEST_LOGINS } from '../../testLogins.js';
 import type { LogEntryPlan, ProjectPlan, WorkItemPlan } from '../planning/plans.js';
-import { formatStake } from '../planning/stakes.js';
 import { flattenWorkItems } from '../planning/workItems.js';
 import type { ProjectContext, SeedContext } from './context.js';
 import { writeDrawings } from './writeDrawings.js';
 import { writeRecords } from './writeRecords.js';
 
 async function createProject({ clients }: SeedContext, plan: ProjectPlan): Promise<string> {
-  const { id: projectId } = await clients.admin.saveResource<ProjectWithRole>('/projects', {
-    name: plan.name,
-    code: plan.code,
-    startStake: formatStake(plan.range[0]),
-    endStake: formatStake(plan.range[1]),
-    contractorOrg: TEST_LOGINS.contractor.organisation,
-    supervisorOrg: TEST_LOGINS.supervisor.organisation,
+  const { id: projectId } = await clients.admin.callOperation<ProjectWithRole>('saveProject', {
+    body: {
+      name: plan.name,
+      code: plan.code,
+      startStake: formatStake(plan.range[0]),
+      endStake: formatStake(plan.range[1]),
+      contractorOrg: TEST_LOGINS.contractor.organisation,
+      supervisorOrg: TEST_LOGINS.supervisor.organisation,
+    },
   });
   for (const member of plan.members) {
-    await clients.admin.saveResource('/members', { projectId, ...member });
+    await clients.admin.callOperation('saveMember', { body: { projectId, ...member } });
   }
-  await Promise.all(Object.values(clients).map(client => client.acceptInvitations()));
+  // Listing the projects accepts the invitations.
+  await Promise.all(Object.values(clients).map(client => client.callOperation('listProjects')));
   return projectId;
 }
 
@@ -33,26 +36,30 @@ async function writeProcessesAndTeams(
   for (const process of processes) {
     const { name, method, qualityRequirements, safetyMeasures, checkpoints, measurements } =
       process;
-    await clients.admin.saveResource('/work-processes', {
-      projectId,
-      name,
-      method,
-      qualityRequirements,
-      safetyMeasures,
-      checkpoints,
-      measurements,
-      parameterNames: Object.keys(process.parameters),
+    await clients.admin.callOperation('saveWorkProcess', {
+      body: {
+        projectId,
+        name,
+        method,
+        qualityRequirements,
+        safetyMeasures,
+        checkpoints,
+        measurements,
+        parameterNames: Object.keys(process.parameters),
+      },
     });
   }
   for (const team of plan.teams) {
-    await clients.admin.saveResource('/work-teams', {
-      projectId,
-      name: team.name,
-      leader: team.roster[0]?.name,
-      roster: team.roster,
-      workProcesses: team.processes
-        .filter(process => processes.has(process))
-        .map(({ name }) => name),
+    await clients.admin.callOperation('saveWorkTeam', {
+      body: {
+        projectId,
+        name: team.name,
+        leader: team.roster[0]?.name,
+        roster: team.roster,
+        workProcesses: team.processes
+          .filter(process => processes.has(process))
+          .map(({ name }) => name),
+      },
     });
   }
 }
@@ -67,16 +74,18 @@ async function writeWorkItems(
   async function writeSiblings(siblings: WorkItemPlan[], parent?: WorkItem): Promise<void> {
     for (const [index, plan] of siblings.entries()) {
       const ordinal = String(index + 1).padStart(2, '0');
-      const workItem = await clients.admin.saveResource<WorkItem>('/work-items', {
-        projectId,
-        parentId: parent?.id,
-        level: plan.level,
-        name: plan.name,
-        code: parent ? `${parent.code}-${ordinal}` : ordinal,
-        alignment: plan.alignment,
-        stakeFrom: formatStake(plan.range[0]),
-        stakeTo: formatStake(plan.range[1]),
-        workProcess: plan.process?.name,
+      const workItem = await clients.admin.callOperation<WorkItem>('saveWorkItem', {
+        body: {
+          projectId,
+          parentId: parent?.id,
+          level: plan.level,
+          name: plan.name,
+          code: parent ? `${parent.code}-${ordinal}` : ordinal,
+          alignment: plan.alignment,
+          stakeFrom: formatStake(plan.range[0]),
+          stakeTo: formatStake(plan.range[1]),
+          workProcess: plan.process?.name,
+        },
       });
       workItemIds.set(plan, workItem.id);
       await writeSiblings(plan.children ?? [], workItem);
@@ -91,9 +100,11 @@ async function writeLogEntries(
   plans: LogEntryPlan[],
 ): Promise<void> {
   for (const plan of plans) {
-    const { id } = await clients.supervisor.saveResource<LogEntry>('/log-entries', {
-      projectId,
-      ...plan,
+    const { id } = await clients.supervisor.callOperation<LogEntry>('saveLogEntry', {
+      body: {
+        projectId,
+        ...plan,
+      },
     });
     await ownerDatabase('log_entries')
       .where({ id })

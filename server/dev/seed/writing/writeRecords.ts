@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import type { Attachment } from '../../../src/attachments/schemas.js';
 import type { RequestedAction } from '../../../src/records/actionSchemas.js';
 import type { QualityRecord, RecordType } from '../../../src/records/schemas.js';
+import { formatStake } from '../../../src/stakes.js';
 import { renderPhoto } from '../files/photos.js';
 import { addMinutes } from '../planning/calendar.js';
 import type { FilePlan, RecordPlan, WorkItemPlan } from '../planning/plans.js';
 import { getSubmissionTime, scheduleActions } from '../planning/schedule.js';
-import { formatStake, getCoordinates } from '../planning/stakes.js';
+import { getCoordinates } from '../planning/stakes.js';
 import type { SeedClient } from './apiClient.js';
 import type { ProjectContext } from './context.js';
 
@@ -86,33 +88,39 @@ async function uploadRecordFile(
   takenAt: Date,
 ): Promise<Attachment> {
   const fields = {
+    id: randomUUID(),
     projectId: record.projectId,
     recordId: record.id,
     kind: file.kind,
     takenAt: takenAt.toISOString(),
   };
   if (file.kind === 'pdf') {
-    return actor.uploadFile({ ...fields, name: file.name }, await file.renderPdf());
+    return actor.callOperation('uploadAttachment', {
+      body: { ...fields, name: file.name },
+      file: await file.renderPdf(),
+    });
   }
   const { subject, variantIndex, caption } = file;
   const name = `${subject}-${variantIndex + 1}.jpg`;
-  return actor.uploadFile({ ...fields, name, caption }, await renderPhoto(subject, variantIndex));
+  return actor.callOperation('uploadAttachment', {
+    body: { ...fields, name, caption },
+    file: await renderPhoto(subject, variantIndex),
+  });
 }
 
 async function writeRecord(context: RecordContext, plan: RecordPlan): Promise<QualityRecord> {
   const { ownerDatabase } = context;
   const author = getActor(context, plan, 'submit');
-  let record = await author.saveResource<QualityRecord>(
-    '/records',
-    buildRecordInput(context, plan),
-  );
+  let record = await author.callOperation<QualityRecord>('saveRecord', {
+    body: buildRecordInput(context, plan),
+  });
   const actions = scheduleActions(plan);
 
   for (const { action, at, comment, content, files = [] } of actions) {
     const actor = getActor(context, plan, action);
     if (content) {
-      const input = { ...buildRecordInput(context, { ...plan, content }), version: record.version };
-      record = await actor.saveResource('/records', input, record.id);
+      const body = { ...buildRecordInput(context, { ...plan, content }), version: record.version };
+      record = await actor.callOperation('saveRecord', { id: record.id, body });
     }
     const uploadedIds: string[] = [];
     for (const file of files) {
@@ -121,7 +129,10 @@ async function writeRecord(context: RecordContext, plan: RecordPlan): Promise<Qu
     }
     // Without the list, a submission holds all of the record's files.
     const attachmentIds = action === 'reply' ? uploadedIds : undefined;
-    record = await actor.applyAction(record, action, { comment, attachmentIds });
+    record = await actor.callOperation(`${action}Record`, {
+      id: record.id,
+      body: { version: record.version, comment, attachmentIds },
+    });
     await ownerDatabase('approval_actions')
       .where({ record_id: record.id, record_version: record.version })
       .update({ at });

@@ -1,3 +1,4 @@
+import { formatStake } from '../../../../src/stakes.js';
 import {
   drawBearingPlan,
   drawBridgeLayout,
@@ -19,7 +20,6 @@ import {
 } from '../../files/drawings/roadViews.js';
 import { getPastTime } from '../../planning/calendar.js';
 import type { DrawingPlan } from '../../planning/plans.js';
-import { formatStake } from '../../planning/stakes.js';
 
 const FIRST_ISSUE = { revision: 'A', issuedAt: getPastTime(160, 10) };
 

@@ -169,7 +169,7 @@ export const UNITS: WorkItemPlan[] = [
       planRamp('A', 520, [46, 24]),
       planRamp('B', 460, [12]),
     ]),
-    // The interchange's place on the main line; its ramps count from their own zero.
+    // The interchange's range on the main line; its ramps count from their own zero.
     range: [11600, 12300],
   },
 ];

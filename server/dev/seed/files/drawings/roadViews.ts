@@ -1,4 +1,4 @@
-import { formatStake } from '../../planning/stakes.js';
+import { formatStake } from '../../../../src/stakes.js';
 import { listSteps, type Point, type Sheet } from './Sheet.js';
 
 const CENTER_X = 605;
