@@ -25,12 +25,15 @@ interface Siblings {
 
 type NodeName = Pick<SheetNode, 'level' | 'nameCell'>;
 
-/** Names that differ only in case, width, white space or a final period are equal. */
+/** Names that differ only in case, width, spacing, typography or a final period are equal. */
 export function getNameKey(level: WorkItem['level'], name: string): string {
-  return `${level}:${name
+  const normalizedName = name
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/\s|[.。]$/g, '')}`;
+    .replace(/[‘’]/g, "'")
+    .replace(/\p{Dash}/gu, '-')
+    .replace(/\s|[.。]$/g, '');
+  return `${level}:${normalizedName}`;
 }
 
 /** Returns the stakes of the node's stake columns, or else those of its name. */

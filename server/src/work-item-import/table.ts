@@ -19,6 +19,7 @@ const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const FOOTER_LABEL =
   /^((编制|制表|复核|审核|审批|批准)人?|日期|备?注|说明|(prepared|checked|approved) by|date|notes?) ?[:：]/i;
+const TOTAL_LABEL = /^([合小总] ?计|(grand |sub-?)?total) ?[:：]?$/i;
 
 interface SheetTable {
   sheetName: string;
@@ -64,12 +65,13 @@ function getRowKey(row: Row): string {
   return JSON.stringify(Object.entries(row).map(([field, cell]) => [field, cell.text]));
 }
 
-/** False for an empty row, a header that each printed page repeats, and a footer. */
+/** False for an empty row, a header that each printed page repeats, a total and a footer. */
 function isDataRow(row: Row): boolean {
   const texts = Object.values(removePlaceholders(row)).map(cell => cell.text);
   const hasName = LEVELS.some(level => row[level]);
   const isSubheader = hasName ? isNameHeader(row.unit?.text) : findStakeColumns(texts) !== null;
-  return texts.some(text => !FOOTER_LABEL.test(text)) && !isSubheader && !isHeaderRow(texts);
+  const hasData = texts.some(text => !FOOTER_LABEL.test(text) && !TOTAL_LABEL.test(text));
+  return hasData && !isSubheader && !isHeaderRow(texts);
 }
 
 /** Reads hidden rows too, as saving the sheet as CSV does: a filter or a collapsed group is a view. */

@@ -61,6 +61,7 @@ const TEXT_BY_FORM = {
   'a dash for no value': CLEAN_TEXT.replace('003,', '003,—'),
   'ditto marks': CLEAN_TEXT.replace(CLEAN_LINES[2], '同上,〃,Earth fill,K1+260,K2+000,002,Ditto'),
   'a footer': `${CLEAN_TEXT}\n编制：张三,,复核：李四\nNote: stakes follow the 2026 design`,
+  'rows of totals': [...CLEAN_LINES.toSpliced(3, 0, ',,小 计', ',Subtotal'), 'Total:'].join('\n'),
   'a repeated header': CLEAN_LINES.toSpliced(3, 0, HEADER).join('\n'),
   'a repeated title and header': ['Title', ...CLEAN_LINES.toSpliced(3, 0, 'Title', HEADER)].join(
     '\n',

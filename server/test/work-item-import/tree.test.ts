@@ -64,6 +64,12 @@ describe('identity', () => {
     expect(lines.at(-1)).toBe('Road > Sign: K2+000~K2+000');
   });
 
+  it('treats typographic and plain punctuation in a name as equal', async () => {
+    const nodes = await planRows("King's Road 1-2,,Kerb,K1+000", 'King’s Road 1–2,,Sign,K1+000');
+
+    expect(nodes.map(node => node.level)).toEqual(['unit', 'item', 'item']);
+  });
+
   it('merges rows with the same path and stakes', async () => {
     expect(await planRows('Road,,,K1+000', ',,Kerb', ',,kerb,K01+000')).toHaveLength(2);
   });
