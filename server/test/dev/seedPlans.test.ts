@@ -1,33 +1,54 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 /** The plans are dated from the time at which their modules load. */
-async function listTimelinesPlannedAt(now) {
+async function listRecordsPlannedAt(now) {
   vi.resetModules();
   vi.setSystemTime(now);
   const { planQingshan } = await import('../../dev/seed/content/qingshan/project.js');
   const { scheduleActions } = await import('../../dev/seed/planning/schedule.js');
+  vi.useRealTimers();
   return planQingshan().records.map(record => ({
     title: record.title,
+    requestedFor: record.content.extra.requestedFor,
     times: [record.occurredAt, ...scheduleActions(record).map(action => action.at)],
   }));
 }
 
-afterEach(() => vi.useRealTimers());
+describe.each([
+  '2027-01-01T00:05',
+  '2027-03-14T10:59',
+  '2027-03-15T11:00',
+  '2027-07-31T17:59',
+  '2028-02-29T23:55',
+])('demo data planned at %s', localTime => {
+  const now = new Date(localTime);
+  let records;
 
-describe.each(['00:05', '10:59', '11:00', '17:59', '23:55'])('demo data planned at %s', time => {
-  const now = new Date(`2027-03-15T${time}`);
-
-  it('has no action in the future', async () => {
-    const timelines = await listTimelinesPlannedAt(now);
-
-    expect(timelines.filter(({ times }) => times.some(at => at > now))).toEqual([]);
+  beforeAll(async () => {
+    records = await listRecordsPlannedAt(now);
   });
 
-  it('keeps every timeline in order', async () => {
-    const timelines = await listTimelinesPlannedAt(now);
+  it('has no action in the future', () => {
+    expect(records.filter(({ times }) => times.some(at => at > now))).toEqual([]);
+  });
 
+  it('keeps every timeline in order', () => {
+    expect(records.filter(({ times }) => times.some((at, index) => at < times[index - 1]))).toEqual(
+      [],
+    );
+  });
+
+  it('requests every inspection for a time after its submission', () => {
     expect(
-      timelines.filter(({ times }) => times.some((at, index) => at < times[index - 1])),
+      records.filter(
+        ({ requestedFor, times: [, submittedAt] }) => new Date(requestedFor) < submittedAt,
+      ),
     ).toEqual([]);
+  });
+
+  it('has every morning round in the morning', () => {
+    const rounds = records.filter(({ title }) => title.startsWith('Morning round'));
+
+    expect(rounds.filter(({ times: [occurredAt] }) => occurredAt.getHours() >= 12)).toEqual([]);
   });
 });

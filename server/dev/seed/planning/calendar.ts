@@ -29,7 +29,7 @@ function getHistoryEnd(now: Date): Date {
 const NOW = new Date();
 const HISTORY_END = getHistoryEnd(NOW);
 
-/** `daysAgo` must be at least 1; `getRecentTime` covers the latest working day. */
+/** When `daysAgo` is 0, the time must be within MIN_ELAPSED_HOURS of WORK_START_HOUR. */
 export function getPastTime(daysAgo: number, hour: number, minute = 0): Date {
   return getLocalTime(HISTORY_END, -daysAgo, hour, minute);
 }
@@ -39,8 +39,9 @@ export function getRecentTime(hoursAgo: number): Date {
   return addMinutes(HISTORY_END, -hoursAgo * 60);
 }
 
-export function getTimeToday(hour: number): Date {
-  return getLocalTime(NOW, 0, hour);
+/** Returns `hour` today, or tomorrow once it has passed. */
+export function getUpcomingTime(hour: number): Date {
+  return getLocalTime(NOW, NOW.getHours() < hour ? 0 : 1, hour);
 }
 
 /** Returns the last millisecond of the day that is `dayOffset` days after today. */

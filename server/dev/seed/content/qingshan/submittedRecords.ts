@@ -1,4 +1,4 @@
-import { getPastTime, getRecentTime, getTimeToday } from '../../planning/calendar.js';
+import { getPastTime, getRecentTime, getUpcomingTime } from '../../planning/calendar.js';
 import type { RecordPlan } from '../../planning/plans.js';
 import {
   buildCompletionTest,
@@ -126,7 +126,7 @@ export function planSubmittedRecords(): RecordPlan[] {
       description:
         'Bored to 24.2 m, 3.4 m into sandstone. Please check the depth and sediment before we lower the cage.',
       occurredAt: getRecentTime(1.4),
-      content: buildInspectionRequest(BORED_PILE, getTimeToday(16), BORE_CHECKPOINTS),
+      content: buildInspectionRequest(BORED_PILE, getUpcomingTime(16), BORE_CHECKPOINTS),
       files: [planPhoto('rebar', 'Cage ready beside the bore')],
     },
   ];

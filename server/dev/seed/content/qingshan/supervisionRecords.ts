@@ -171,7 +171,7 @@ export function planSupervisionRecords(): RecordPlan[] {
       workItem: getWorkItem(UNITS, 'Base course 5'),
       title: 'Morning round of the new base',
       description: 'Walked the length that was paved yesterday.',
-      occurredAt: getRecentTime(3.5),
+      occurredAt: getPastTime(0, 7, 30),
       content: buildPatrol(
         'The surface is tight and damp, the covers are weighted down and both ends are closed to traffic.',
       ),
