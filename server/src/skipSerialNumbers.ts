@@ -2,7 +2,7 @@
 import { pino } from 'pino';
 import { migrationConfigSchema, parseConfig } from './config.js';
 import { createOwnerDatabase } from './database/connection.js';
-import { runCommand } from './runCommand.js';
+import { attributeToSetting, runCommand } from './runCommand.js';
 
 // A type has no counter until its first record, which may be among the lost ones.
 const ADVANCE_COUNTERS_SQL = `
@@ -22,7 +22,9 @@ await runCommand(async () => {
   const skipCount = parseSkipCount(process.argv[2]);
   const config = parseConfig(migrationConfigSchema, process.env);
   const ownerDatabase = createOwnerDatabase(config.MIGRATION_DATABASE_URL ?? config.DATABASE_URL);
-  await ownerDatabase.raw(ADVANCE_COUNTERS_SQL, [skipCount]);
+  await ownerDatabase
+    .raw(ADVANCE_COUNTERS_SQL, [skipCount])
+    .catch(attributeToSetting('MIGRATION_DATABASE_URL'));
   await ownerDatabase.destroy();
   pino().info({ skipCount }, 'advanced every serial number counter');
 });

@@ -107,6 +107,15 @@ describe('the compiled server', () => {
     });
   });
 
+  it("names MIGRATION_DATABASE_URL when a migration runs with the API's login", async () => {
+    const ownerUrl = deployment.settings.DATABASE_URL;
+
+    await expect(runEntryPoint({ ...deployment, ownerUrl }, 'migrate.js')).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/MIGRATION_DATABASE_URL.*permission denied/),
+    });
+  });
+
   it('finishes a request in progress after SIGTERM, and exits with code 0', async () => {
     const server = await startServerProcess(deployment);
     const request = createRequest(`${server.url}/auth/code`, {
@@ -162,10 +171,7 @@ describe('two processes on one database', () => {
 
     await expect
       .poll(listSubjects)
-      .toEqual([
-        expect.stringContaining('waiting for you'),
-        'You’re invited to Test Road on Kilopost',
-      ]);
+      .toEqual([expect.stringContaining('new to-do'), 'You’re invited to Test Road on Kilopost']);
   });
 });
 

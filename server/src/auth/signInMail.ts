@@ -7,12 +7,12 @@ const TRANSLATIONS = {
     subjectSuffix: 'is your Kilopost sign-in code',
     introduction: 'Enter this code in Kilopost to sign in:',
     validity: 'It works once and expires in 10 minutes.',
-    footer: "Don't share it with anyone. If you didn't ask for it, you can ignore this e-mail.",
+    footer: 'Don’t share it with anyone. If you didn’t ask for it, you can ignore this e-mail.',
   },
   zh: {
     subjectSuffix: '是您的 Kilopost 登录验证码',
-    introduction: '请在 Kilopost 中输入以下验证码完成登录：',
-    validity: '验证码 10 分钟内有效，且只能使用一次。',
+    introduction: '请在 Kilopost 中输入登录验证码：',
+    validity: '10 分钟内有效，仅可使用一次。',
     footer: '请勿将验证码告知他人。如非本人操作，请忽略此邮件。',
   },
 } satisfies Record<Language, object>;

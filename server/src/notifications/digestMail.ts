@@ -58,7 +58,7 @@ function renderEntry(notification: RecordNotification, words: DigestWords): Mail
     html: `<div style="margin:0 0 10px;padding:14px 16px;border:1px solid #E2E8F0;border-radius:14px">
 <span style="margin:0 6px 0 0;padding:3px 10px;border-radius:12px;font-size:12px;font-weight:600;
   ${CHIP_STYLE_BY_STATUS[notification.status]}">${event}</span>
-<span style="font:13px Menlo,Consolas,monospace;color:#5B6B82;white-space:nowrap">${escapeHtml(reference)}</span>
+<span style="display:inline-block;font:13px Menlo,Consolas,monospace;color:#5B6B82">${escapeHtml(reference)}</span>
 <p style="margin:8px 0 0;font-weight:600">${escapeHtml(title)}</p>
 <p style="${MAIL_STYLES.secondary}">${escapeHtml(source)}</p>
 ${comment && `<p style="${MAIL_STYLES.quotation}">${escapeHtml(comment)}</p>`}

@@ -1,8 +1,9 @@
 import type { Language } from '../users/schemas.js';
 
 const ENGLISH = {
+  // A digest counts only what has arrived since the previous one.
   formatWaitingSummary: (count: number): string =>
-    count === 1 ? '1 record is waiting for you' : `${count} records are waiting for you`,
+    count === 1 ? 'You have 1 new to-do' : `You have ${count} new to-dos`,
   formatDecidedSummary: (count: number): string =>
     count === 1 ? '1 of your records was decided' : `${count} of your records were decided`,
   introduction: 'Open Kilopost on your phone for the details.',
@@ -30,7 +31,7 @@ export type DigestEvent = keyof DigestWords['events'];
 export const DIGEST_TRANSLATIONS: Record<Language, DigestWords> = {
   en: ENGLISH,
   zh: {
-    formatWaitingSummary: count => `有 ${count} 条记录待您处理`,
+    formatWaitingSummary: count => `您有 ${count} 条新待办`,
     formatDecidedSummary: count => `您有 ${count} 条记录已有结果`,
     introduction: '请在手机上打开 Kilopost 查看详情。',
     waitingHeading: '待您处理',

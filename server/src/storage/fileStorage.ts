@@ -43,8 +43,10 @@ async function flushToDisk(fileOrDirectory: string): Promise<void> {
 export async function createDiskStorage(rootDirectory: string): Promise<FileStorage> {
   const temporaryRoot = path.join(rootDirectory, 'temporary');
   const fileRoot = path.join(rootDirectory, 'files');
-  await mkdir(temporaryRoot, { recursive: true });
-  await access(temporaryRoot, constants.W_OK);
+  for (const directory of [temporaryRoot, fileRoot]) {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  }
   const getFilePath = (key: string): string => path.join(fileRoot, key.slice(0, 2), key);
 
   return {

@@ -145,7 +145,7 @@ describe('the content of a digest', () => {
     await createSubmittedRecord(contractor);
 
     expect(await deliverDigests(supervisor.email)).toMatchObject([
-      { subject: 'Kilopost · 有 1 条记录待您处理' },
+      { subject: 'Kilopost · 您有 1 条新待办' },
     ]);
   });
 
@@ -176,6 +176,6 @@ describe('the content of a digest', () => {
 
     const [mail] = await deliverDigests(supervisor.email);
 
-    expect(mail.text).toMatch(/^17 records are waiting for you.*And 2 more in the app/s);
+    expect(mail.text).toMatch(/^You have 17 new to-dos.*And 2 more in the app/s);
   });
 });
