@@ -1,4 +1,5 @@
 export { ProjectGate } from './components/ProjectGate';
+export { getDownloadFraction } from './infrastructure/downloadProgress';
 export { findProject, listProjects } from './infrastructure/projectQueries';
 export { ProjectCreationScreen } from './screens/ProjectCreationScreen';
 export { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import type { RoadProject } from '../../../shared/domain/models';
 import { getLengthKilometers } from '../../../shared/domain/stakes';
 import {
@@ -12,7 +13,8 @@ import {
   TextField,
   useResourceForm,
 } from '../../../shared/ui';
-import { getProjectFormValues, projectFormSchema } from '../domain/projectForm';
+import { createProjectFormSchema, getProjectFormValues } from '../domain/projectForm';
+import { listProjects } from '../infrastructure/projectQueries';
 import { createProjectRequest } from '../infrastructure/projectWrites';
 
 interface ProjectEditorProps {
@@ -31,10 +33,11 @@ export function ProjectEditor({
   const { t } = useTranslation();
   const codeInputRef = useRef<TextInput>(null);
   const supervisorInputRef = useRef<TextInput>(null);
+  const { data: projects = [] } = useLocalQuery(['projectsWithCodes'], listProjects);
   const { form, conflictSheet } = useResourceForm({
     resource: project,
     getValues: getProjectFormValues,
-    schema: projectFormSchema,
+    schema: createProjectFormSchema(projects.filter(({ id }) => id !== project.id)),
     createRequest: createProjectRequest,
     fieldByFailureCode: { duplicate_project_code: 'code' },
     successMessage: t(isNew ? 'projects.created' : 'projects.saved'),
@@ -53,7 +56,6 @@ export function ProjectEditor({
       submitLabel={t(isNew ? 'projects.create' : 'common.save')}
     >
       <TextField
-        isWrapping
         label={t('projects.fields.name')}
         placeholder={t('projects.fields.namePlaceholder')}
         autoCapitalize="words"
@@ -81,7 +83,6 @@ export function ProjectEditor({
       </Section>
       <Section title={t('projects.sections.organisations')}>
         <TextField
-          isWrapping
           label={t('projects.fields.contractorOrg')}
           autoCapitalize="words"
           returnKeyType="next"
@@ -91,7 +92,6 @@ export function ProjectEditor({
         />
         <TextField
           ref={supervisorInputRef}
-          isWrapping
           label={t('projects.fields.supervisorOrg')}
           hint={t('projects.fields.organisationHint')}
           autoCapitalize="words"

@@ -11,10 +11,11 @@ import {
 
 async function openCreationScreen() {
   const fixture = createProjectFixture();
-  const app = await renderApp(createPhone(fixture.server, fixture.admin), 'ProjectCreation');
+  const phone = createPhone(fixture.server, fixture.admin);
+  const app = await renderApp(phone, 'ProjectCreation');
   const listServerCodes = () =>
     [...fixture.server.state.project.values()].map(project => project.code);
-  return { ...fixture, app, listServerCodes };
+  return { ...fixture, app, phone, listServerCodes };
 }
 
 async function openSettingsScreen(role: 'admin' | 'contractor' = 'admin') {
@@ -32,9 +33,20 @@ async function fillProjectForm(code: string) {
 }
 
 describe('creating a project', () => {
-  it('shows a duplicate code on its field and keeps the form', async () => {
-    await openCreationScreen();
+  it('refuses the code of another of the user’s projects while offline', async () => {
+    const { app } = await openCreationScreen();
+    await app.goOffline();
     await fillProjectForm('err-1');
+
+    await pressButton('Create project');
+
+    expect(screen.getByText('Another project already uses this code.')).toBeOnTheScreen();
+  });
+
+  it('keeps the form when the server refuses the code', async () => {
+    const { phone } = await openCreationScreen();
+    phone.network.respondWithError(/PUT \/projects/, 'duplicate_project_code');
+    await fillProjectForm('TR-1');
 
     await pressButton('Create project');
 
