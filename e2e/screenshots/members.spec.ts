@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { createApiUser } from '../support/ApiUser';
 import { test } from '../support/fixtures';
 import { openProject } from '../support/homeNavigation';
 
@@ -38,4 +41,19 @@ test('members and invitations', async ({ openPhone, captureScreen, t }) => {
   await phone.tapButton(t('members.invite.submit'));
   await phone.expectText(t('sync.states.pending'));
   await captureScreen(phone, 'members--offline');
+});
+
+test('a project that has only its admin', async ({ openPhone, captureScreen, t }) => {
+  const admin = await createApiUser('Alice Moreau', { canCreateProjects: true });
+  const project = await admin.saveResource('projects', {
+    name: 'Valley Road',
+    code: randomUUID(),
+    startStake: 'K0+000',
+    endStake: 'K5+000',
+  });
+  const phone = await openPhone(admin.email);
+  await phone.tapText(project.name);
+  await phone.tapText(t('members.title'));
+  await phone.expectText(t('members.empty.title'));
+  await captureScreen(phone, 'members--empty');
 });

@@ -22,7 +22,12 @@ import { MemberSheets } from './MemberSheets';
 
 const MAX_MEMBER_COUNT_WITHOUT_SEARCH = 9;
 
-export function MemberDirectory({ members }: { members: LocalMember[] }): ReactElement {
+interface MemberDirectoryProps {
+  members: LocalMember[];
+  footer: ReactElement | null;
+}
+
+export function MemberDirectory({ members, footer }: MemberDirectoryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { database } = useWorkspace();
@@ -57,6 +62,7 @@ export function MemberDirectory({ members }: { members: LocalMember[] }): ReactE
         keyExtractor={entry => entry.member.id}
         onRefresh={refresh}
         ListEmptyComponent={<NoMatchView onClear={() => setSearchText('')} />}
+        ListFooterComponent={footer}
         renderItem={({ item: { member, groupSize, isFirst, isLast } }) => (
           <View className={isLast ? 'pb-3' : ''}>
             {isFirst && (

@@ -66,7 +66,6 @@ export function MemberInvitationScreen({
         icon={Mail}
         label={t('members.invite.email')}
         hint={t('members.invite.emailHint')}
-        autoFocus
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
+import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   EmptyView,
@@ -19,9 +20,25 @@ import { useMembers } from '../hooks/useMembers';
 
 export function MembersScreen({ navigation }: MainScreenProps<'Members'>): ReactElement {
   const { t } = useTranslation();
+  const { userId } = useWorkspace();
   const project = useCurrentProject();
   const query = useMembers();
   const isAdmin = project.role === 'admin';
+  const canInvite = isAdmin && !project.archived;
+  const hasOtherMembers = query.data?.some(member => member.userId !== userId) ?? false;
+  const inviteAction = {
+    icon: UserPlus,
+    label: t('members.invite.action'),
+    onPress: () => navigation.navigate('MemberInvitation', { projectId: project.id }),
+  };
+  const emptyView = (
+    <EmptyView
+      icon={Users}
+      title={t('members.empty.title')}
+      hint={t('members.empty.hint')}
+      action={canInvite ? inviteAction : undefined}
+    />
+  );
 
   return (
     <Screen>
@@ -31,26 +48,16 @@ export function MembersScreen({ navigation }: MainScreenProps<'Members'>): React
         <QueryView query={query}>
           {members =>
             members.length > 0 ? (
-              <MemberDirectory members={members} />
+              <MemberDirectory members={members} footer={hasOtherMembers ? null : emptyView} />
             ) : (
-              <EmptyView
-                icon={Users}
-                title={t('members.empty.title')}
-                hint={t('members.empty.hint')}
-              />
+              emptyView
             )
           }
         </QueryView>
       ) : (
         <NotAllowedView hint={t('members.adminOnly')} />
       )}
-      {isAdmin && !project.archived && (
-        <FloatingButton
-          icon={UserPlus}
-          label={t('members.invite.action')}
-          onPress={() => navigation.navigate('MemberInvitation', { projectId: project.id })}
-        />
-      )}
+      {canInvite && hasOtherMembers && <FloatingButton {...inviteAction} />}
     </Screen>
   );
 }

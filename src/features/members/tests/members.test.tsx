@@ -27,6 +27,16 @@ async function inviteSupervisor(email: string) {
 }
 
 describe('inviting', () => {
+  it('tells a lone admin whom to invite', async () => {
+    const fixture = createProjectFixture();
+    fixture.removeMember(fixture.contractor);
+    fixture.removeMember(fixture.supervisor);
+
+    await openMembersScreen(fixture);
+
+    expect(screen.getByText(/Invite the contractor’s inspectors/)).toBeOnTheScreen();
+  });
+
   it('stores the invitation with the chosen role', async () => {
     const fixture = createProjectFixture();
     await openMembersScreen(fixture);

@@ -8,7 +8,7 @@ export const members = {
   invitation: 'Invitation',
   ownName: '{{name}} (you)',
   empty: {
-    title: 'Nobody here yet',
+    title: 'Only you so far',
     hint: 'Invite the contractor’s inspectors and the supervising engineers.',
   },
   invite: {
