@@ -19,7 +19,7 @@ export function CodeInput({ code, error, onChangeText }: CodeInputProps): ReactE
 
   const getBorderClassName = (index: number): string => {
     const isActive = isFocused && index === code.length;
-    const color = isActive ? 'border-blue-solid' : 'border-gray-solid';
+    const color = isActive ? 'border-blue-solid' : 'border-control-border';
     return `${isActive ? 'border-2' : 'border'} ${error ? 'border-red-solid' : color}`;
   };
 

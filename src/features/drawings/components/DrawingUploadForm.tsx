@@ -2,7 +2,7 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import type { AttachedFile } from '../../../shared/domain/models';
 import {
@@ -22,22 +22,13 @@ import { type DrawingUploadOptions, useDrawingUpload } from '../hooks/useDrawing
 import { DrawingFileField } from './DrawingFileField';
 import { DrawingUploadProgress } from './DrawingUploadProgress';
 import { FolderField } from './FolderField';
+import { RevisionFields } from './RevisionFields';
 import { RevisionRow } from './RevisionRow';
-
-const CODE_INPUT_PROPS = {
-  isMonospaced: true,
-  autoCapitalize: 'characters',
-  autoCorrect: false,
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  className: 'flex-1',
-} as const;
 
 export function DrawingUploadForm(options: DrawingUploadOptions): ReactElement {
   const { t } = useTranslation();
   const { drawingId, form, supersededRevision, confirmSheet } = useDrawingUpload(options);
   const { file, revision } = form.values;
-  const revisionInputRef = useRef<TextInput>(null);
   const titleInputRef = useRef<TextInput>(null);
 
   const changeFile = (pickedFile: AttachedFile | null): void => {
@@ -54,21 +45,7 @@ export function DrawingUploadForm(options: DrawingUploadOptions): ReactElement {
           error={getFieldError(form.errors, 'file')}
           onChange={changeFile}
         />
-        <View className="flex-row gap-3">
-          <TextField
-            label={t('drawings.fields.number')}
-            onSubmitEditing={() => revisionInputRef.current?.focus()}
-            {...CODE_INPUT_PROPS}
-            {...bindTextField(form, 'number')}
-          />
-          <TextField
-            ref={revisionInputRef}
-            label={t('drawings.fields.revision')}
-            onSubmitEditing={() => titleInputRef.current?.focus()}
-            {...CODE_INPUT_PROPS}
-            {...bindTextField(form, 'revision')}
-          />
-        </View>
+        <RevisionFields form={form} onSubmitEditing={() => titleInputRef.current?.focus()} />
         {supersededRevision && (
           <Banner
             icon={RotateCcwClock}

@@ -3,7 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Folders from 'lucide-react-native/icons/folders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   ChoiceSheet,
@@ -12,11 +12,11 @@ import {
   Text,
   Touchable,
   useSheet,
+  useWindowLayout,
 } from '../../../shared/ui';
 import { type DrawingFolder, getFolderLabel } from '../domain/drawingRegister';
 
 const MAX_TILE_COUNT = 6;
-const MIN_WINDOW_WIDTH_FOR_ICONS = 350;
 
 interface FolderTileProps {
   icon: IconSource;
@@ -33,17 +33,15 @@ function FolderTile({
   isSelected = false,
   onPress,
 }: FolderTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowLayout();
   return (
-    <View className="w-1/2 p-1">
+    <View className="w-1/2 grow p-1">
       <Touchable
         accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
         className={`grow flex-row items-center gap-2.5 rounded-card border bg-card p-3 ${isSelected ? 'border-blue-solid' : 'border-border'}`}
       >
-        {width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICONS && (
-          <IconTile icon={icon} tone={isSelected ? 'blue' : 'gray'} />
-        )}
+        {!isNarrow && <IconTile icon={icon} tone={isSelected ? 'blue' : 'gray'} />}
         <View className="flex-1">
           <Text variant="rowTitle" color={isSelected ? 'blue' : 'foreground'} numberOfLines={2}>
             {label}

@@ -23,7 +23,7 @@ export function RevisionStatusChip({ drawing }: { drawing: DrawingRevision }): R
 export function RevisionReference({ drawing }: { drawing: DrawingRevision }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Text variant="secondary" className="shrink">
+    <Text variant="secondary" numberOfLines={2} className="shrink">
       <Text variant="mono">{drawing.number}</Text>
       {` · ${t('drawings.revision', { revision: drawing.revision })}`}
     </Text>

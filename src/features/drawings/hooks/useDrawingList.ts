@@ -3,8 +3,9 @@ import { useState } from 'react';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import type { RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
-import { findPullState } from '../../../shared/infrastructure/sync/pullChanges';
+import { getDownloadFraction } from '../../projects';
 import type { DrawingFolder } from '../domain/drawingRegister';
 import {
   listDrawingFolders,
@@ -32,10 +33,11 @@ interface DrawingList {
 
 function readListing(
   database: LocalDatabase,
-  projectId: string,
+  project: RoadProject,
   selectedFolderName: string | null,
   searchText: string,
 ): DrawingListing {
+  const projectId = project.id;
   const folders = listDrawingFolders(database, projectId);
   const isSearching = searchText.trim() !== '';
   const openFolder = folders.find(({ name }) => name === selectedFolderName) ?? folders[0];
@@ -48,17 +50,17 @@ function readListing(
     revisions,
     currentCount: folders.reduce((sum, folder) => sum + folder.currentCount, 0),
     savedCount: folders.reduce((sum, folder) => sum + folder.savedCount, 0),
-    hasCompletedPull: Boolean(findPullState(database, projectId)?.completedAt),
+    hasCompletedPull: getDownloadFraction(database, project) === null,
   };
 }
 
 export function useDrawingList(): DrawingList {
-  const { id: projectId } = useCurrentProject();
+  const project = useCurrentProject();
   const [searchText, setSearchText] = useState('');
   const [selectedFolderName, selectFolder] = useState<string | null>(null);
   const query = useLocalQuery(
-    ['drawingListing', projectId, selectedFolderName, searchText],
-    database => readListing(database, projectId, selectedFolderName, searchText),
+    ['drawingListing', project, selectedFolderName, searchText],
+    database => readListing(database, project, selectedFolderName, searchText),
     { shouldKeepPreviousData: true },
   );
   return { query, searchText, setSearchText, selectFolder };

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +10,8 @@ import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { WorkItem } from '../../../shared/domain/models';
 import {
   CardSegment,
+  ChoiceMark,
   EmptyView,
-  Icon,
   ListCard,
   NoMatchView,
   QueryView,
@@ -44,7 +43,7 @@ function WorkItemChoice({ selectedId, onSelect, ...rowProps }: WorkItemChoicePro
       hasPath={!rowProps.onExpandedChange}
       role="radio"
       aria-checked={isSelected}
-      trailing={isSelected && <Icon icon={Check} color="blue" />}
+      trailing={<ChoiceMark isSelected={isSelected} />}
       onPress={() => onSelect(workItem)}
     />
   );

@@ -74,7 +74,9 @@ export function WorkItemRow({
                 {code}
               </Text>
             )}
-            <Text variant="mono">{formatWorkItemStakes(workItem)}</Text>
+            <Text variant="mono" numberOfLines={2}>
+              {formatWorkItemStakes(workItem)}
+            </Text>
           </View>
           {children}
         </View>
