@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { createApiUser } from '../support/ApiUser';
 import { test } from '../support/fixtures';
+import { openProfile } from '../support/homeNavigation';
 import { addVirtualAuthenticator, signInWithCode } from '../support/passkeys';
 import type { Phone } from '../support/Phone';
 
@@ -24,9 +25,9 @@ test('a passkey signs its user in until it is removed', async ({ openPhone, t })
     await phone.tapButton(t('passkeys.signIn.action'));
   };
 
-  await phone.tapButton(t('common.tabs.profile'));
+  await openProfile(phone);
   await signOutAndUsePasskey();
-  await phone.tapButton(t('common.tabs.profile'));
+  await openProfile(phone);
   await phone.tapText(t('passkeys.title'));
   await phone.expectText(user.email);
 
@@ -46,7 +47,7 @@ test('signing out other devices locks out a lost phone and its passkey', async (
   const user = await signInAndAddPasskey(lostPhone, t);
 
   const newPhone = await openPhone(user.email);
-  await newPhone.tapButton(t('common.tabs.profile'));
+  await openProfile(newPhone);
   await newPhone.tapText(t('profile.otherDevices.action'));
   await newPhone.tapButton(t('profile.otherDevices.action'));
   await newPhone.expectText(t('profile.otherDevices.done'));

@@ -1,5 +1,6 @@
 import { createApiUser } from '../support/ApiUser';
 import { expect, test } from '../support/fixtures';
+import { openProfile } from '../support/homeNavigation';
 import { addVirtualAuthenticator, signInWithCode } from '../support/passkeys';
 
 test('passkeys and other devices', async ({ openPhone, captureScreen, t }) => {
@@ -11,7 +12,7 @@ test('passkeys and other devices', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, 'passkeys--offer');
   await phone.tapButton(t('passkeys.offer.decline'));
 
-  await phone.tapButton(t('common.tabs.profile'));
+  await openProfile(phone);
   await phone.setOffline(true);
   await phone.tapText(t('passkeys.title'));
   await phone.expectText(t('errors.network'));

@@ -22,7 +22,7 @@ describe('acceptance check 1: new administrator', () => {
   it('lists the created project with the role Admin', async () => {
     await createTestRoad();
 
-    await pressButton('Test Road, switch project');
+    await pressButton(/switch project$/);
 
     expect(screen.getByRole('button', { name: /Test Road/ })).toHaveTextContent(
       /Admin.*Nothing waiting for you/,

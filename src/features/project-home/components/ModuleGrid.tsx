@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CountBadge, IconTile, Section, Text, Touchable } from '../../../shared/ui';
+import {
+  CountBadge,
+  formatBadgeCount,
+  IconTile,
+  Section,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../../shared/ui';
 import { countModuleItems, type ModuleKey, type TodoItem } from '../domain/todoItems';
 import { useModuleLink } from '../hooks/useModuleLink';
 import { MODULE_STYLES } from './moduleStyles';
 
 const MODULES = Object.keys(MODULE_STYLES) as ModuleKey[];
 const CORE_MODULE_COUNT = 3;
-const MIN_WIDTH_FOR_FOUR_COLUMNS = 350;
 
 interface ModuleTileProps {
   module: ModuleKey;
@@ -29,27 +36,27 @@ function ModuleTile({
   const count = countModuleItems(todoItems, module);
   return (
     <Touchable
-      aria-label={t('home.modules.label', { name: label, count })}
+      aria-label={t('home.modules.label', { name: label, badgeText: formatBadgeCount(count) })}
       onPress={onPress}
-      className={`gap-1.5 ${className}`}
+      // Reversed, so that the name precedes the badge in reading order.
+      className={`flex-col-reverse justify-end gap-1.5 ${className}`}
     >
-      <View>
-        <IconTile {...MODULE_STYLES[module]} />
-        <View className="absolute -right-2.5 -top-2">
-          <CountBadge count={count} />
-        </View>
-      </View>
       <Text variant={isCore ? 'captionStrong' : 'caption'} className={isCore ? '' : 'text-center'}>
         {label}
       </Text>
+      <View>
+        <IconTile {...MODULE_STYLES[module]} />
+        <View className="absolute -top-2 left-7 w-14 items-start">
+          <CountBadge count={count} />
+        </View>
+      </View>
     </Touchable>
   );
 }
 
 export function ModuleGrid({ todoItems }: { todoItems: TodoItem[] }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const columnClassName = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? 'w-1/4' : 'w-1/3';
+  const columnClassName = useWindowLayout().isNarrow ? 'w-1/3' : 'w-1/4';
   return (
     <Section title={t('home.modules.section')}>
       <View className="flex-row gap-2">

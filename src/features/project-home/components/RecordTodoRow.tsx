@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { preventLineBreaks } from '../../../shared/domain/preventLineBreaks';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { joinParts } from '../../../shared/domain/joinParts';
+import { preventLineBreaks } from '../../../shared/domain/preventLineBreaks';
 import { formatStake } from '../../../shared/domain/stakes';
 import {
   formatElapsedTime,
@@ -12,15 +13,8 @@ import {
   formatRelativeDay,
 } from '../../../shared/i18n/dateFormats';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
-import { Icon, Text } from '../../../shared/ui';
-import {
-  findRecordSummary,
-  isOverdue,
-  OVERDUE_STYLE,
-  OverdueChip,
-  RecordRow,
-  useIsRecordRowNarrow,
-} from '../../records';
+import { Icon, Text, useWindowLayout } from '../../../shared/ui';
+import { findRecordSummary, isOverdue, OVERDUE_STYLE, OverdueChip, RecordRow } from '../../records';
 import type { RecordTodo } from '../domain/todoItems';
 
 function describeTask(
@@ -40,41 +34,40 @@ function describeTask(
     return t('supervision.due', { day: formatRelativeDay(record.dueAt, nowMs) });
   const duration = formatElapsedTime(record.statusChangedAt, nowMs);
   const waitingText = preventLineBreaks(t('home.todo.waiting', { duration }));
-  return `${t(`home.todo.actions.${item.group}`)} · ${waitingText}`;
+  return joinParts(t(`home.todo.actions.${item.group}`), waitingText);
 }
 
 /** Reads its own record, so that a long to-do list loads only the rows on screen. */
 export function RecordTodoRow({ item, nowMs }: { item: RecordTodo; nowMs: number }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsRecordRowNarrow();
+  const { isNarrow } = useWindowLayout();
   const { data: record } = useLocalQuery(['todoRecord', item.id], database =>
     findRecordSummary(database, item.id),
   );
   if (!record) return <View className="h-16" />;
   const task = describeTask(item, record, nowMs, t);
-  if (isNarrow && isOverdue(record, nowMs)) {
-    const subtitle = (
-      <>
-        <Text variant="secondary" color={OVERDUE_STYLE.tone} className="font-semibold">
-          {`${t('records.overdue')}\n`}
-        </Text>
-        {task}
-      </>
+
+  if (!isOverdue(record, nowMs)) {
+    const stake = (
+      <Text variant="mono" numberOfLines={1} ellipsizeMode="head" className="max-w-[30%]">
+        {formatStake(record.fromMeters, record.alignment)}
+      </Text>
     );
-    const icon = <Icon icon={OVERDUE_STYLE.icon} size={18} color={OVERDUE_STYLE.tone} />;
-    return <RecordRow record={record} subtitle={subtitle} trailing={icon} />;
+    return <RecordRow record={record} subtitle={task} trailing={isNarrow ? undefined : stake} />;
   }
+  if (!isNarrow) return <RecordRow record={record} subtitle={task} trailing={<OverdueChip />} />;
   return (
     <RecordRow
       record={record}
-      subtitle={task}
-      trailing={
-        isOverdue(record, nowMs) ? (
-          <OverdueChip />
-        ) : (
-          <Text variant="mono">{formatStake(record.fromMeters, record.alignment)}</Text>
-        )
+      subtitle={
+        <>
+          <Text variant="secondary" color={OVERDUE_STYLE.tone} className="font-semibold">
+            {`${t('records.overdue')}\n`}
+          </Text>
+          {task}
+        </>
       }
+      trailing={<Icon icon={OVERDUE_STYLE.icon} size={18} color={OVERDUE_STYLE.tone} />}
     />
   );
 }

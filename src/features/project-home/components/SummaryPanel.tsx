@@ -8,23 +8,24 @@ import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useNow } from '../../../shared/application/useNow';
 import type { MainStackParams } from '../../../shared/navigation/routes';
 import { ProgressTrack, Text, Touchable } from '../../../shared/ui';
+import { getDownloadFraction } from '../../projects';
 import { ProjectStrip } from '../../stake-map';
-import { getDownloadFraction } from '../infrastructure/downloadProgress';
 import { getSummaryFigures } from '../infrastructure/summaryQueries';
 
 interface FigureButtonProps {
   figure: MainStackParams['SummaryRecords']['figure'];
   value: string | number | null | undefined;
+  className?: string;
 }
 
-function FigureButton({ figure, value }: FigureButtonProps): ReactElement {
+function FigureButton({ figure, value, className = '' }: FigureButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const projectId = useCurrentProject().id;
   return (
     <Touchable
       onPress={() => navigation.navigate('SummaryRecords', { projectId, figure })}
-      className="min-w-touch shrink"
+      className={`min-w-touch grow ${className}`}
     >
       <Text variant="title" color="on-primary">
         {value ?? t('home.summary.noValue')}
@@ -40,6 +41,7 @@ export function SummaryPanel(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const project = useCurrentProject();
+  const { startStake, endStake } = project;
   const nowMs = useNow();
   const { data: downloadFraction } = useLocalQuery(['downloadFraction', project], database =>
     getDownloadFraction(database, project),
@@ -55,11 +57,12 @@ export function SummaryPanel(): ReactElement {
 
   return (
     <View className="gap-3 rounded-card bg-summary px-4 py-3.5">
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         <FigureButton figure="approved" value={figures?.approvedCount} />
         <FigureButton figure="overdue" value={figures?.overdueCount} />
         <FigureButton
           figure="passedFirstTime"
+          className="basis-24"
           value={typeof percentage === 'number' ? `${percentage}%` : null}
         />
       </View>
@@ -73,7 +76,7 @@ export function SummaryPanel(): ReactElement {
       )}
       {isDownloaded && (
         <Touchable
-          aria-label={t('home.summary.openRoute')}
+          aria-label={t('home.summary.openRoute', { startStake, endStake })}
           onPress={() =>
             navigation.navigate('ProjectTabs', { projectId: project.id, screen: 'Route' })
           }

@@ -4,17 +4,25 @@ import { View } from 'react-native';
 
 import { useNow } from '../../../shared/application/useNow';
 import { useRefresh } from '../../../shared/application/useRefresh';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { CardSegment, EmptyView, ScreenList, ScreenScrollView, Section } from '../../../shared/ui';
+import type { TodoItem } from '../domain/todoItems';
 import { useEmptyTodoNotice } from '../hooks/useEmptyTodoNotice';
 import type { TodoData } from '../hooks/useTodoQuery';
 import { SetupChecklist } from './SetupChecklist';
 import { TodoRow } from './TodoRow';
 
-export function TodoList({ items, setupSteps, isDownloading }: TodoData): ReactElement {
+export function TodoList({ todo }: { todo: TodoData }): ReactElement {
   const { t } = useTranslation();
-  const emptyNotice = useEmptyTodoNotice(isDownloading);
+  const emptyNotice = useEmptyTodoNotice(todo);
   const refresh = useRefresh();
   const nowMs = useNow();
+  const { items, setupSteps } = todo;
+  const getGroupTitle = (group: TodoItem['group']): string =>
+    joinParts(
+      t(`home.todo.groups.${group}`),
+      String(items.filter(item => item.group === group).length),
+    );
 
   if (items.length === 0) {
     return (
@@ -39,11 +47,7 @@ export function TodoList({ items, setupSteps, isDownloading }: TodoData): ReactE
         const isLast = items[index + 1]?.group !== item.group;
         return (
           <View className={isLast ? 'pb-3' : ''}>
-            {isFirst && (
-              <Section
-                title={`${t(`home.todo.groups.${item.group}`)} · ${items.filter(({ group }) => group === item.group).length}`}
-              />
-            )}
+            {isFirst && <Section title={getGroupTitle(item.group)} />}
             <CardSegment isFirst={isFirst} isLast={isLast}>
               <TodoRow item={item} nowMs={nowMs} />
             </CardSegment>

@@ -11,12 +11,13 @@ import { TodoRow } from './TodoRow';
 
 const PREVIEW_ITEM_COUNT = 3;
 
-export function TodoPreview({ items, isDownloading }: Omit<TodoData, 'setupSteps'>): ReactElement {
+export function TodoPreview({ todo }: { todo: TodoData }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const projectId = useCurrentProject().id;
-  const { icon, tone, title, hint } = useEmptyTodoNotice(isDownloading);
+  const { icon, tone, title, hint } = useEmptyTodoNotice(todo);
   const nowMs = useNow();
+  const { items } = todo;
   const seeAllAction = {
     label: t('home.todo.seeAll', { count: items.length }),
     onPress: () => navigation.navigate('ProjectTabs', { projectId, screen: 'Todo' }),

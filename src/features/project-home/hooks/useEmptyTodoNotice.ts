@@ -1,9 +1,11 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import type { IconSource, Tone } from '../../../shared/ui';
+import type { TodoData } from './useTodoQuery';
 
 interface EmptyTodoNotice {
   icon: IconSource;
@@ -13,15 +15,23 @@ interface EmptyTodoNotice {
 }
 
 /** Says that nothing waits only once the phone has the whole project. */
-export function useEmptyTodoNotice(isDownloading: boolean): EmptyTodoNotice {
+export function useEmptyTodoNotice({ hasWorkItems, isDownloading }: TodoData): EmptyTodoNotice {
   const { t } = useTranslation();
-  const { role } = useCurrentProject();
+  const { archived, role } = useCurrentProject();
   if (isDownloading) {
     return {
       icon: CloudDownload,
       tone: 'gray',
       title: t('home.todo.downloadingTitle'),
       hint: t('home.todo.downloadingHint'),
+    };
+  }
+  if (!hasWorkItems && !archived) {
+    return {
+      icon: Hourglass,
+      tone: 'gray',
+      title: t('home.todo.setupTitle'),
+      hint: t('home.todo.setupHint'),
     };
   }
   return {

@@ -5,8 +5,7 @@ import { useNow } from '../../../shared/application/useNow';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { RoadProject } from '../../../shared/domain/models';
 import type { WithOutboxState } from '../../../shared/infrastructure/outbox/applyQueuedWrites';
-import { listProjects } from '../../projects';
-import { getDownloadFraction } from '../infrastructure/downloadProgress';
+import { getDownloadFraction, listProjects } from '../../projects';
 import { listTodoItems } from '../infrastructure/todoQueries';
 
 export interface ProjectEntry {

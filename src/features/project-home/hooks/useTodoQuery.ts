@@ -5,9 +5,9 @@ import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useNow } from '../../../shared/application/useNow';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { getDownloadFraction } from '../../projects';
 import type { TodoItem } from '../domain/todoItems';
-import { getDownloadFraction } from '../infrastructure/downloadProgress';
-import { listSetupSteps, type SetupStep } from '../infrastructure/setupQueries';
+import { hasWorkItems, listSetupSteps, type SetupStep } from '../infrastructure/setupQueries';
 import { listTodoItems } from '../infrastructure/todoQueries';
 
 export interface TodoData {
@@ -15,6 +15,7 @@ export interface TodoData {
   setupSteps: SetupStep[];
   /** True until the first sync ends, before which `items` may be incomplete. */
   isDownloading: boolean;
+  hasWorkItems: boolean;
 }
 
 export function useTodoQuery(): UseQueryResult<TodoData> {
@@ -24,11 +25,16 @@ export function useTodoQuery(): UseQueryResult<TodoData> {
   const nowMs = dayjs(useNow()).startOf('minute').valueOf();
   return useLocalQuery(
     ['todo', project, nowMs],
-    database => ({
-      items: listTodoItems(database, project, userId, nowMs),
-      setupSteps: listSetupSteps(database, project),
-      isDownloading: getDownloadFraction(database, project) !== null,
-    }),
+    database => {
+      const isDownloading = getDownloadFraction(database, project) !== null;
+      return {
+        isDownloading,
+        items: listTodoItems(database, project, userId, nowMs),
+        // Part of a download would show finished steps as still to do.
+        setupSteps: isDownloading ? [] : listSetupSteps(database, project),
+        hasWorkItems: hasWorkItems(database, project.id),
+      };
+    },
     { shouldKeepPreviousData: true },
   );
 }

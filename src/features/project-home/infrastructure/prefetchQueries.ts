@@ -47,7 +47,7 @@ export function listPrefetchPhotoIds(database: LocalDatabase, userId: string): s
   const projects = listProjects(database).filter(project => !project.archived);
   const recordIds = [
     ...projects.flatMap(project =>
-      listAwaitingRecords(database, project, userId).slice(0, MAX_RECORD_COUNT_PER_KIND),
+      listAwaitingRecords(database, project, userId, MAX_RECORD_COUNT_PER_KIND),
     ),
     ...projects.flatMap(project => listLatestSamples(database, project.id)),
   ].map(record => record.id);

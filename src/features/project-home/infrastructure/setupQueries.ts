@@ -35,6 +35,10 @@ function hasResource(
   );
 }
 
+export function hasWorkItems(database: LocalDatabase, projectId: string): boolean {
+  return hasResource(database, projectId, 'workItem');
+}
+
 /** Returns the admin's set-up checklist, or no steps once all are done and for other roles. */
 export function listSetupSteps(database: LocalDatabase, project: RoadProject): SetupStep[] {
   if (project.role !== 'admin' || project.archived) return [];
@@ -42,7 +46,7 @@ export function listSetupSteps(database: LocalDatabase, project: RoadProject): S
   const members = listMembers(database, project.id).filter(member => member.status !== 'removed');
   const hasRole = (role: Role): boolean => members.some(member => member.role === role);
   const steps: SetupStep[] = [
-    { key: 'workItems', isDone: hasResource(database, project.id, 'workItem') },
+    { key: 'workItems', isDone: hasWorkItems(database, project.id) },
     { key: 'workProcesses', isDone: hasResource(database, project.id, 'workProcess') },
     { key: 'members', isDone: hasRole('contractor') && hasRole('supervisor') },
     { key: 'drawings', isDone: hasResource(database, project.id, 'drawing') },

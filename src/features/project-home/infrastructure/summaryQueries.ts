@@ -3,6 +3,7 @@ import { and, count, desc, eq, gt, inArray, lt, type SQL } from 'drizzle-orm';
 import { CONTRACTOR_TYPES } from '../../../shared/domain/recordFields';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
+  approvalCountTable,
   type RecordSummary,
   recordSummaryTable,
 } from '../../../shared/infrastructure/database/schema';
@@ -48,7 +49,7 @@ function createOutcomeCondition(
   );
 }
 
-/** Returns the size of every selection. Each record is counted once, although selections overlap. */
+/** Returns the size of every selection. Sync counts the approvals, which are nearly every record. */
 export function countSelections(
   database: LocalDatabase,
   projectId: string,
@@ -60,18 +61,19 @@ export function countSelections(
       .from(recordSummaryTable)
       .where(createOutcomeCondition(projectId, outcome, nowMs))
       .get()?.rowCount ?? 0;
-  const outcomes = [...new Set(Object.values(OUTCOMES_BY_SELECTION).flat())];
-  const countsByOutcome = new Map(outcomes.map(outcome => [outcome, countOutcome(outcome)]));
-  const sumCounts = (selection: RecordSelection): number =>
-    OUTCOMES_BY_SELECTION[selection].reduce(
-      (total, outcome) => total + (countsByOutcome.get(outcome) ?? 0),
-      0,
-    );
+  const { approvedCount = 0, firstTimeCount = 0 } =
+    database
+      .select()
+      .from(approvalCountTable)
+      .where(eq(approvalCountTable.projectId, projectId))
+      .get() ?? {};
+  const unapprovedCount =
+    countOutcome('resubmitted') + countOutcome('returned') + countOutcome('rejected');
   return {
-    approved: sumCounts('approved'),
-    overdue: sumCounts('overdue'),
-    passedFirstTime: sumCounts('passedFirstTime'),
-    notPassedFirstTime: sumCounts('notPassedFirstTime'),
+    approved: approvedCount,
+    overdue: countOutcome('overdue'),
+    passedFirstTime: firstTimeCount,
+    notPassedFirstTime: approvedCount - firstTimeCount + unapprovedCount,
   };
 }
 

@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement {
       <HomeHeader />
       <SyncBanner />
       <QueryView query={query}>
-        {({ items, setupSteps, isDownloading }) => (
+        {todo => (
           <ScreenScrollView onRefresh={refresh}>
             {archived && (
               <Banner
@@ -34,9 +34,9 @@ export function HomeScreen(): ReactElement {
               />
             )}
             <SummaryPanel />
-            {setupSteps.length > 0 && <SetupChecklist steps={setupSteps} />}
-            {role !== 'admin' && <TodoPreview items={items} isDownloading={isDownloading} />}
-            <ModuleGrid todoItems={items} />
+            {todo.setupSteps.length > 0 && <SetupChecklist steps={todo.setupSteps} />}
+            {role !== 'admin' && <TodoPreview todo={todo} />}
+            <ModuleGrid todoItems={todo.items} />
             <ProjectLinks />
           </ScreenScrollView>
         )}

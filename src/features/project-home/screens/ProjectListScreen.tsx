@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRefresh } from '../../../shared/application/useRefresh';
 import { useSyncStatus } from '../../../shared/application/useSyncStatus';
+import { getInitials } from '../../../shared/domain/names';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   Avatar,
@@ -48,7 +49,7 @@ export function ProjectListScreen({ navigation }: MainScreenProps<'ProjectList'>
         }
       >
         <Touchable
-          aria-label={t('common.tabs.profile')}
+          aria-label={t('home.projectList.openProfile', { initials: getInitials(displayName) })}
           onPress={() => navigation.navigate('Profile')}
           className="mr-1.5 h-touch w-touch items-center justify-center"
         >

@@ -19,7 +19,7 @@ export function TodoScreen(): ReactElement {
         subtitle={count > 0 ? t('home.projectList.waiting', { count }) : project.name}
       />
       <SyncBanner />
-      <QueryView query={query}>{data => <TodoList {...data} />}</QueryView>
+      <QueryView query={query}>{todo => <TodoList todo={todo} />}</QueryView>
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ describe('the project list', () => {
     await renderApp(createPhone(server, user));
 
     expect(
-      screen.getByText('Ask your project’s admin to invite wang.fang@example.com.'),
+      screen.getByText('Ask your project’s admin to invite wang.fang@example.com'),
     ).toBeOnTheScreen();
   });
 
@@ -88,6 +88,27 @@ describe('Home', () => {
     await renderApp(phone, 'ProjectTabs', { projectId });
 
     expect(screen.getByText('The project hasn’t finished downloading.')).toBeOnTheScreen();
+  });
+
+  it('tells a contractor that records wait for the work items', async () => {
+    const { server, admin, contractor, projectId, unit, workItem } = createProjectFixture();
+    server.callOperation(admin, 'deleteWorkItem', { id: workItem.id });
+    server.callOperation(admin, 'deleteWorkItem', { id: unit.id });
+
+    await renderApp(createPhone(server, contractor), 'ProjectTabs', { projectId });
+
+    expect(screen.getByText('The project is being set up')).toBeOnTheScreen();
+  });
+
+  it('shows no set-up checklist before the project has downloaded', async () => {
+    const { server, admin, projectId } = createProjectFixture();
+    const phone = createPhone(server, admin);
+    phone.network.respondWithError(/changes/, 'internal_error', Infinity);
+
+    await renderApp(phone, 'ProjectTabs', { projectId });
+
+    expect(screen.getByText('Modules')).toBeOnTheScreen();
+    expect(screen.queryByText('Set up the project')).toBeNull();
   });
 
   it("shows an admin the set-up's progress", async () => {

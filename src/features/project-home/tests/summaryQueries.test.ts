@@ -1,17 +1,26 @@
-import { createPhone, createProjectFixture, DAY_MS, openTestWorkspace } from '../../../../test';
+import {
+  createActionRequest,
+  createPhone,
+  createProjectFixture,
+  DAY_MS,
+  openTestWorkspace,
+  type ProjectFixture,
+} from '../../../../test';
+import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
 import { getSummaryFigures, listSelectedRecords } from '../infrastructure/summaryQueries';
 
-let fixture: ReturnType<typeof createProjectFixture>;
+let fixture: ProjectFixture;
 
 beforeEach(() => {
   fixture = createProjectFixture();
 });
 
-async function readFigures() {
-  const { database, serverClock } = await openTestWorkspace(
-    createPhone(fixture.server, fixture.admin),
-  );
+function getFigures({ database, serverClock }: Workspace) {
   return getSummaryFigures(database, fixture.projectId, serverClock.getTimeMs());
+}
+
+async function readFigures() {
+  return getFigures(await openTestWorkspace(createPhone(fixture.server, fixture.admin)));
 }
 
 it("counts approved submissions and not the supervisor's final records", async () => {
@@ -20,6 +29,26 @@ it("counts approved submissions and not the supervisor's final records", async (
   fixture.addRecord('patrol');
 
   expect((await readFigures()).approvedCount).toBe(1);
+});
+
+it('counts an approval once although both the push and the pull store it', async () => {
+  const record = fixture.addRecord('firstPiece');
+  const workspace = await openTestWorkspace(createPhone(fixture.server, fixture.supervisor));
+
+  workspace.enqueueWrite(createActionRequest(record, 'approve'));
+  await workspace.syncEngine.syncNow();
+
+  expect(getFigures(workspace).approvedCount).toBe(1);
+});
+
+it('counts an approval once after a role change downloads the project again', async () => {
+  fixture.addRecord('firstPiece', { status: 'approved' });
+  const workspace = await openTestWorkspace(createPhone(fixture.server, fixture.contractor));
+
+  fixture.changeRole(fixture.contractor, 'supervisor');
+  await workspace.syncEngine.syncNow();
+
+  expect(getFigures(workspace).approvedCount).toBe(1);
 });
 
 it('counts only unanswered instructions past their due date as overdue', async () => {

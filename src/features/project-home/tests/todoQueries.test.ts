@@ -5,12 +5,14 @@ import {
   DAY_MS,
   HOUR_MS,
   openTestWorkspace,
+  type ProjectFixture,
 } from '../../../../test';
+import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
 import { findProject } from '../../projects';
 import { countModuleItems } from '../domain/todoItems';
 import { listTodoItems } from '../infrastructure/todoQueries';
 
-let fixture: ReturnType<typeof createProjectFixture>;
+let fixture: ProjectFixture;
 
 beforeEach(() => {
   fixture = createProjectFixture();
@@ -20,11 +22,7 @@ function openWorkspaceAs(user: typeof fixture.admin) {
   return openTestWorkspace(createPhone(fixture.server, user));
 }
 
-function readTodoItems({
-  database,
-  userId,
-  serverClock,
-}: Awaited<ReturnType<typeof openTestWorkspace>>) {
+function readTodoItems({ database, userId, serverClock }: Workspace) {
   return listTodoItems(
     database,
     findProject(database, fixture.projectId)!,
