@@ -38,6 +38,11 @@ function useNextStepAction({
         label: t('stakeMap.page.next.draft'),
         onPress: () => navigate('RecordEditor', { projectId, recordId: nextStep.recordId }),
       };
+    case 'awaitFirstPiece':
+      return {
+        label: t('stakeMap.page.next.awaitFirstPiece'),
+        onPress: () => openRecord(nextStep.recordId),
+      };
     case 'create':
       return {
         label: t(`records.types.${nextStep.type}.newTitle`),

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { RoadProject } from '../../../shared/domain/models';
-import { Text } from '../../../shared/ui';
 import { getMainLine } from '../domain/routeLines';
 import { useLineSegments } from '../hooks/useLineSegments';
+import { EndStakes } from './EndStakes';
 import { Strip } from './Strip';
 
 interface ProjectStripProps {
@@ -15,8 +15,8 @@ interface ProjectStripProps {
 
 /** The whole main line as one small strip. */
 export function ProjectStrip({ project, isOnSummary = false }: ProjectStripProps): ReactElement {
-  const segments = useLineSegments(getMainLine(project));
-  const color = isOnSummary ? 'on-summary-muted' : 'muted-foreground';
+  const line = getMainLine(project);
+  const segments = useLineSegments(line);
   return (
     <View className="gap-1">
       <Strip
@@ -24,14 +24,7 @@ export function ProjectStrip({ project, isOnSummary = false }: ProjectStripProps
         notStartedColor={isOnSummary ? 'summary-track' : undefined}
         className="h-3"
       />
-      <View className="flex-row justify-between">
-        <Text variant="mono" color={color}>
-          {project.startStake}
-        </Text>
-        <Text variant="mono" color={color}>
-          {project.endStake}
-        </Text>
-      </View>
+      <EndStakes line={line} color={isOnSummary ? 'on-summary-muted' : undefined} />
     </View>
   );
 }

@@ -2,14 +2,16 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Text, TextButton, usePalette } from '../../../shared/ui';
+import { Card, TextButton } from '../../../shared/ui';
 import { getDraggedCursor, type RouteCursor } from '../domain/routeCursor';
 import { type RouteLine, type RouteUnit, selectNearestUnits } from '../domain/routeLines';
-import { getFraction, STRIP_STATES } from '../domain/stripSegments';
-import { CursorRuler } from './CursorRuler';
+import { getFraction } from '../domain/stripSegments';
+import { CursorFractionContext } from './CursorMark';
+import { CursorSlider } from './CursorSlider';
 import type { DragHandlers } from './DragArea';
+import { EndStakes } from './EndStakes';
 import { OverviewLane } from './OverviewLane';
-import { STATE_COLORS } from './Strip';
+import { RouteLegend } from './RouteLegend';
 import { UnitLane } from './UnitLane';
 
 /** More units than this collapse to an overview and the few that are nearest to the cursor. */
@@ -21,26 +23,6 @@ interface RouteChartProps {
   units: RouteUnit[];
   cursor: RouteCursor;
   onCursorChange: (cursor: RouteCursor) => void;
-}
-
-function Legend(): ReactElement {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  return (
-    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
-      {STRIP_STATES.filter(state => state !== 'notStarted').map(state => (
-        <View key={state} className="flex-row items-center gap-1">
-          <View
-            className="h-2 w-2 rounded-sm"
-            style={{ backgroundColor: palette[STATE_COLORS[state]] }}
-          />
-          <Text variant="caption" color="muted-foreground">
-            {t(`stakeMap.states.${state}`)}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
 }
 
 export function RouteChart({ line, units, cursor, onCursorChange }: RouteChartProps): ReactElement {
@@ -66,20 +48,22 @@ export function RouteChart({ line, units, cursor, onCursorChange }: RouteChartPr
   );
 
   return (
-    <Card className="gap-1.5">
-      <View className="-mt-2">
-        {/* Drawn first, so that it covers no name and no point structure. */}
-        <View
-          className="pointer-events-none absolute bottom-1.5 top-8 -ml-px w-0.5 rounded-full bg-foreground"
-          style={{ left: `${getFraction(meters, line) * 100}%` }}
-        />
-        <CursorRuler line={line} meters={meters} {...dragHandlers} />
-        {canCollapse && <OverviewLane line={line} {...dragHandlers} />}
-        {visibleUnits.map(({ id, name }) => (
-          <UnitLane key={id} line={line} unitId={id} name={name} {...dragHandlers} />
-        ))}
-      </View>
-      <Legend />
+    <Card className="gap-2">
+      <CursorFractionContext value={getFraction(meters, line)}>
+        <View className="-mr-4 -mt-2.5">
+          <View className="mr-touch">
+            <CursorSlider line={line} meters={meters} {...dragHandlers} />
+          </View>
+          {canCollapse && <OverviewLane line={line} {...dragHandlers} />}
+          {visibleUnits.map(({ id, name }) => (
+            <UnitLane key={id} line={line} unitId={id} name={name} {...dragHandlers} />
+          ))}
+          <View className="mr-touch">
+            <EndStakes line={line} />
+          </View>
+        </View>
+      </CursorFractionContext>
+      <RouteLegend />
       {canCollapse && (
         <TextButton
           label={

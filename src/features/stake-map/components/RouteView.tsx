@@ -53,6 +53,7 @@ export function RouteView({ layout }: { layout: RouteLayout }): ReactElement {
   const { lines, line, units, cursor, contents, selectLine, setCursor } = useRoutePosition(layout);
   const kilometers = getLengthKilometers({ stakeFrom: startStake, stakeTo: endStake });
   const { meters, workItemId } = getRecordLocation(cursor, contents?.workItems ?? []);
+  const canAddRecords = role !== 'admin' && !archived;
 
   return (
     <>
@@ -66,12 +67,12 @@ export function RouteView({ layout }: { layout: RouteLayout }): ReactElement {
         </View>
       </ScreenHeader>
       <SyncBanner />
-      {lines.length > 1 && <LinePills lines={lines} line={line} selectLine={selectLine} />}
-      <ScreenScrollView onRefresh={refresh} hasFloatingButton>
+      {layout.ramps.length > 0 && <LinePills lines={lines} line={line} selectLine={selectLine} />}
+      <ScreenScrollView onRefresh={refresh} hasFloatingButton={canAddRecords}>
         <RouteChart line={line} units={units} cursor={cursor} onCursorChange={setCursor} />
         {contents && <StakeContentsView line={line} cursor={cursor} contents={contents} />}
       </ScreenScrollView>
-      {role !== 'admin' && !archived && (
+      {canAddRecords && (
         <FloatingButton label={t('stakeMap.stake.newRecord')} onPress={menu.open} />
       )}
       <NewRecordMenu

@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import Milestone from 'lucide-react-native/icons/milestone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../../shared/application/useNow';
-import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
 import { IconTile, ListCard, ListRow, PagedListCard, Section } from '../../../shared/ui';
 import { RecordSummaryRow } from '../../records';
 import type { RouteCursor } from '../domain/routeCursor';
 import { formatLineStake, type RouteLine } from '../domain/routeLines';
 import type { StakeContents } from '../infrastructure/stakeQueries';
+import { SettledRecords } from './SettledRecords';
 import { WorkItemProgressRow } from './WorkItemProgressRow';
 
 interface StakeContentsViewProps {
@@ -25,30 +24,23 @@ export function StakeContentsView({
   contents,
 }: StakeContentsViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const nowMs = useNow();
-  const { openRecords, settledRecords, workItems } = contents;
+  const { openRecords, workItems } = contents;
   const stake = formatLineStake(line, cursor.meters);
-  const renderRecord = (record: RecordSummary): ReactElement => (
-    <RecordSummaryRow key={record.id} record={record} nowMs={nowMs} />
-  );
-  const openSearch = (): void =>
-    navigation.navigate('Search', { projectId: line.projectId, searchText: stake });
+  const isExact = cursor.fromMeters === cursor.toMeters;
   return (
     <>
       {openRecords.length > 0 && (
         <Section title={t('stakeMap.stake.open', { count: openRecords.length })}>
-          <PagedListCard items={openRecords} renderItem={renderRecord} />
+          <PagedListCard
+            items={openRecords}
+            renderItem={record => (
+              <RecordSummaryRow key={record.id} record={record} nowMs={nowMs} />
+            )}
+          />
         </Section>
       )}
-      <Section
-        title={t(
-          cursor.fromMeters === cursor.toMeters ? 'stakeMap.stake.at' : 'stakeMap.stake.near',
-          {
-            stake,
-          },
-        )}
-      >
+      <Section title={t(isExact ? 'stakeMap.stake.at' : 'stakeMap.stake.near', { stake })}>
         {workItems.length > 0 ? (
           <PagedListCard
             items={workItems}
@@ -66,14 +58,7 @@ export function StakeContentsView({
           </ListCard>
         )}
       </Section>
-      {settledRecords.length > 0 && (
-        <Section
-          title={t('stakeMap.stake.settled')}
-          action={{ label: t('stakeMap.stake.seeAll'), onPress: openSearch }}
-        >
-          <ListCard>{settledRecords.map(renderRecord)}</ListCard>
-        </Section>
-      )}
+      <SettledRecords key={stake} line={line} range={cursor} nowMs={nowMs} />
     </>
   );
 }

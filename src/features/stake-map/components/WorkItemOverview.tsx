@@ -28,6 +28,13 @@ export function WorkItemOverview({ page }: { page: WorkItemPage }): ReactElement
   const refresh = useRefresh();
   const nowMs = useNow();
   const { ancestors, approvedCount, children, nextStep, steps, workItem } = page;
+  const stepsCard = (
+    <Card>
+      {steps.map(step => (
+        <WorkItemStepRow key={step.type} page={page} step={step} nowMs={nowMs} />
+      ))}
+    </Card>
+  );
   return (
     <>
       <ScreenScrollView onRefresh={refresh}>
@@ -39,18 +46,26 @@ export function WorkItemOverview({ page }: { page: WorkItemPage }): ReactElement
             message={t('stakeMap.page.archived.message')}
           />
         )}
-        <Card>
-          {steps.map(step => (
-            <WorkItemStepRow key={step.type} page={page} step={step} nowMs={nowMs} />
-          ))}
-        </Card>
+        {children.length === 0 ? (
+          stepsCard
+        ) : (
+          <>
+            <Section title={t('stakeMap.page.parts', { count: children.length })}>
+              <PagedListCard
+                items={children}
+                renderItem={child => <WorkItemProgressRow key={child.id} workItem={child} />}
+              />
+            </Section>
+            <Section title={t('stakeMap.page.allParts')}>{stepsCard}</Section>
+          </>
+        )}
         <SupervisionCounts page={page} />
         {approvedCount > 0 && (
           <ListCard>
             <ListRow
               leading={<IconTile icon={FolderCheck} tone="green" />}
               title={t('stakeMap.page.document')}
-              subtitle={t('stakeMap.page.documentHint', { count: approvedCount })}
+              subtitle={t('stakeMap.approvedRecordCount', { count: approvedCount })}
               onPress={() =>
                 navigation.navigate('QcDocument', {
                   projectId: workItem.projectId,
@@ -59,14 +74,6 @@ export function WorkItemOverview({ page }: { page: WorkItemPage }): ReactElement
               }
             />
           </ListCard>
-        )}
-        {children.length > 0 && (
-          <Section title={t('stakeMap.page.parts', { count: children.length })}>
-            <PagedListCard
-              items={children}
-              renderItem={child => <WorkItemProgressRow key={child.id} workItem={child} />}
-            />
-          </Section>
         )}
         {ancestors.length > 0 && (
           <Section title={t('stakeMap.page.partOf')}>

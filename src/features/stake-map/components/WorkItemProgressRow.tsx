@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,15 +8,22 @@ import type { WorkItem } from '../../../shared/domain/models';
 import { IconTile, ListRow } from '../../../shared/ui';
 import { RECORD_STATUS_STYLES } from '../../records';
 import { getWorkItemPaths } from '../../work-items';
-import { getWorkItemProgress, type WorkItemProgress } from '../domain/workItemProgress';
+import {
+  countApprovedRecords,
+  getWorkItemProgress,
+  type RecordCount,
+} from '../domain/workItemProgress';
 import { useWorkItemOpening } from '../hooks/useWorkItemOpening';
-import { listRecordCounts } from '../infrastructure/stakeQueries';
+import { listRecordCounts } from '../infrastructure/recordCounts';
+import { NOT_STARTED_STYLE } from './stepAppearance';
 
-export const NOT_STARTED_STYLE = { icon: CircleDashed, tone: 'gray' } as const;
-
-function describeProgress(progress: WorkItemProgress | null, t: TFunction): string {
+function describeProgress({ level }: WorkItem, counts: RecordCount[], t: TFunction): string {
+  const progress = getWorkItemProgress(counts);
   if (!progress) return t('stakeMap.states.notStarted');
   if (progress.status === 'issued') return t('stakeMap.progress.instruction');
+  // The furthest step of one part would read as that of the whole unit.
+  if (progress.status === 'approved' && level !== 'item')
+    return t('stakeMap.approvedRecordCount', { count: countApprovedRecords(counts) });
   return t(`stakeMap.progress.${progress.status}`, {
     type: t(`records.types.${progress.type}.name`),
   });
@@ -37,18 +43,19 @@ export function WorkItemProgressRow({
   const openWorkItem = useWorkItemOpening();
   const { id, name, parentId } = workItem;
   const { data } = useLocalQuery(['workItemProgress', id, parentId, hasUnitName], database => ({
-    progress: getWorkItemProgress(listRecordCounts(database, workItem)),
+    counts: listRecordCounts(database, workItem),
     unitName:
       hasUnitName && parentId
         ? getWorkItemPaths(database, [parentId]).get(parentId)?.[0]
         : undefined,
   }));
-  const style = data?.progress ? RECORD_STATUS_STYLES[data.progress.status] : NOT_STARTED_STYLE;
+  const progress = getWorkItemProgress(data?.counts ?? []);
+  const style = progress ? RECORD_STATUS_STYLES[progress.status] : NOT_STARTED_STYLE;
   return (
     <ListRow
       leading={<IconTile {...style} />}
       title={name}
-      subtitle={data && joinParts(describeProgress(data.progress, t), data.unitName)}
+      subtitle={data && joinParts(describeProgress(workItem, data.counts, t), data.unitName)}
       onPress={() => openWorkItem(id)}
     />
   );

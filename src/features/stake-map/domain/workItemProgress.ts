@@ -26,6 +26,12 @@ export function sumRecordCounts(
     .reduce((total, { recordCount }) => total + recordCount, 0);
 }
 
+export function countApprovedRecords(counts: RecordCount[]): number {
+  return counts
+    .filter(({ status }) => status === 'approved')
+    .reduce((total, { recordCount }) => total + recordCount, 0);
+}
+
 export function getStepStatus(counts: RecordCount[], type: RecordType): StepStatus | null {
   return STEP_STATUSES.find(status => sumRecordCounts(counts, type, [status]) > 0) ?? null;
 }

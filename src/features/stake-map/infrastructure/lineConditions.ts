@@ -61,3 +61,20 @@ export function createLeafCondition(projectId: string): SQL | undefined {
   const hasNoChildren = sql`not exists (select 1 from ${workItemTable} child where child.project_id = ${projectId} and child.parent_id = ${id})`;
   return and(notInArray(id, selectArchivedIds(projectId)), or(eq(level, 'item'), hasNoChildren));
 }
+
+export function createLineLeafCondition(line: RouteLine): SQL | undefined {
+  const { alignment, id, projectId } = workItemTable;
+  return and(
+    eq(projectId, line.projectId),
+    line.ramp ? createLineCondition(id, line) : inArray(alignment, MAIN_ALIGNMENTS),
+    createLeafCondition(line.projectId),
+  );
+}
+
+export function createUnitLeafCondition(line: RouteLine, unitId: string): SQL | undefined {
+  return and(
+    inArray(workItemTable.id, selectSubtreeIds(line.projectId, unitId)),
+    createLineCondition(workItemTable.id, line),
+    createLeafCondition(line.projectId),
+  );
+}

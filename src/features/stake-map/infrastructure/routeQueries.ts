@@ -1,27 +1,19 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  inArray,
-  max,
-  min,
-  not,
-  notInArray,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, count, desc, eq, isNull, max, min, notInArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { RoadProject } from '../../../shared/domain/models';
-import { OPEN_STATUSES } from '../../../shared/domain/recordFields';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { recordSummaryTable, workItemTable } from '../../../shared/infrastructure/database/schema';
 import { selectArchivedIds, sortWorkItems } from '../../work-items';
 import { getMainLine, type RouteLine, type RouteUnit } from '../domain/routeLines';
-import { createAbandonedCondition } from './abandonedCondition';
-import { createLeafCondition, createLineCondition, createRampCondition } from './lineConditions';
+import {
+  createLeafCondition,
+  createLineCondition,
+  createLineLeafCondition,
+  createRampCondition,
+  createUnitLeafCondition,
+} from './lineConditions';
+import { createOpenCondition } from './recordConditions';
 
 export interface RouteLayout {
   mainLine: RouteLine;
@@ -29,26 +21,30 @@ export interface RouteLayout {
   mainLineUnits: RouteUnit[];
   ramps: RouteLine[];
   itemCount: number;
-  /** Where the cursor starts: at the open record with the latest action. */
+  /** Where the main line's cursor starts. */
   initialMeters: number;
 }
 
-function listMainLineUnits(database: LocalDatabase, projectId: string): RouteUnit[] {
-  const { id, parentId } = workItemTable;
-  const selectParentOrUnitIds = (condition: SQL | undefined): SQLWrapper =>
-    database
-      .selectDistinct({ id: sql`coalesce(${parentId}, ${id})` })
-      .from(workItemTable)
-      .where(condition);
-  const parentIds = selectParentOrUnitIds(
-    and(
-      eq(workItemTable.projectId, projectId),
-      sql`not ${createRampCondition()}`,
-      createLeafCondition(projectId),
-    ),
-  );
-  const unitIds = selectParentOrUnitIds(inArray(id, parentIds));
-  return sortWorkItems(database.select().from(workItemTable).where(inArray(id, unitIds)).all());
+function countWorkItems(database: LocalDatabase, condition: SQL | undefined): number {
+  const row = database.select({ rowCount: count() }).from(workItemTable).where(condition).get();
+  return row?.rowCount ?? 0;
+}
+
+function listMainLineUnits(
+  database: LocalDatabase,
+  mainLine: RouteLine,
+  ramps: RouteLine[],
+): RouteUnit[] {
+  const { archived, parentId, projectId } = workItemTable;
+  const units = database
+    .select()
+    .from(workItemTable)
+    .where(and(eq(projectId, mainLine.projectId), isNull(parentId), eq(archived, false)))
+    .all();
+  const isOnlyOnRamps = ({ id }: RouteUnit): boolean =>
+    ramps.some(({ ramp }) => ramp?.unitId === id) &&
+    countWorkItems(database, createUnitLeafCondition(mainLine, id)) === 0;
+  return sortWorkItems(units.filter(unit => !isOnlyOnRamps(unit)));
 }
 
 function listRamps(database: LocalDatabase, projectId: string): RouteLine[] {
@@ -84,36 +80,38 @@ function listRamps(database: LocalDatabase, projectId: string): RouteLine[] {
     }));
 }
 
-function findLatestOpenMeters(database: LocalDatabase, line: RouteLine): number | undefined {
-  const { fromMeters, projectId, status, statusChangedAt, workItemId } = recordSummaryTable;
-  return database
+/** Returns the start of the latest open record, else of the latest record, else of the first item. */
+function getInitialMeters(database: LocalDatabase, line: RouteLine): number {
+  const { fromMeters, occurredAt, projectId, statusChangedAt, workItemId } = recordSummaryTable;
+  const isOnLine = and(eq(projectId, line.projectId), createLineCondition(workItemId, line));
+  const openRecords = database
     .select({ fromMeters })
     .from(recordSummaryTable)
-    .where(
-      and(
-        eq(projectId, line.projectId),
-        inArray(status, OPEN_STATUSES),
-        not(createAbandonedCondition(line.projectId)),
-        createLineCondition(workItemId, line),
-      ),
-    )
-    .orderBy(desc(statusChangedAt))
-    .limit(1)
-    .get()?.fromMeters;
+    .where(and(isOnLine, createOpenCondition(line.projectId)))
+    .orderBy(desc(statusChangedAt));
+  const records = database
+    .select({ fromMeters })
+    .from(recordSummaryTable)
+    .where(isOnLine)
+    .orderBy(desc(occurredAt));
+  const workItems = database
+    .select({ fromMeters: workItemTable.fromMeters })
+    .from(workItemTable)
+    .where(createLineLeafCondition(line))
+    .orderBy(workItemTable.fromMeters);
+  const range = openRecords.limit(1).get() ?? records.limit(1).get() ?? workItems.limit(1).get();
+  return (range ?? line).fromMeters;
 }
 
 export function getRouteLayout(database: LocalDatabase, project: RoadProject): RouteLayout {
   const mainLine = getMainLine(project);
-  const leaves = database
-    .select({ itemCount: count() })
-    .from(workItemTable)
-    .where(and(eq(workItemTable.projectId, project.id), createLeafCondition(project.id)))
-    .get();
+  const ramps = listRamps(database, project.id);
+  const isLeaf = and(eq(workItemTable.projectId, project.id), createLeafCondition(project.id));
   return {
     mainLine,
-    mainLineUnits: listMainLineUnits(database, project.id),
-    ramps: listRamps(database, project.id),
-    itemCount: leaves?.itemCount ?? 0,
-    initialMeters: findLatestOpenMeters(database, mainLine) ?? mainLine.fromMeters,
+    ramps,
+    mainLineUnits: listMainLineUnits(database, mainLine, ramps),
+    itemCount: countWorkItems(database, isLeaf),
+    initialMeters: getInitialMeters(database, mainLine),
   };
 }

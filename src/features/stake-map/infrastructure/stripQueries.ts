@@ -1,7 +1,6 @@
-import { and, countDistinct, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { OPEN_STATUSES } from '../../../shared/domain/recordFields';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
   approvedRangeTable,
@@ -20,8 +19,12 @@ import {
   type StateRange,
   type StripSegment,
 } from '../domain/stripSegments';
-import { createAbandonedCondition } from './abandonedCondition';
-import { createLeafCondition, createLineCondition, createOverlapCondition } from './lineConditions';
+import {
+  createLineCondition,
+  createOverlapCondition,
+  createUnitLeafCondition,
+} from './lineConditions';
+import { createOpenCondition } from './recordConditions';
 
 interface UnitStrip {
   segments: StripSegment[];
@@ -64,13 +67,7 @@ function listRecordRanges(database: LocalDatabase, line: RouteLine, unitId?: str
   const openRanges = database
     .selectDistinct({ ...selectCellRange(recordSummaryTable, line), status })
     .from(recordSummaryTable)
-    .where(
-      and(
-        createScope(recordSummaryTable),
-        inArray(status, OPEN_STATUSES),
-        not(createAbandonedCondition(line.projectId)),
-      ),
-    )
+    .where(and(createScope(recordSummaryTable), createOpenCondition(line.projectId)))
     .all();
   return [
     ...approvedRanges.map<StateRange>(range => ({ ...range, state: 'approved' })),
@@ -86,11 +83,7 @@ export function getLineSegments(database: LocalDatabase, line: RouteLine): Strip
 }
 
 export function getUnitStrip(database: LocalDatabase, line: RouteLine, unitId: string): UnitStrip {
-  const isUnitLeaf = and(
-    inArray(workItemTable.id, selectSubtreeIds(line.projectId, unitId)),
-    createLineCondition(workItemTable.id, line),
-    createLeafCondition(line.projectId),
-  );
+  const isUnitLeaf = createUnitLeafCondition(line, unitId);
   const itemRanges = database
     .selectDistinct(selectCellRange(workItemTable, line))
     .from(workItemTable)

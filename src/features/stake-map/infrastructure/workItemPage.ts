@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 
 import type { RecordType, RoadProject, WorkItem } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
@@ -7,15 +7,17 @@ import {
   recordSummaryTable,
   workItemTable,
 } from '../../../shared/infrastructure/database/schema';
+import { listOutboxHeaders } from '../../../shared/infrastructure/outbox/outboxStore';
 import { createAwaitingCondition } from '../../records';
 import { listWithAncestors, sortWorkItems } from '../../work-items';
-import type { RecordCount } from '../domain/workItemProgress';
-import { createSubtreeCondition, listRecordCounts } from './stakeQueries';
+import { countApprovedRecords, type RecordCount } from '../domain/workItemProgress';
+import { createSubtreeCondition } from './recordConditions';
+import { listRecordCounts } from './recordCounts';
 import { listWorkItemSteps, type WorkItemStep } from './workItemSteps';
 
 export type NextStep =
   | { kind: 'act'; record: RecordSummary }
-  | { kind: 'draft'; recordId: string }
+  | { kind: 'draft' | 'awaitFirstPiece'; recordId: string }
   | { kind: 'create'; type: RecordType }
   | { kind: 'document' | 'edit' };
 
@@ -31,15 +33,52 @@ export interface WorkItemPage {
   nextStep: NextStep | null;
 }
 
+function isStepStarted({ localEntry, processRecord, sample, status }: WorkItemStep): boolean {
+  if (status === 'rejected') return localEntry !== null;
+  return Boolean(status ?? processRecord ?? sample ?? localEntry);
+}
+
 /** Returns the step after the furthest one that is approved or on its way, or null at the end. */
 function getContractorStep(steps: WorkItemStep[]): NextStep | null {
   const draft = steps.find(step => step.localEntry?.hasDraft)?.localEntry;
   if (draft) return { kind: 'draft', recordId: draft.id };
-  const lastIndex = steps.findLastIndex(
-    step => (step.status && step.status !== 'rejected') || step.processRecord || step.localEntry,
-  );
+
+  const lastIndex = steps.findLastIndex(isStepStarted);
+  const lastStep = steps[lastIndex];
+  if (lastStep?.type === 'firstPiece') {
+    // A team's first piece starts from the approved sample, so it cannot be prepared meanwhile.
+    const pendingRecord =
+      lastStep.localEntry ?? lastStep.records.find(record => record.status === 'submitted');
+    if (pendingRecord) return { kind: 'awaitFirstPiece', recordId: pendingRecord.id };
+  }
   const nextStep = steps[lastIndex + 1];
   return nextStep ? { kind: 'create', type: nextStep.type } : null;
+}
+
+/** Returns the oldest record on which the user must act and has no action waiting to upload. */
+function findAwaitingRecord(
+  database: LocalDatabase,
+  role: 'contractor' | 'supervisor',
+  userId: string,
+  workItem: WorkItem,
+): RecordSummary | undefined {
+  const queuedIds = listOutboxHeaders(database, {
+    projectId: workItem.projectId,
+    states: ['pending'],
+  }).map(item => item.entityId);
+  return database
+    .select()
+    .from(recordSummaryTable)
+    .where(
+      and(
+        createSubtreeCondition(workItem),
+        createAwaitingCondition(role, userId),
+        notInArray(recordSummaryTable.id, queuedIds),
+      ),
+    )
+    .orderBy(recordSummaryTable.statusChangedAt)
+    .limit(1)
+    .get();
 }
 
 function findNextStep(
@@ -50,13 +89,7 @@ function findNextStep(
   steps: WorkItemStep[],
 ): NextStep | null {
   if (project.archived || project.role === 'admin') return null;
-  const record = database
-    .select()
-    .from(recordSummaryTable)
-    .where(and(createSubtreeCondition(workItem), createAwaitingCondition(project.role, userId)))
-    .orderBy(recordSummaryTable.statusChangedAt)
-    .limit(1)
-    .get();
+  const record = findAwaitingRecord(database, project.role, userId, workItem);
   if (record) return { kind: 'act', record };
   if (workItem.archived) return null;
   if (project.role === 'contractor') return getContractorStep(steps);
@@ -82,9 +115,7 @@ export function getWorkItemPage(
   const workItem = { ...node.workItem, archived };
   const counts = listRecordCounts(database, workItem);
   const steps = listWorkItemSteps(database, workItem, counts);
-  const approvedCount = counts
-    .filter(({ status }) => status === 'approved')
-    .reduce((total, { recordCount }) => total + recordCount, 0);
+  const approvedCount = countApprovedRecords(counts);
   const isChild = and(
     eq(workItemTable.projectId, project.id),
     eq(workItemTable.parentId, workItemId),

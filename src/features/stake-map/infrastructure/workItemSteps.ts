@@ -15,7 +15,7 @@ import {
   type StepStatus,
   sumRecordCounts,
 } from '../domain/workItemProgress';
-import { createSubtreeCondition } from './stakeQueries';
+import { createSubtreeCondition } from './recordConditions';
 
 const MAX_LISTED_RECORD_COUNT = 4;
 /** Approved once for a process, these hold for every work item of that process. */
@@ -29,6 +29,8 @@ export interface WorkItemStep {
   records: RecordSummary[];
   /** For a step without records, the process's approved record on another work item. */
   processRecord: RecordSummary | null;
+  /** For the team first piece, the approved sample, whose team needs no second piece. */
+  sample: RecordSummary | null;
   /** The user's draft or queued submission. */
   localEntry: RecordListEntry | null;
   /** True for a step that work must start with, when a later step has records and it has none. */
@@ -68,6 +70,18 @@ function findProcessRecord(
   return database.select().from(table).where(condition).limit(1).get() ?? null;
 }
 
+/** Returns the work item's own approved first piece, or else its process's, if it names a team. */
+function findTeamSample(database: LocalDatabase, workItem: WorkItem): RecordSummary | null {
+  const { status, type, workItemId } = recordSummaryTable;
+  const ownSample = database
+    .select()
+    .from(recordSummaryTable)
+    .where(and(eq(workItemId, workItem.id), eq(status, 'approved'), eq(type, 'firstPiece')))
+    .get();
+  const sample = ownSample ?? findProcessRecord(database, workItem, 'firstPiece');
+  return sample?.teamName ? sample : null;
+}
+
 /** Returns the steps from briefing to completion test. */
 export function listWorkItemSteps(
   database: LocalDatabase,
@@ -87,6 +101,7 @@ export function listWorkItemSteps(
       type,
       status,
       processRecord,
+      sample: type === 'teamFirstPiece' ? findTeamSample(database, workItem) : null,
       records: listFewRecords(database, workItem, type, counts),
       localEntry: localEntries.find(entry => entry.type === type) ?? null,
       isSkipped:

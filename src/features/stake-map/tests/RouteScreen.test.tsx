@@ -58,6 +58,38 @@ it("tells a screen reader each state of a unit's strip", async () => {
   await goToStake('K2+380');
 
   expect(
-    screen.getByLabelText(/^River Bridge, .*In review from K2\+083 to K2\+500/),
+    screen.getByLabelText(/^River Bridge: .*In review from K2\+083 to K2\+500/),
   ).toBeOnTheScreen();
+});
+
+it("opens a unit's page from its lane", async () => {
+  await goToStake('K2+380');
+
+  await pressButton('Open River Bridge');
+
+  expect(screen.getByText('Records of all parts')).toBeOnTheScreen();
+});
+
+it('does not ask for work items before the project has downloaded', async () => {
+  const { server, admin, projectId } = createProjectFixture();
+  const phone = createPhone(server, admin);
+  phone.network.respondWithError(/changes/, 'internal_error', Infinity);
+
+  await renderApp(phone, 'ProjectTabs', { projectId, screen: 'Route' });
+
+  expect(screen.getByText('The project hasn’t finished downloading.')).toBeOnTheScreen();
+  expect(screen.queryByText('Add work items')).toBeNull();
+});
+
+it('shows more of the earlier records in place', async () => {
+  const fixture = createProjectFixture();
+  for (let index = 0; index < 6; index += 1) fixture.addRecord('patrol', { title: 'Night patrol' });
+  await renderApp(createPhone(fixture.server, fixture.admin), 'ProjectTabs', {
+    projectId: fixture.projectId,
+    screen: 'Route',
+  });
+
+  await pressButton(/Show more/);
+
+  expect(screen.getAllByText('Night patrol')).toHaveLength(6);
 });

@@ -1,8 +1,14 @@
-import { createPhone, createProjectFixture, openTestWorkspace } from '../../../../test';
+import {
+  createActionRequest,
+  createPhone,
+  createProjectFixture,
+  openTestWorkspace,
+  type ProjectFixture,
+} from '../../../../test';
 import { findProject } from '../../projects';
 import { getWorkItemPage } from '../infrastructure/workItemPage';
 
-let fixture: ReturnType<typeof createProjectFixture>;
+let fixture: ProjectFixture;
 
 beforeEach(() => {
   fixture = createProjectFixture();
@@ -22,6 +28,39 @@ describe('the next step', () => {
     fixture.addRecord('inspectionRequest', { status: 'approved' });
 
     expect((await readPage()).nextStep).toEqual({ kind: 'create', type: 'concealedWork' });
+  });
+
+  it('is the first piece while it is in review', async () => {
+    const { id } = fixture.addRecord('firstPiece');
+
+    expect((await readPage()).nextStep).toEqual({ kind: 'awaitFirstPiece', recordId: id });
+  });
+
+  it('is an inspection request once a team has built the approved sample', async () => {
+    fixture.addRecord('firstPiece', { status: 'approved', extra: { teamName: 'Bridge 1' } });
+
+    expect((await readPage()).nextStep).toEqual({ kind: 'create', type: 'inspectionRequest' });
+  });
+
+  it('is a team first piece when the approved sample names no team', async () => {
+    fixture.addRecord('firstPiece', { status: 'approved' });
+
+    expect((await readPage()).nextStep).toEqual({ kind: 'create', type: 'teamFirstPiece' });
+  });
+
+  it('is not a record whose decision is waiting to upload', async () => {
+    const record = fixture.addRecord('firstPiece');
+    const phone = createPhone(fixture.server, fixture.supervisor);
+    const { database, enqueueWrite, userId } = await openTestWorkspace(phone);
+    const project = findProject(database, fixture.projectId)!;
+    phone.network.isOffline = true;
+
+    enqueueWrite(createActionRequest(record, 'approve'));
+
+    expect(getWorkItemPage(database, project, userId, fixture.workItem.id)?.nextStep).toEqual({
+      kind: 'create',
+      type: 'patrol',
+    });
   });
 
   it("is the contractor's returned record", async () => {

@@ -11,13 +11,17 @@ export function createRecordsInRangeCondition(
   range: Pick<RecordSummary, 'fromMeters' | 'toMeters'>,
 ): SQL | undefined {
   const { fromMeters, toMeters } = recordSummaryTable;
-  const selectRowIds = (condition: SQL): SQL =>
-    sql`select rowid from ${recordSummaryTable} where ${and(eq(recordSummaryTable.projectId, projectId), condition)}`;
+  const isInProject = eq(recordSummaryTable.projectId, projectId);
   const isNear = between(fromMeters, range.fromMeters - MAX_SHORT_RECORD_METERS, range.toMeters);
-  // SQLite uses the partial index only if the query repeats its condition with the literal.
+  // A query on a partial index must repeat the index's condition, with the same literal.
   const isLong = sql`${toMeters} - ${fromMeters} > ${sql.raw(String(MAX_SHORT_RECORD_METERS))}`;
   return and(
-    sql`rowid in (${selectRowIds(isNear)} union all ${selectRowIds(isLong)})`,
+    sql`rowid in (
+      select rowid from ${recordSummaryTable} where ${isInProject} and ${isNear}
+      union all
+      select rowid from ${recordSummaryTable} indexed by long_record_summaries
+      where ${isInProject} and ${isLong}
+    )`,
     lte(fromMeters, range.toMeters),
     gte(toMeters, range.fromMeters),
   );

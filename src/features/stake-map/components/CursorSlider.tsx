@@ -6,19 +6,18 @@ import { Text } from '../../../shared/ui';
 import { getSteppedFraction } from '../domain/routeCursor';
 import { formatLineStake, type RouteLine } from '../domain/routeLines';
 import { getFraction } from '../domain/stripSegments';
+import { CursorMark } from './CursorMark';
 import { DragArea, type DragHandlers } from './DragArea';
 
-/** Within this fraction of an end, the handle would cover that end's stake. */
-const END_LABEL_CLEARANCE = 0.32;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface CursorRulerProps extends DragHandlers {
+interface CursorSliderProps extends DragHandlers {
   line: RouteLine;
   meters: number;
 }
 
-/** The line's end stakes, with the cursor's handle between them. */
-export function CursorRuler({ line, meters, ...dragHandlers }: CursorRulerProps): ReactElement {
+/** The cursor's handle, which shows its stake, on a track. */
+export function CursorSlider({ line, meters, ...dragHandlers }: CursorSliderProps): ReactElement {
   const { t } = useTranslation();
   const fraction = getFraction(meters, line);
   const stake = formatLineStake(line, meters);
@@ -40,15 +39,9 @@ export function CursorRuler({ line, meters, ...dragHandlers }: CursorRulerProps)
         }
         className="min-h-touch justify-center"
       >
-        <View className="absolute inset-0 flex-row items-center justify-between">
-          <Text variant="mono">
-            {fraction > END_LABEL_CLEARANCE && formatLineStake(line, line.fromMeters)}
-          </Text>
-          <Text variant="mono">
-            {fraction < 1 - END_LABEL_CLEARANCE && formatLineStake(line, line.toMeters)}
-          </Text>
-        </View>
-        <View className="-mx-3 flex-row">
+        <View className="absolute inset-x-0 top-1/2 -mt-0.5 h-1 rounded-full bg-border" />
+        <CursorMark className="bottom-1 top-1/2" />
+        <View className="-mx-2.5 flex-row">
           <View style={{ flexGrow: fraction }} />
           <View className="rounded-full bg-foreground px-3 py-1">
             <Text variant="mono" color="background">
