@@ -1,12 +1,10 @@
 import Milestone from 'lucide-react-native/icons/milestone';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCurrentProject } from '../../../shared/application/projectContext';
-import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useNow } from '../../../shared/application/useNow';
-import { formatStake, suggestStake } from '../../../shared/domain/stakes';
+import { suggestStake } from '../../../shared/domain/stakes';
 import {
   CardSegment,
   EmptyView,
@@ -16,11 +14,9 @@ import {
   Section,
 } from '../../../shared/ui';
 import { RecordSummaryRow } from '../../records';
-import type { SearchQuery } from '../domain/searchQuery';
-import { searchProject } from '../infrastructure/searchQueries';
+import { formatSearchQuery, type SearchQuery } from '../domain/searchQuery';
+import { useSearchMatches } from '../hooks/useSearchMatches';
 import { WorkItemMatches } from './WorkItemMatches';
-
-const PAGE_SIZE = 40;
 
 interface SearchResultsProps {
   searchQuery: SearchQuery;
@@ -51,28 +47,27 @@ function NoResultsView({ searchQuery, onSearchTextChange }: SearchResultsProps):
 export function SearchResults(props: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { searchQuery } = props;
-  const projectId = useCurrentProject().id;
   const nowMs = useNow();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useLocalQuery(
-    ['search', projectId, searchQuery, limit],
-    database => searchProject(database, projectId, searchQuery, limit),
-    { shouldKeepPreviousData: true },
-  );
+  const { query, loadNextPage } = useSearchMatches(searchQuery);
+  const searchText = formatSearchQuery(searchQuery);
   const heading =
     searchQuery.kind === 'stake'
-      ? t('search.recordsAtStake', {
-          stake: formatStake(searchQuery.meters, searchQuery.alignment),
-        })
+      ? t('search.recordsAtStake', { stake: searchText })
       : t('search.records');
 
   return (
     <QueryView query={query}>
       {({ records, workItems }) =>
         records.length + workItems.length === 0 ? (
-          <NoResultsView {...props} />
+          // Takes only the height that it needs, so that it stays above the keyboard.
+          <View className="shrink">
+            <NoResultsView {...props} />
+          </View>
         ) : (
           <ScreenList
+            // A new search starts at the top.
+            key={searchText}
+            automaticallyAdjustKeyboardInsets
             data={records}
             hasGaps={false}
             keyExtractor={record => record.id}
@@ -82,7 +77,7 @@ export function SearchResults(props: SearchResultsProps): ReactElement {
                 {records.length > 0 && <Section title={heading} />}
               </View>
             }
-            onEndReached={() => records.length === limit && setLimit(limit + PAGE_SIZE)}
+            onEndReached={loadNextPage}
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === records.length - 1}>
                 <RecordSummaryRow record={item} nowMs={nowMs} />

@@ -1,10 +1,15 @@
-import { type AlignedStake, parseAlignedStake } from '../../../shared/domain/stakes';
+import { type AlignedStake, formatStake, parseAlignedStake } from '../../../shared/domain/stakes';
 
 const SERIAL_QUERY_PATTERN = /^([a-z]{2})[- ]?(\d+)$/;
 const SERIAL_DIGIT_COUNT = 4;
 
-export type SearchQuery =
-  ({ kind: 'stake' } & AlignedStake) | { kind: 'text'; words: string[]; serialNo: string | null };
+export interface TextQuery {
+  kind: 'text';
+  words: string[];
+  serialNo: string | null;
+}
+
+export type SearchQuery = TextQuery | ({ kind: 'stake' } & AlignedStake);
 
 /** Reads `k7+380` or `7+380` as a stake. Text such as `fp13` also matches the serial `FP-0013`. */
 export function parseSearchText(searchText: string): SearchQuery | null {
@@ -19,4 +24,10 @@ export function parseSearchText(searchText: string): SearchQuery | null {
     words: text.split(/\s+/),
     serialNo: number ? `${prefix}-${number.padStart(SERIAL_DIGIT_COUNT, '0')}` : null,
   };
+}
+
+export function formatSearchQuery(query: SearchQuery): string {
+  return query.kind === 'stake'
+    ? formatStake(query.meters, query.alignment)
+    : query.words.join(' ');
 }

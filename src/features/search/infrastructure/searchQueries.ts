@@ -1,19 +1,65 @@
-import { and, desc, eq, exists, gte, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, gte, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 
-import { MAIN_ALIGNMENTS } from '../../../shared/domain/stakes';
+import { type AlignedStake, MAIN_ALIGNMENTS } from '../../../shared/domain/stakes';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
+import { createRecordsInRangeCondition } from '../../../shared/infrastructure/database/recordsInRange';
 import {
   type RecordSummary,
   recordSummaryTable,
   workItemTable,
 } from '../../../shared/infrastructure/database/schema';
+import { yieldToEventLoop } from '../../../shared/infrastructure/sync/yieldToEventLoop';
 import { searchWorkItems, type WorkItemEntry } from '../../work-items';
-import type { SearchQuery } from '../domain/searchQuery';
+import { formatSearchQuery, type SearchQuery, type TextQuery } from '../domain/searchQuery';
 
-interface SearchMatches {
+/** SQLite blocks the JavaScript thread, so one statement scans the text of about this many records. */
+const BATCH_SIZE = 10_000;
+
+export interface SearchMatches {
   records: RecordSummary[];
-  /** None for a stake, whose work items the route lists. */
   workItems: WorkItemEntry[];
+}
+
+interface SearchRequest<Query = SearchQuery> {
+  projectId: string;
+  query: Query;
+  /** Of the matching records, the latest `limit` are returned. */
+  limit: number;
+  batchSize?: number;
+}
+
+function listLatestRecords(
+  database: LocalDatabase,
+  condition: SQL | undefined,
+  limit: number,
+): RecordSummary[] {
+  return database
+    .select()
+    .from(recordSummaryTable)
+    .where(condition)
+    .orderBy(desc(recordSummaryTable.occurredAt))
+    .limit(limit)
+    .all();
+}
+
+export function listRecordsAtStake(
+  database: LocalDatabase,
+  { projectId, query: { alignment, meters }, limit }: SearchRequest<AlignedStake>,
+): RecordSummary[] {
+  const workItem = database
+    .select({ id: workItemTable.id })
+    .from(workItemTable)
+    .where(
+      and(
+        eq(workItemTable.id, recordSummaryTable.workItemId),
+        inArray(workItemTable.alignment, alignment === '' ? MAIN_ALIGNMENTS : [alignment]),
+      ),
+    );
+  const isAtStake = createRecordsInRangeCondition(projectId, {
+    fromMeters: meters,
+    toMeters: meters,
+  });
+  return listLatestRecords(database, and(isAtStake, exists(workItem)), limit);
 }
 
 /** `instr` has no wildcards, so `%` and `_` match themselves. */
@@ -21,37 +67,74 @@ function createContainsCondition(text: string): SQL {
   return sql`instr(${recordSummaryTable.searchText}, ${text})`;
 }
 
-function createMatchCondition(database: LocalDatabase, query: SearchQuery): SQL | undefined {
-  if (query.kind === 'text') {
-    return or(
-      and(...query.words.map(createContainsCondition)),
-      query.serialNo ? createContainsCondition(query.serialNo) : undefined,
-    );
-  }
-  const { fromMeters, toMeters, workItemId } = recordSummaryTable;
-  const alignments = query.alignment === '' ? MAIN_ALIGNMENTS : [query.alignment];
-  const workItem = database
-    .select({ id: workItemTable.id })
-    .from(workItemTable)
-    .where(and(eq(workItemTable.id, workItemId), inArray(workItemTable.alignment, alignments)));
-  return and(lte(fromMeters, query.meters), gte(toMeters, query.meters), exists(workItem));
+/** Searches the latest batch before `endTime`. The last batch has no `startTime`. */
+export function searchRecordBatch(
+  database: LocalDatabase,
+  {
+    projectId,
+    query: { serialNo, words },
+    limit,
+    batchSize = BATCH_SIZE,
+  }: SearchRequest<TextQuery>,
+  endTime?: string,
+): { records: RecordSummary[]; startTime?: string } {
+  const { occurredAt } = recordSummaryTable;
+  const isBeforeEnd = and(
+    eq(recordSummaryTable.projectId, projectId),
+    endTime ? lt(occurredAt, endTime) : undefined,
+  );
+  const startTime = database
+    .select({ occurredAt })
+    .from(recordSummaryTable)
+    .where(isBeforeEnd)
+    .orderBy(desc(occurredAt))
+    .limit(1)
+    .offset(batchSize - 1)
+    .get()?.occurredAt;
+  const isMatch = and(
+    isBeforeEnd,
+    startTime ? gte(occurredAt, startTime) : undefined,
+    or(
+      and(...words.map(createContainsCondition)),
+      serialNo ? createContainsCondition(serialNo) : undefined,
+    ),
+  );
+  return { records: listLatestRecords(database, isMatch, limit), startTime };
 }
 
-/** Of the matching records, returns the latest `limit`. */
-export function searchProject(
+/** A rare word scans every record, so keystrokes and frames get a turn between the batches. */
+async function searchRecordText(
   database: LocalDatabase,
-  projectId: string,
-  query: SearchQuery,
-  limit: number,
-): SearchMatches {
-  const records = database
-    .select()
-    .from(recordSummaryTable)
-    .where(and(eq(recordSummaryTable.projectId, projectId), createMatchCondition(database, query)))
-    .orderBy(desc(recordSummaryTable.occurredAt))
-    .limit(limit)
-    .all();
-  if (query.kind === 'stake') return { records, workItems: [] };
-  const filter = { projectId, shouldIncludeArchived: false, searchText: query.words.join(' ') };
-  return { records, workItems: searchWorkItems(database, filter) };
+  request: SearchRequest<TextQuery>,
+): Promise<RecordSummary[]> {
+  const records: RecordSummary[] = [];
+  let endTime: string | undefined;
+  do {
+    await yieldToEventLoop();
+    const batch = searchRecordBatch(database, request, endTime);
+    records.push(...batch.records);
+    endTime = batch.startTime;
+  } while (endTime && records.length < request.limit);
+  return records.slice(0, request.limit);
+}
+
+export function listMatchingWorkItems(
+  database: LocalDatabase,
+  { projectId, query }: SearchRequest,
+): WorkItemEntry[] {
+  const searchText = formatSearchQuery(query);
+  return searchWorkItems(database, { projectId, searchText, shouldIncludeArchived: false });
+}
+
+export async function searchProject(
+  database: LocalDatabase,
+  request: SearchRequest,
+): Promise<SearchMatches> {
+  const { query } = request;
+  const workItems = listMatchingWorkItems(database, request);
+  const records =
+    query.kind === 'stake'
+      ? listRecordsAtStake(database, { ...request, query })
+      : await searchRecordText(database, { ...request, query });
+  return { records, workItems };
 }

@@ -1,25 +1,25 @@
-import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
-import type { MainScreenProps } from '../../../shared/navigation/routes';
-import { EmptyView, Screen, ScreenHeader, SearchField } from '../../../shared/ui';
+import { Screen, ScreenHeader, SearchField, SyncBanner } from '../../../shared/ui';
+import { SearchExamples } from '../components/SearchExamples';
 import { SearchResults } from '../components/SearchResults';
 import { parseSearchText } from '../domain/searchQuery';
 
-export function SearchScreen({ route }: MainScreenProps<'Search'>): ReactElement {
+export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const project = useCurrentProject();
-  const [searchText, setSearchText] = useState(route.params.searchText ?? '');
+  const [searchText, setSearchText] = useState('');
   const searchQuery = parseSearchText(useDeferredValue(searchText));
   return (
     <Screen>
       <ScreenHeader title={t('search.title')} subtitle={project.name} />
+      <SyncBanner />
       <View className="px-gutter pb-2">
         <SearchField
-          autoFocus={!route.params.searchText}
+          autoFocus
           label={t('search.placeholder')}
           value={searchText}
           onChangeText={setSearchText}
@@ -28,7 +28,7 @@ export function SearchScreen({ route }: MainScreenProps<'Search'>): ReactElement
       {searchQuery ? (
         <SearchResults searchQuery={searchQuery} onSearchTextChange={setSearchText} />
       ) : (
-        <EmptyView icon={Search} title={t('search.introTitle')} hint={t('search.introHint')} />
+        <SearchExamples />
       )}
     </Screen>
   );

@@ -1,39 +1,49 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPhone, createProjectFixture, pressButton, renderApp } from '../../../../test';
+import {
+  createPhone,
+  createProjectFixture,
+  pressButton,
+  type ProjectFixture,
+  renderApp,
+  typeInto,
+} from '../../../../test';
+
+let fixture: ProjectFixture;
+
+beforeEach(() => {
+  fixture = createProjectFixture();
+});
+
+async function searchFor(searchText: string) {
+  const { server, contractor, projectId } = fixture;
+  const app = await renderApp(createPhone(server, contractor), 'Search', { projectId });
+  await typeInto('Title, serial number or stake', searchText);
+  return app;
+}
 
 it("opens a matching work item's page", async () => {
-  const { server, contractor, projectId, workItem } = createProjectFixture();
-  const app = await renderApp(createPhone(server, contractor), 'Search', {
-    projectId,
-    searchText: 'caps',
-  });
+  const app = await searchFor('caps');
 
   await pressButton(/Pier caps/);
 
   expect(app.getCurrentRoute()).toMatchObject({
     name: 'WorkItem',
-    params: { workItemId: workItem.id },
+    params: { workItemId: fixture.workItem.id },
   });
 });
 
-it('writes the stake of a record on a ramp with its alignment', async () => {
-  const fixture = createProjectFixture();
-  const { server, contractor, projectId, unit } = fixture;
-  const ramp = fixture.addWorkItem({
-    name: 'Ramp',
-    level: 'item',
-    parentId: unit.id,
-    alignment: 'A',
-  });
-  fixture.addRecord('patrol', {
-    title: 'Slope',
-    workItemId: ramp.id,
-    stakeFrom: 'K0+060',
-    stakeTo: 'K0+060',
-  });
+it('finds the work items that cover a stake', async () => {
+  await searchFor('K2+380');
 
-  await renderApp(createPhone(server, contractor), 'Search', { projectId, searchText: 'slope' });
+  expect(screen.getByText('Pier caps')).toBeOnTheScreen();
+});
+
+it('writes the stake of a record on a ramp with its alignment', async () => {
+  const ramp = fixture.addWorkItem({ name: 'Ramp', alignment: 'A' });
+  fixture.addRecord('patrol', { title: 'Slope', workItemId: ramp.id, stakeFrom: 'K0+060' });
+
+  await searchFor('slope');
 
   expect(screen.getByText('AK0+060')).toBeOnTheScreen();
 });

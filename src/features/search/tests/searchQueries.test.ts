@@ -1,8 +1,14 @@
-import { createPhone, createProjectFixture, openTestWorkspace } from '../../../../test';
+import {
+  createPhone,
+  createProjectFixture,
+  DAY_MS,
+  openTestWorkspace,
+  type ProjectFixture,
+} from '../../../../test';
 import { parseSearchText } from '../domain/searchQuery';
 import { searchProject } from '../infrastructure/searchQueries';
 
-async function searchTitles(searchText: string) {
+function createSearchFixture() {
   const fixture = createProjectFixture();
   const ramp = fixture.addWorkItem({
     name: 'Ramp',
@@ -23,10 +29,18 @@ async function searchTitles(searchText: string) {
     stakeFrom: 'K7+380',
     stakeTo: 'K7+380',
   });
-  const { database } = await openTestWorkspace(createPhone(fixture.server, fixture.admin));
-  return searchProject(database, fixture.projectId, parseSearchText(searchText)!, 10).records.map(
-    record => record.title,
-  );
+  return fixture;
+}
+
+async function searchTitles(
+  { admin, projectId, server }: ProjectFixture,
+  searchText: string,
+  limit = 10,
+) {
+  const { database } = await openTestWorkspace(createPhone(server, admin));
+  const query = parseSearchText(searchText)!;
+  const { records } = await searchProject(database, { projectId, query, limit, batchSize: 2 });
+  return records.map(record => record.title);
 }
 
 it.each([
@@ -43,7 +57,36 @@ it.each([
   ['_', ['Опора lift_4']],
   ['ОПОРА', ['Опора lift_4']],
 ])('the search %j finds %j', async (searchText, expectedTitles) => {
-  expect(await searchTitles(searchText)).toEqual(expectedTitles);
+  expect(await searchTitles(createSearchFixture(), searchText)).toEqual(expectedTitles);
+});
+
+describe('a search over several batches', () => {
+  function createPatrolFixture(agesInDays: number[]) {
+    const fixture = createProjectFixture();
+    const timestamps = agesInDays.map(age => fixture.server.clock.getTimestamp(-age * DAY_MS));
+    timestamps.forEach((occurredAt, index) =>
+      fixture.addRecord('patrol', { title: `Patrol ${index}`, occurredAt }),
+    );
+    return fixture;
+  }
+
+  it('returns the latest matches up to the limit', async () => {
+    const fixture = createPatrolFixture([5, 1, 3, 2, 4]);
+
+    expect(await searchTitles(fixture, 'patrol', 3)).toEqual(['Patrol 1', 'Patrol 3', 'Patrol 2']);
+  });
+
+  it('returns each record once when more than a batch share a time', async () => {
+    const fixture = createPatrolFixture([1, 2, 2, 2, 3]);
+
+    expect((await searchTitles(fixture, 'patrol')).sort()).toEqual([
+      'Patrol 0',
+      'Patrol 1',
+      'Patrol 2',
+      'Patrol 3',
+      'Patrol 4',
+    ]);
+  });
 });
 
 it('has no query for blank text', () => {

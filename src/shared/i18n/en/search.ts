@@ -1,9 +1,12 @@
 export const search = {
   title: 'Search',
   placeholder: 'Title, serial number or stake',
-  introTitle: 'Search the whole project',
-  introHint:
-    'Type part of a title or work item, a serial number like FP-0013, or a stake like K7+380.',
+  examples: {
+    title: 'Search the whole project by',
+    words: { title: 'Words', hint: 'Part of a title or a work item’s name' },
+    serial: { title: 'Serial number', hint: 'FP-0013, or just fp13' },
+    stake: { title: 'Stake', hint: 'K7+380, or AK0+120 on ramp A' },
+  },
   workItems: 'Work items',
   records: 'Records, latest first',
   recordsAtStake: 'Records that cover {{stake}}',
