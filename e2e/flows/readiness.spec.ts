@@ -85,7 +85,7 @@ function fillCompaction(phone: Phone, t: TFunction, number: number, reading: str
 
 /** Types nothing but a parameter's value and the readings. */
 async function submitPiece(phone: Phone, t: TFunction, readings: string[]) {
-  await phone.fillInput(t('firstPiece.parameters.value', { number: 1 }), '30 cm');
+  await phone.fillInput('Loose lift', '30 cm');
   const passChoices = phone.page.getByRole('radio', {
     name: t('records.results.pass'),
     exact: true,

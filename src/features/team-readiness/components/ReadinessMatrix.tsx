@@ -1,9 +1,10 @@
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRefresh } from '../../../shared/application/useRefresh';
-import { NoMatchView, Pill, PillRow, ScreenList, SearchField } from '../../../shared/ui';
+import { EmptyView, NoMatchView, Pill, PillRow, ScreenList, SearchField } from '../../../shared/ui';
 import type { ProcessReadiness } from '../../records';
 import { EMPTY_MATRIX_FILTER, listMatrixEntries } from '../domain/readinessRows';
 import { MatrixRow } from './MatrixRow';
@@ -40,10 +41,19 @@ export function ReadinessMatrix({ processes }: { processes: ProcessReadiness[] }
         hasGaps={false}
         onRefresh={refresh}
         ListEmptyComponent={
-          <NoMatchView
-            hasFilters={filter.shouldHideCleared}
-            onClear={() => setFilter(EMPTY_MATRIX_FILTER)}
-          />
+          filter.searchText.trim() === '' ? (
+            <EmptyView
+              icon={CircleCheckBig}
+              tone="green"
+              title={t('readiness.allCleared.title')}
+              hint={t('readiness.allCleared.hint')}
+            />
+          ) : (
+            <NoMatchView
+              hasFilters={filter.shouldHideCleared}
+              onClear={() => setFilter(EMPTY_MATRIX_FILTER)}
+            />
+          )
         }
       />
     </>

@@ -2,10 +2,12 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { EmptyView, QueryView, Screen, ScreenHeader, SyncBanner } from '../../../shared/ui';
 import { listReadiness } from '../../records';
+import { canEditWorkTeams } from '../../work-teams';
 import { ReadinessMatrix } from '../components/ReadinessMatrix';
 
 export function TeamReadinessScreen({
@@ -18,6 +20,11 @@ export function TeamReadinessScreen({
   );
   const rows = query.data?.flatMap(process => process.teams) ?? [];
   const counts = { clearedCount: rows.filter(row => row.isCleared).length, rowCount: rows.length };
+  const canEditTeams = canEditWorkTeams(useCurrentProject());
+  const openTeamsAction = {
+    label: t('readiness.empty.action'),
+    onPress: () => navigation.navigate('WorkTeams', params),
+  };
 
   return (
     <Screen>
@@ -32,11 +39,8 @@ export function TeamReadinessScreen({
             <EmptyView
               icon={HardHat}
               title={t('readiness.empty.title')}
-              hint={t('readiness.empty.hint')}
-              action={{
-                label: t('readiness.empty.action'),
-                onPress: () => navigation.navigate('WorkTeams', params),
-              }}
+              hint={t(canEditTeams ? 'readiness.empty.hint' : 'readiness.empty.readerHint')}
+              action={canEditTeams ? openTeamsAction : undefined}
             />
           ) : (
             <ReadinessMatrix processes={processes} />

@@ -55,6 +55,24 @@ describe('the readiness matrix', () => {
     expect(screen.queryByText('Bridge 1')).toBeNull();
   });
 
+  it('says so when every team is cleared', async () => {
+    fixture.addRecord('firstPiece', { status: 'approved', extra: SUBJECT });
+    await openMatrix();
+
+    await pressButton('Not cleared');
+
+    expect(screen.getByText('Every team is cleared')).toBeOnTheScreen();
+  });
+
+  it('does not send a supervisor to teams that they cannot edit', async () => {
+    fixture = createProjectFixture();
+
+    await openMatrix(fixture.supervisor);
+
+    expect(screen.getByText('No team has a process yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Open work teams')).toBeNull();
+  });
+
   it('starts the missing record for the process and team', async () => {
     const app = await openMatrix();
 

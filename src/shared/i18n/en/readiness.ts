@@ -37,7 +37,12 @@ export const readiness = {
   empty: {
     title: 'No team has a process yet',
     hint: 'Say which processes each team performs to see who may start.',
+    readerHint: 'Teams show here once the contractor says which processes they perform.',
     action: 'Open work teams',
+  },
+  allCleared: {
+    title: 'Every team is cleared',
+    hint: 'All briefings and first pieces are approved.',
   },
   restart: {
     message: 'This record doesn’t clear the team, so a new one is needed.',

@@ -39,8 +39,10 @@ export const readiness: Translations['readiness'] = {
   empty: {
     title: '尚无班组承担工序',
     hint: '为各班组选择承担的工序后，即可查看谁具备开工条件。',
+    readerHint: '施工单位为班组选择工序后，将显示在这里。',
     action: '打开班组列表',
   },
+  allCleared: { title: '所有班组均具备开工条件', hint: '技术交底和首件均已批准。' },
   restart: {
     message: '此记录不能作为开工依据，需要重新发起。',
     open: '查看记录',
