@@ -46,6 +46,16 @@ const CASES: ContractCase[] = [
     },
   ],
   [
+    'a download of a file that the submission left out',
+    'not_found',
+    async ({ contractor, supervisor, addRecord }) => {
+      const draft = await addRecord('briefing', 'draft');
+      const { id } = await contractor.uploadPhoto(draft);
+      await contractor.applyAction(draft, 'submit', { attachmentIds: [] });
+      await supervisor.call('downloadAttachment', { id });
+    },
+  ],
+  [
     'an upload to a submitted record',
     'invalid_transition',
     async ({ contractor, addRecord }) =>

@@ -108,6 +108,22 @@ const CASES: ContractCase[] = [
       supervisor.applyAction(await addRecord('briefing', 'submitted'), 'approve', { version: 1 }),
   ],
   [
+    'a decision that follows an unknown timeline entry',
+    'version_conflict',
+    async ({ supervisor, addRecord }) =>
+      supervisor.applyAction(await addRecord('briefing', 'submitted'), 'approve', {
+        lastActionId: randomUUID(),
+      }),
+  ],
+  [
+    'a submission whose sample is not approved',
+    'validation_failed',
+    async ({ addRecord }) => {
+      const { id } = await addRecord('firstPiece', 'submitted');
+      await addRecord('qualityCheck', 'submitted', { extra: { sampleRecordId: id } });
+    },
+  ],
+  [
     'a return with a short comment',
     'comment_required',
     async ({ supervisor, addRecord }) =>

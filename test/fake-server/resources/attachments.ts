@@ -16,11 +16,11 @@ const MAX_BYTES_BY_KIND = { photo: 2 * BYTES_PER_MEGABYTE, pdf: 50 * BYTES_PER_M
 function requireFile(call: Call): AttachmentRow {
   const file = call.state.file.get(call.id);
   if (!file) throw createApiError('not_found');
-  const { projectId, recordId, createdBy } = file.attachment;
+  const { projectId, recordId, createdBy, isRemoved } = file.attachment;
   requireRole(call, projectId);
   if (recordId) requireRecord(call, recordId);
-  if (file.purpose === 'reply' && !file.isSubmitted && createdBy !== call.userId)
-    throw createApiError('not_found');
+  const isPrivate = !file.isSubmitted && (file.purpose === 'reply' || isRemoved);
+  if (isPrivate && createdBy !== call.userId) throw createApiError('not_found');
   return file;
 }
 

@@ -31,7 +31,7 @@ export function createSession(call: Call, email: string, profile: Partial<Accoun
 export const authHandlers: Handlers = {
   requestSignInCode({ state, timestamp, body }) {
     const email = body.email.toLowerCase();
-    if (state.isUndeliverableByEmail.get(email))
+    if (state.isUndeliverableByEmail.has(email))
       throw createFieldError('email', 'was refused permanently by the mail server');
     state.signInCodeByEmail.set(email, {
       code: String(randomInt(200_000, 900_000)),
