@@ -18,6 +18,7 @@ export const common = {
   loading: 'Loading',
   more: 'More actions',
   new: 'New',
+  next: 'Next',
   notAllowed: 'Not available to you',
   notNow: 'Not now',
   openSettings: 'Open settings',

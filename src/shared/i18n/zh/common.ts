@@ -20,6 +20,7 @@ export const common: Translations['common'] = {
   loading: '加载中',
   more: '更多操作',
   new: '新建',
+  next: '下一项',
   notAllowed: '暂无权限',
   notNow: '暂不',
   openSettings: '打开设置',

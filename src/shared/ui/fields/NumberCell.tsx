@@ -1,8 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { useActiveColorScheme, usePalette } from '../theme/themeContext';
-import { MAX_FONT_SCALE } from '../theme/tokens';
+import { useBaseInputProps } from './useBaseInputProps';
 
 interface NumberCellProps extends Omit<TextInputProps, 'style' | 'className'> {
   /** Read by screen readers. */
@@ -24,20 +23,16 @@ function getBorderClassName({ value, isActive, hasError }: NumberCellProps): str
 /** A compact input for one number of a grid. Its return key keeps the keyboard open. */
 export function NumberCell(props: NumberCellProps): ReactElement {
   const { label, isActive, hasError, isFlagged, ...inputProps } = props;
-  const palette = usePalette();
-  const colorScheme = useActiveColorScheme();
+  const baseProps = useBaseInputProps('next');
   const restingFill = inputProps.value === '' || hasError ? 'bg-card' : 'bg-muted';
   return (
     <TextInput
       aria-label={label}
       keyboardType="numeric"
-      returnKeyType="next"
       submitBehavior="submit"
-      keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={palette['muted-foreground']}
       className={`min-h-touch w-full rounded-[10px] border-[1.5px] p-0 font-mono text-[15px] font-medium ${getBorderClassName(props)} ${isFlagged ? 'bg-red-fill text-red' : `${restingFill} text-foreground`}`}
       style={styles.input}
+      {...baseProps}
       {...inputProps}
     />
   );

@@ -2,10 +2,10 @@ import { type ReactElement, type ReactNode, type Ref, useContext, useRef, useSta
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconSource } from '../primitives/Icon';
-import { useActiveColorScheme, usePalette } from '../theme/themeContext';
-import { MAX_FONT_SCALE } from '../theme/tokens';
+import { usePalette } from '../theme/themeContext';
 import { getInputBoxClassName } from './Field';
 import { InputFocusContext } from './inputFocusContext';
+import { useBaseInputProps } from './useBaseInputProps';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className'> {
   /** Read by screen readers. */
@@ -32,7 +32,7 @@ export function TextBox({
   ...inputProps
 }: TextBoxProps): ReactElement {
   const palette = usePalette();
-  const colorScheme = useActiveColorScheme();
+  const baseProps = useBaseInputProps(inputProps.returnKeyType);
   const notifyFocus = useContext(InputFocusContext);
   const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -52,9 +52,6 @@ export function TextBox({
         aria-label={label}
         multiline={isWrapping}
         submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
-        keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={palette['muted-foreground']}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={`min-w-0 flex-1 px-0 py-3 text-[16px] text-foreground ${isMonospaced ? 'font-mono font-medium' : 'font-sans'} ${inputProps.multiline ? 'min-h-28 leading-[22px]' : 'min-h-[46px]'}`}
         style={styles.input}
@@ -67,6 +64,7 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
+        {...baseProps}
         {...inputProps}
       />
       {trailing}
