@@ -2,8 +2,10 @@ import escapeHtml from 'escape-html';
 import { format as formatNumber, isValidFormat } from 'numfmt';
 import { getAttribute } from './workbookXml.js';
 
-/** Zero padding before any decimal point, as in `0000` for a code and `"K"0+000` for a stake. */
-const PADDING_FORMAT = /^[^.,[]*00/;
+/** Zero padding, as in `0000` or `0.00` for a code and `"K"0+000` for a stake. */
+const PADDING_FORMAT = /^([^.,[]*00|0\.0)/;
+/** By `numFmtId`. A workbook uses these without declaring them. */
+const BUILT_IN_PADDING_FORMATS = { 2: '0.00' };
 const NUMBER_FORMAT_TAG = /<numFmt [^<>]*>/g;
 const CELL_STYLE_TAG = /<xf\b[^<>]*>/g;
 const VALUE_CELL = /(<c [^<>]*[^/<>]>)(?:<f\b[^<]*(?:<\/f>)?)?<v>([^<]+)<\/v>/g;
@@ -12,7 +14,7 @@ const MAX_FORMAT_LENGTH = 40;
 
 /** Returns the padding formats of `xl/styles.xml` by the value of a cell's `s` attribute. */
 export function readPaddingFormats(stylesXml: string): Map<string, string> {
-  const formatById = new Map<string, string>();
+  const formatById = new Map(Object.entries(BUILT_IN_PADDING_FORMATS));
   for (const tag of stylesXml.match(NUMBER_FORMAT_TAG) ?? []) {
     const format = getAttribute(tag, 'formatCode').replaceAll('&quot;', '"');
     if (

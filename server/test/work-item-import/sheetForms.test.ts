@@ -162,6 +162,17 @@ describe('a workbook', () => {
     expect(await describeFile(bytes)).toEqual(['Road: K50+233~K50+233 007']);
   });
 
+  it.each(['0.00', '0.00_ '])('keeps the trailing zero of a code in format %j', async format => {
+    const bytes = await buildWorkbook({
+      Items: [
+        ['Unit', 'Stake', 'Code'],
+        ['Road', 'K1+000', { value: 1.1, format }],
+      ],
+    });
+
+    expect(await describeFile(bytes)).toEqual(['Road: K1+000~K1+000 1.10']);
+  });
+
   it('gives the clean tree with merged parent cells', async () => {
     const [header, first, second, third, fourth] = CLEAN_ROWS;
     const bytes = await buildWorkbook({
