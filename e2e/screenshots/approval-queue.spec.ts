@@ -25,4 +25,9 @@ test('a contractor’s view of the queue', async ({ openPhone, captureScreen, t 
   await phone.setOffline(false);
   await phone.expectText(record.title);
   await captureScreen(phone, 'approval-queue--read-only');
+
+  await phone.updateSettings({ isDatabaseFailing: true });
+  await phone.tapText(record.title);
+  await phone.getButton(t('common.tryAgain')).waitFor();
+  await captureScreen(phone, 'record-detail--error');
 });

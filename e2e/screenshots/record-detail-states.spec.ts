@@ -2,9 +2,16 @@ import type { Member } from '../../src/shared/domain/models';
 import { respondWithError, respondWithRestore } from '../support/apiFaults';
 import { test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
+import { createLongTextFixture } from '../support/longTextFixture';
 import { createProjectFixture } from '../support/projectFixture';
 import { applyAction, createSubmittedRecord } from '../support/recordBuilders';
-import { submitDecision, submitRecord, syncPhone, takePhoto } from '../support/recordDetail';
+import {
+  scrollToHeading,
+  submitDecision,
+  submitRecord,
+  syncPhone,
+  takePhoto,
+} from '../support/recordDetail';
 import { chooseInField, openNewRecord } from '../support/recordEditor';
 
 const COMMENT = 'Roll the left edge again and add the density results.';
@@ -25,6 +32,7 @@ test('a record that changes during a decision', async ({ openPhone, captureScree
       'submit',
     );
   };
+  const latestAction = { action: t('records.actions.resubmit'), name: contractor.name };
   const phone = await openPhone(supervisor.email);
   await openProject(phone, fixture.project.name);
   await phone.tapText(record.title);
@@ -41,7 +49,7 @@ test('a record that changes during a decision', async ({ openPhone, captureScree
   await phone.fillInput(t('approvals.actions.return.comment'), COMMENT);
   await returnAndResubmit();
   await phone.setOffline(false);
-  await phone.expectText(t('approvals.outdated.message'));
+  await phone.expectText(t('approvals.outdated.message', latestAction));
   await captureScreen(phone, 'record-detail--changed-while-deciding');
   await phone.tapButton(t('approvals.outdated.review'));
   await phone.waitForSheetToClose();
@@ -50,7 +58,7 @@ test('a record that changes during a decision', async ({ openPhone, captureScree
   await submitDecision(phone, t, 'approve', 'Checked on site with the laboratory.');
   await returnAndResubmit();
   await phone.setOffline(false);
-  await phone.expectText(t('approvals.conflict.message'));
+  await phone.expectText(t('approvals.conflict.superseded', latestAction));
   await captureScreen(phone, 'record-detail--conflict');
   await phone.tapButton(t('sync.conflict.reload'));
   await phone.waitForSheetToClose();
@@ -94,6 +102,22 @@ test('returned records', async ({ openPhone, captureScreen, t }) => {
   await phone.setOffline(false);
   await phone.expectText(t('approvals.absent.missing.title'));
   await captureScreen(phone, 'record-detail--not-on-phone');
+});
+
+test('the longest texts', async ({ openPhone, captureScreen, language, t }) => {
+  const { project, supervisor, records } = await createLongTextFixture(language);
+  const phone = await openPhone(supervisor.email);
+  await openProject(phone, project.name);
+  await openModule(phone, t('home.modules.approvalQueue'));
+  await captureScreen(phone, 'approval-queue--long-text');
+
+  await phone.tapText(records.completionTest.serialNo!);
+  await captureScreen(phone, 'record-detail--long-text');
+  await scrollToHeading(
+    phone,
+    t('inspections.testItems.progress', { passCount: 1, totalCount: 1 }),
+  );
+  await captureScreen(phone, 'record-detail--long-test-item');
 });
 
 test('a record that exists only in the outbox', async ({ openPhone, captureScreen, t }) => {

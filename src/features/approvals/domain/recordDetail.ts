@@ -37,6 +37,11 @@ export function listAvailableActions(
   return listAllowedActions(getWorkflowPosition(record, project.role, userId));
 }
 
+export function canDecide({ allowedActions }: RecordDetail): boolean {
+  // Every status that awaits a decision allows `return`.
+  return allowedActions.includes('return');
+}
+
 /** Returns whether the user can still make the write that the server refused. */
 export function canCorrectWrite(
   { record, content, outboxItem, allowedActions }: RecordDetail,

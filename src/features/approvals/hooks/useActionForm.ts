@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type DraftAutosave, useDraftAutosave } from '../../../shared/application/useDraftAutosave';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import type { QualityRecord } from '../../../shared/domain/models';
+import { getActionDraftId } from '../../../shared/infrastructure/database/draftStore';
 import { findOutboxItem } from '../../../shared/infrastructure/outbox/outboxStore';
 import { useSchemaForm, useToast } from '../../../shared/ui';
 import {
@@ -14,7 +15,7 @@ import {
   type RecordAction,
 } from '../domain/actionRules';
 import { enqueueAction } from '../infrastructure/actionWrites';
-import { findUnsentValues, getActionDraftId } from '../infrastructure/unsentActions';
+import { findUnsentValues } from '../infrastructure/unsentActions';
 
 interface ActionFormOptions {
   record: QualityRecord;

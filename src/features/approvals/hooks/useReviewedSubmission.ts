@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { RecordDetail } from '../domain/recordDetail';
+import { canDecide, type RecordDetail } from '../domain/recordDetail';
 
 export interface ReviewedSubmission {
   /** Whether a pull has replaced the submission or reply that the user was reviewing. */
@@ -14,10 +14,7 @@ export interface ReviewedSubmission {
  * action ids, because a server that was restored from a backup assigns the same versions again.
  */
 export function useReviewedSubmission(detail: RecordDetail | null): ReviewedSubmission {
-  // Every status that awaits a decision allows `return`.
-  const decidableId = detail?.allowedActions.includes('return')
-    ? detail.record?.actions.at(-1)?.id
-    : undefined;
+  const decidableId = detail && canDecide(detail) ? detail.record?.actions.at(-1)?.id : undefined;
   const [reviewedId, setReviewedId] = useState(decidableId);
   if (!reviewedId && decidableId) setReviewedId(decidableId);
 

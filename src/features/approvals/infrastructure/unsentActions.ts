@@ -1,4 +1,8 @@
-import { deleteDraft, findDraft } from '../../../shared/infrastructure/database/draftStore';
+import {
+  deleteDraft,
+  findDraft,
+  getActionDraftId,
+} from '../../../shared/infrastructure/database/draftStore';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
   deleteOutboxItem,
@@ -12,11 +16,6 @@ interface RefusedAction {
   itemId: string;
   action: RecordAction;
   values: ActionValues;
-}
-
-/** Each action has its own draft, so that a reason for returning never ends up in an approval. */
-export function getActionDraftId(recordId: string, action: RecordAction): string {
-  return `${recordId}:${action}`;
 }
 
 function listRefusedActions(database: LocalDatabase, recordId: string): RefusedAction[] {

@@ -35,16 +35,40 @@ it('reopens a refused submission that exists only in the outbox', async () => {
   expect(screen.getByDisplayValue('Pier 3 cap')).toBeOnTheScreen();
 });
 
-it('offers a copy of a returned record whose author has left', async () => {
-  const fixture = createProjectFixture();
-  const record = fixture.addRecord('firstPiece', { status: 'returned' });
-  fixture.removeMember(fixture.contractor);
-  await renderRecordDetail(fixture, fixture.addMember('contractor', 'Wang Fang'), record);
-  expect(screen.getByText('Li Wei is no longer a contractor here.')).toBeOnTheScreen();
+it('offers the PDF of a record that is waiting to upload', async () => {
+  const { server, supervisor, workItem, projectId } = createProjectFixture();
+  const phone = createPhone(server, supervisor);
+  const request = createSubmitRequest(createRecordContent(workItem, 'instruction'));
+  const workspace = await openTestWorkspace(phone);
+  phone.network.isOffline = true;
+  workspace.enqueueWrite(request);
 
-  await pressButton('Copy to new draft');
+  await renderApp(phone, 'RecordDetail', { projectId, recordId: request.entityId });
 
-  expect(screen.getByDisplayValue('Pier 3 cap')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share as PDF' })).toBeOnTheScreen();
+});
+
+describe('a returned record whose author has left', () => {
+  async function openOrphanedRecord() {
+    const fixture = createProjectFixture();
+    const record = fixture.addRecord('firstPiece', { status: 'returned' });
+    fixture.removeMember(fixture.contractor);
+    await renderRecordDetail(fixture, fixture.addMember('contractor', 'Wang Fang'), record);
+  }
+
+  it('says so', async () => {
+    await openOrphanedRecord();
+
+    expect(screen.getByText('Li Wei is no longer a contractor here.')).toBeOnTheScreen();
+  });
+
+  it('can be copied by another contractor', async () => {
+    await openOrphanedRecord();
+
+    await pressButton('Copy to new draft');
+
+    expect(screen.getByDisplayValue('Pier 3 cap')).toBeOnTheScreen();
+  });
 });
 
 it('shows all of 200 attendees on request', async () => {

@@ -79,7 +79,7 @@ describe('concealed works without a photo', () => {
   });
 });
 
-it('queues one approval on a double tap, and offers no second decision', async () => {
+it('queues one approval on a double tap', async () => {
   const { app } = await openForReview();
   await app.goOffline();
   await pressButton('Approve');
@@ -91,6 +91,15 @@ it('queues one approval on a double tap, and offers no second decision', async (
   });
 
   expect(listOutboxItems(await app.openDatabase())).toHaveLength(1);
+});
+
+it('offers no second decision while one is waiting to upload', async () => {
+  const { app } = await openForReview();
+  await app.goOffline();
+
+  await pressButton('Approve');
+  await pressButton('Confirm approval');
+
   expect(screen.getByText('You · Waiting to upload')).toBeOnTheScreen();
   expect(screen.queryByText('Approve')).toBeNull();
 });
@@ -199,6 +208,16 @@ it('opens the next record in one tap after a decision', async () => {
   await pressButton('Next');
 
   expect(screen.getByText('QC-0001')).toBeOnTheScreen();
+});
+
+it('offers the next record when a colleague decides the open one', async () => {
+  const { app, fixture, record } = await openForReview();
+  fixture.addRecord('qualityCheck');
+  fixture.applyAction(record, 'approve', { actor: fixture.addMember('supervisor', 'Wang Fang') });
+
+  await app.syncNow();
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
 });
 
 it('rejects from the menu', async () => {

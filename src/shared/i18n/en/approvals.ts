@@ -89,8 +89,8 @@ export const approvals = {
     },
   },
   sample: {
-    title: 'Against the approved sample',
-    approved: 'Approved',
+    title: 'Against the sample',
+    sample: 'Sample',
     team: 'This team',
     passRate: 'Pass rate',
     different: 'Differs from the sample',

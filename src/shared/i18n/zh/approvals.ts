@@ -88,7 +88,7 @@ export const approvals: Translations['approvals'] = {
   },
   sample: {
     title: '与已批准的样板对比',
-    approved: '样板',
+    sample: '样板',
     team: '本班组',
     passRate: '合格率',
     different: '与样板不同',

@@ -28,7 +28,6 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 interface DecisionSheetProps {
   record: QualityRecord;
   decision: Decision;
-  onSent: () => void;
   onReviewLatest: () => void;
   onHidden: () => void;
 }
@@ -37,7 +36,6 @@ interface DecisionSheetProps {
 export function DecisionSheet({
   record,
   decision,
-  onSent,
   onReviewLatest,
   onHidden,
 }: DecisionSheetProps): ReactElement {
@@ -51,10 +49,7 @@ export function DecisionSheet({
       decision === 'return' && isRequiredPhotoMissing(record)
         ? t('approvals.photoRequired.comment')
         : '',
-    onSent: () => {
-      closeSheet();
-      onSent();
-    },
+    onSent: closeSheet,
   });
   const sheetProps = { isVisible, onClose: closeSheet, onHidden };
 

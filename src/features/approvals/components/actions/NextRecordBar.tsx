@@ -11,7 +11,7 @@ import { useWorkspace } from '../../../../shared/application/workspaceContext';
 import { ActionBar, Button, Text } from '../../../../shared/ui';
 import { findNextRecord } from '../../infrastructure/queueQueries';
 
-/** Follows a decision: the next record that awaits the user, or the way back. */
+/** Follows anyone's decision: the next record that awaits the user, or the way back. */
 export function NextRecordBar({ recordId }: { recordId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

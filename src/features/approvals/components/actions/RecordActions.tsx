@@ -8,7 +8,7 @@ import type { OutboxItem } from '../../../../shared/infrastructure/database/sche
 import { ConfirmSheet, useSheet } from '../../../../shared/ui';
 import { reopenSubmission, type RequestedAction } from '../../../records';
 import { type Decision, isRequiredPhotoMissing } from '../../domain/actionRules';
-import { canCorrectWrite, type RecordDetail } from '../../domain/recordDetail';
+import { canCorrectWrite, canDecide, type RecordDetail } from '../../domain/recordDetail';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { ConflictBar } from './ConflictBar';
@@ -38,8 +38,9 @@ export function RecordActions({
   const { openEditor, openReply } = useRecordNavigation(detail.id);
   const photoSheet = useSheet();
   const [decision, setDecision] = useState<Decision | null>(null);
-  const [hasDecided, setHasDecided] = useState(false);
   const { record, outboxItem, allowedActions } = detail;
+  const [wasDecidable, setWasDecidable] = useState(false);
+  if (!wasDecidable && canDecide(detail)) setWasDecidable(true);
 
   const startAction = (action: RequestedAction): void => {
     if (action === 'submit') openEditor();
@@ -73,7 +74,7 @@ export function RecordActions({
         />
       );
     }
-    if (hasDecided && allowedActions.length === 0) return <NextRecordBar recordId={detail.id} />;
+    if (wasDecidable && allowedActions.length === 0) return <NextRecordBar recordId={detail.id} />;
     return <WorkflowBar detail={detail} onStart={startAction} />;
   };
 
@@ -85,7 +86,6 @@ export function RecordActions({
           key={decision}
           record={record}
           decision={decision}
-          onSent={() => setHasDecided(true)}
           onReviewLatest={onReviewLatest}
           onHidden={() => setDecision(null)}
         />

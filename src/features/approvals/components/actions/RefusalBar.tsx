@@ -38,7 +38,7 @@ export function RefusalBar({ item, onCorrect, onDiscarded }: RefusalBarProps): R
           {...OUTBOX_STATE_STYLES.failed}
           message={describeFailure(item.lastError?.code ?? 'unexpected')}
         />
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           <IconButton
             isOutlined
             icon={Trash2}
@@ -47,17 +47,13 @@ export function RefusalBar({ item, onCorrect, onDiscarded }: RefusalBarProps): R
             onPress={discardSheet.open}
           />
           <Button
-            className="shrink grow"
+            className="grow"
             variant={onCorrect ? 'secondary' : 'primary'}
             label={t('common.tryAgain')}
             onPress={() => runWrite(workspace => retryWrites(workspace, item.entityId))}
           />
           {onCorrect && (
-            <Button
-              className="shrink grow"
-              label={t('approvals.refusal.correct')}
-              onPress={onCorrect}
-            />
+            <Button className="grow" label={t('approvals.refusal.correct')} onPress={onCorrect} />
           )}
         </View>
       </View>

@@ -101,7 +101,7 @@ export function TestItemRow({ item }: { item: ItemOf<'testItems'> }): ReactEleme
             <Text variant="caption" color={isFlagged ? 'red' : 'muted-foreground'}>
               {label}
             </Text>
-            <Text variant="monoLarge" color={isFlagged ? 'red' : 'foreground'}>
+            <Text variant="monoLarge" color={isFlagged ? 'red' : 'foreground'} numberOfLines={3}>
               {text}
             </Text>
           </View>

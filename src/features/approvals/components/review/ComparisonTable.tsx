@@ -22,7 +22,7 @@ export function ComparisonTable({
 }: ComparisonTableProps): ReactElement | null {
   const { t } = useTranslation();
   if (rows.length === 0) return null;
-  const sampleHeading = t('approvals.sample.approved');
+  const sampleHeading = t('approvals.sample.sample');
   const teamHeading = t('approvals.sample.team');
 
   return (

@@ -20,8 +20,8 @@ function PhotoTile({ label, photos }: { label: string; photos: AttachedFile[] })
   const [coverPhoto] = photos;
   const labelView = (
     <View className="absolute inset-x-2 bottom-2 items-start">
-      <View className="rounded-full bg-asphalt px-2.5 py-1">
-        <Text variant="captionStrong" color="on-primary" numberOfLines={1}>
+      <View className="max-w-full rounded-input bg-asphalt px-2.5 py-1">
+        <Text variant="captionStrong" color="on-primary">
           {label}
         </Text>
       </View>
