@@ -49,13 +49,21 @@ it('cancels the alerts on sign-out', async () => {
   expect(phone.alertScheduler.alerts).toEqual([]);
 });
 
-it('neither keeps nor opens the alert of another user', async () => {
-  const { admin, alert, app, phone } = await renderWithOverdueInstruction();
+it('cancels the alerts of the phone’s previous user', async () => {
+  const { admin, app, phone } = await renderWithOverdueInstruction();
 
   phone.storeSession(admin);
   await app.restartApp();
+
   expect(phone.alertScheduler.alerts).toEqual([]);
+});
+
+it('ignores a press on the alert of another user', async () => {
+  const { admin, alert, app, phone } = await renderWithOverdueInstruction();
+  phone.storeSession(admin);
+  await app.restartApp();
 
   await flushUpdates(() => phone.alertScheduler.pressAlert(alert));
+
   expect(app.getCurrentRoute()).toMatchObject({ name: 'ProjectList' });
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { formatFullDate } from '../../../shared/i18n/dateFormats';
-import { Text, ShowMoreButton } from '../../../shared/ui';
+import { ShowMoreButton, Text } from '../../../shared/ui';
 import { RecordRow } from '../../records';
 import { listGroupRecords } from '../infrastructure/groupQueries';
 

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { joinParts } from '../../../shared/domain/joinParts';
 import type { RoadProject, WorkItem } from '../../../shared/domain/models';
 import { formatFullDate } from '../../../shared/i18n/dateFormats';
 import { formatWorkItemPath, formatWorkItemStakes } from '../../work-items';
@@ -68,7 +69,8 @@ export function createSummaryDocument(source: SummarySource): DocumentContent {
   const volume = volumeCount > 1 ? t('documents.volumeOf', { volumeNumber, volumeCount }) : '';
   return {
     title: t('documents.summary.title'),
-    name: volume ? t('documents.volumeName', { name: workItem.name, volume }) : workItem.name,
+    // The volume comes first, because the end of a long file name is truncated.
+    name: joinParts(volume, workItem.name),
     project,
     cover: {
       subject: workItem.name,

@@ -4,8 +4,8 @@ import { t } from 'i18next';
 import type { RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { recordSummaryTable } from '../../../shared/infrastructure/database/schema';
-import { findPullState } from '../../../shared/infrastructure/sync/pullChanges';
 import { getRecordLocation } from '../../approvals';
+import { getDownloadFraction } from '../../projects';
 import { findRecordSummary, getRecordState, RECORD_TYPES } from '../../records';
 import { listDayDecisions, listDayRecords, listMonthEntries } from '../../supervision-log';
 import { findWorkItem, getWorkItemPaths, selectSubtreeIds } from '../../work-items';
@@ -41,7 +41,7 @@ function findPrintableRecord(database: LocalDatabase, recordId: string): Printab
 }
 
 function getHistoryWarning(database: LocalDatabase, project: RoadProject): string | undefined {
-  return findPullState(database, project.id)?.completedAt
+  return getDownloadFraction(database, project) === null
     ? undefined
     : t('documents.warnings.incomplete');
 }

@@ -132,10 +132,15 @@ describe('a record', () => {
     expect(rowTexts.join()).toMatch('Status | Approved · Failed item overridden');
   });
 
-  it('marks an override in the timeline', async () => {
+  it('prints a failed test item with its deviation', async () => {
     const rowTexts = listRowTexts(await readRecordForm(addOverriddenRecord()));
 
     expect(rowTexts).toContain('1 | Thickness | mm | 200 | 2 | 203 | +3 | Fail');
+  });
+
+  it('marks an override in the timeline', async () => {
+    const rowTexts = listRowTexts(await readRecordForm(addOverriddenRecord()));
+
     expect(rowTexts.at(-1)).toMatch('Failed item overridden\nAccepted by the designer');
   });
 

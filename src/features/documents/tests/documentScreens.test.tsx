@@ -73,5 +73,5 @@ it('shares the chosen volume of a large summary', async () => {
   await screen.findByText('PDF page 1');
   await pressButton('Share PDF');
 
-  expect(phone.fileSharer.sharedFiles[0]?.fileName).toMatch('(Volume 2 of 2)');
+  expect(phone.fileSharer.sharedFiles[0]?.fileName).toMatch('ERR-1 Volume 2 of 2');
 });

@@ -4,7 +4,6 @@ export const documents = {
   pageOf: 'Page {{pageNumber}} of {{pageCount}}',
   generated: 'Produced with Kilopost on {{time}} · Time zone: {{timeZone}}',
   volume: 'Volume',
-  volumeName: '{{name}} ({{volume}})',
   volumeOf: 'Volume {{volumeNumber}} of {{volumeCount}}',
   list: {
     recordCount_one: '{{count}} record on file',

@@ -6,7 +6,6 @@ export const documents: Translations['documents'] = {
   pageOf: '第 {{pageNumber}} 页，共 {{pageCount}} 页',
   generated: '由 Kilopost 生成于 {{time}} · 时区：{{timeZone}}',
   volume: '分册',
-  volumeName: '{{name}}（{{volume}}）',
   volumeOf: '第 {{volumeNumber}} 册，共 {{volumeCount}} 册',
   list: {
     recordCount_one: '已收录 {{count}} 条记录',

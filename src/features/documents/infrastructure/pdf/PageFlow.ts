@@ -21,7 +21,7 @@ const WARNING_PADDING = 5;
 
 export const BLOCK_TITLE_HEIGHT = 17;
 
-export interface FlowPage {
+interface FlowPage {
   canvas: PageCanvas;
   /** Absent on the cover and the index. */
   form?: Form;
