@@ -60,7 +60,9 @@ export function LocalCopyLayout(props: LocalCopyLayoutProps): ReactElement {
       </ScreenHeader>
       <ScreenScrollView>
         <View className="gap-1">
-          <Text variant="title">{title || t('records.untitled')}</Text>
+          <Text variant="title" numberOfLines={3}>
+            {title || t('records.untitled')}
+          </Text>
           <Text variant="secondary">{formatRelativeDateTime(savedAt, nowMs)}</Text>
         </View>
         {notice}

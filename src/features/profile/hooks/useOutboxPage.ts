@@ -17,9 +17,7 @@ export function useOutboxPage(states: OutboxState[]): ExpandableOutboxPage | nul
   const { data: page } = useLocalQuery(
     ['outboxPage', states, limit],
     database => getOutboxPage(database, states, limit),
-    {
-      shouldKeepPreviousData: true,
-    },
+    { shouldKeepPreviousData: true },
   );
   return page ? { ...page, showMore: () => setLimit(limit + ADDED_ROW_COUNT) } : null;
 }

@@ -34,7 +34,7 @@ export function BlockedDraftScreen({ route }: MainScreenProps<'BlockedDraft'>): 
     <LocalCopyLayout
       projectId={draft.projectId}
       label={getDraftLabel(draft)}
-      title={draft.title ?? getDraftLabel(draft)}
+      title={draft.title || getDraftLabel(draft)}
       savedAt={draft.updatedAt}
       notice={
         <Banner

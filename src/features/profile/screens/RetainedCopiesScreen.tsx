@@ -76,10 +76,10 @@ export function RetainedCopiesScreen({
             title={getCopyTitle(copy)}
             subtitle={
               <>
-                {`${getCopyLabel(copy)}\n`}
                 <Text variant="secondary" color={STATUS_COLORS[copy.status]}>
                   {t(`profile.retained.statuses.${copy.status}`)}
                 </Text>
+                {`\n${getCopyLabel(copy)}`}
               </>
             }
             onPress={() => navigation.navigate('RetainedCopy', { copyId: copy.id })}

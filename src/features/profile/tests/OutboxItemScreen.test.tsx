@@ -113,15 +113,24 @@ describe('a submission to a project that the user has lost', () => {
   async function openFromProfile() {
     const context = await queueSubmission();
     context.removeMember(context.contractor);
-    await renderApp(context.phone, 'Profile');
+    const app = await renderApp(context.phone, 'Profile');
     await pressButton(/Pier 5 cap/);
-    return context;
+    return { ...context, app };
   }
 
   it('shows the reason', async () => {
     await openFromProfile();
 
     expect(screen.getByText(/no longer on this project. Ask its admin/)).toBeOnTheScreen();
+  });
+
+  it('uploads by itself once the user is invited again', async () => {
+    const { app, contractor, inviteMember, listRecords } = await openFromProfile();
+    inviteMember('contractor', contractor.email);
+
+    await app.syncNow();
+
+    expect(listRecords()).toMatchObject([{ status: 'submitted' }]);
   });
 
   it('copies its text with the checklist results', async () => {

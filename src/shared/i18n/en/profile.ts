@@ -29,7 +29,7 @@ export const profile = {
       storage_full: 'Phone storage full · next try {{time}}',
       server: 'Server problem · next try {{time}}',
     },
-    projectLost: 'You’re no longer on this project. Ask its admin to add you again, then retry.',
+    projectLost: 'You’re no longer on this project. Ask its admin to add you again.',
     kept: 'Your version from before the reload',
   },
   kinds: {

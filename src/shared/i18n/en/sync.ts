@@ -61,6 +61,7 @@ export const sync = {
     teamName: 'Team',
     leader: 'Leader',
     roster: 'Roster',
+    rosterText: 'Workers not added yet',
     briefer: 'Briefed by',
     targetOrg: 'To',
     topic: 'Topic',

@@ -31,7 +31,7 @@ export const profile: Translations['profile'] = {
       storage_full: '手机存储已满 · {{time}} 重试',
       server: '服务器异常 · {{time}} 重试',
     },
-    projectLost: '您已不在该项目中。请管理员重新添加您后再重试。',
+    projectLost: '您已不在该项目中，请联系管理员重新添加。',
     kept: '重新加载前您填写的版本',
   },
   kinds: {

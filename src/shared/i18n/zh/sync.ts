@@ -58,6 +58,7 @@ export const sync: Translations['sync'] = {
     teamName: '班组',
     leader: '班组长',
     roster: '班组人员',
+    rosterText: '尚未添加的人员',
     briefer: '交底人',
     targetOrg: '接收单位',
     topic: '交底主题',

@@ -165,6 +165,14 @@ export function requeueFailedItems(database: LocalDatabase, entityId?: string): 
     .run();
 }
 
+/** Queues again what was refused while the user was not a member. */
+export function requeueAfterRejoining(database: LocalDatabase, projectId: string): void {
+  const items = listOutboxItems(database, { projectId, states: ['failed'] }).filter(
+    item => item.lastError?.code === 'not_found',
+  );
+  for (const { entityId } of items) requeueFailedItems(database, entityId);
+}
+
 export function clearRetryDelays(database: LocalDatabase): void {
   database
     .update(outboxTable)

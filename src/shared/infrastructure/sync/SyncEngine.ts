@@ -95,7 +95,7 @@ export class SyncEngine {
     const { statusStore } = this.context;
     statusStore.updateStatus({ isPulling: true });
     try {
-      await pullProjects(this.context);
+      await pullProjects(this.context, () => void this.push());
       statusStore.updateStatus({ isPulling: false, pullError: null });
     } catch (error) {
       statusStore.updateStatus({ isPulling: false, pullError: error as Error });

@@ -1,6 +1,9 @@
+import { eq } from 'drizzle-orm';
+
 import type { RoadProject } from '../../domain/models';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { projectTable } from '../database/schema';
+import { requeueAfterRejoining } from '../outbox/outboxStore';
 import { storeProject } from './serverCopies';
 import type { SyncContext } from './SyncContext';
 
@@ -8,6 +11,8 @@ interface ProjectList {
   projects: RoadProject[];
   /** The projects that the phone lists and the server no longer does. */
   removedIds: string[];
+  /** The projects that the server lists again after the user was removed from them. */
+  rejoinedIds: string[];
 }
 
 function getRevision(project: RoadProject): string {
@@ -41,12 +46,20 @@ export async function pullProjectList({
   const removedIds = [...revisions.keys()].filter(
     id => isUnchangedByPush(id) && !projects.some(project => project.id === id),
   );
+  const rejoinedIds = database
+    .select({ id: projectTable.id })
+    .from(projectTable)
+    .where(eq(projectTable.isListed, false))
+    .all()
+    .map(row => row.id)
+    .filter(id => changedProjects.some(project => project.id === id));
 
   if (changedProjects.length > 0) {
     database.transaction(transaction => {
       changedProjects.forEach(project => storeProject(transaction, project));
+      rejoinedIds.forEach(id => requeueAfterRejoining(transaction, id));
     });
     notifyDataChanged();
   }
-  return { projects, removedIds };
+  return { projects, removedIds, rejoinedIds };
 }

@@ -16,9 +16,13 @@ async function hideProject(context: SyncContext, projectId: string): Promise<voi
 }
 
 /** Brings every project up to date. One project's error is thrown after the others are pulled. */
-export async function pullProjects(context: SyncContext): Promise<void> {
-  const { projects, removedIds } = await pullProjectList(context);
+export async function pullProjects(
+  context: SyncContext,
+  onProjectRejoined: () => void,
+): Promise<void> {
+  const { projects, removedIds, rejoinedIds } = await pullProjectList(context);
   context.statusStore.updateStatus({ hasProjectList: true });
+  if (rejoinedIds.length > 0) onProjectRejoined();
 
   const errors: unknown[] = [];
   const collectError = (error: unknown): void => {
