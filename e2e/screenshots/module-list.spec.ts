@@ -40,6 +40,13 @@ test('a module list from empty to a draft and a queued record', async ({
   const { contractor, project, workItem } = await createProjectFixture();
   const phone = await openPhone(contractor.email);
   await openProject(phone, project.name);
+  await phone.updateSettings({ isDatabaseFailing: true });
+  await openModule(phone, t('records.types.concealedWork.module'));
+  await phone.expectText(t('common.loadFailed'));
+  await captureScreen(phone, 'module-list--error');
+  await phone.updateSettings({ isDatabaseFailing: false });
+  await phone.tapButton(t('common.back'));
+
   await openModule(phone, t('records.types.concealedWork.module'));
   await phone.expectText(t('records.types.concealedWork.emptyTitle'));
   await captureScreen(phone, 'module-list--empty');

@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
-import { openProject } from '../support/homeNavigation';
+import { openModule, openProject } from '../support/homeNavigation';
+import { createLongTextFixture } from '../support/longTextFixture';
 import { createProjectFixture } from '../support/projectFixture';
 import { applyAction, createSubmittedRecord } from '../support/recordBuilders';
 import { chooseInField, drawSignature, openNewRecord } from '../support/recordEditor';
@@ -20,7 +21,7 @@ test('first-piece editor', async ({ openPhone, t, captureScreen }) => {
   await captureScreen(phone, 'record-editor--stake-error');
   await phone.fillInput(t('records.fields.stakeTo'), 'K7+380');
 
-  await phone.fillInput(t('firstPiece.parameters.value', { number: 1 }), 'C40');
+  await phone.fillInput('Concrete', 'C40');
   await phone.tapButton(t('records.sections.parameters'));
   await captureScreen(phone, 'record-editor--parameters');
 
@@ -41,6 +42,10 @@ test('first-piece editor', async ({ openPhone, t, captureScreen }) => {
     await phone.page.keyboard.press('Enter');
   }
   await captureScreen(phone, 'record-editor--readings');
+  await phone.tapButton(/^Section size/);
+  await captureScreen(phone, 'record-editor--limits');
+  await phone.tapButton(t('common.done'));
+  await phone.waitForSheetToClose();
 
   await phone.tapButton(t('firstPiece.problems.add'));
   await phone.fillInput(t('firstPiece.problems.problem', { number: 1 }), 'Grout loss at a joint');
@@ -77,6 +82,8 @@ test('briefing and team first-piece editors', async ({ openPhone, t, captureScre
   await drawSignature(phone, t);
   await captureScreen(phone, 'record-editor--signing');
   await phone.tapButton(t('common.dismiss'));
+  await captureScreen(phone, 'record-editor--discard-signature');
+  await phone.tapButton(t('briefing.signing.discard.confirm'));
   await phone.waitForSheetToClose();
   await phone.fillInput(t('briefing.topic'), 'Pier columns in cold weather');
   await phone.tapButton(t('records.sections.attendees'));
@@ -88,7 +95,7 @@ test('briefing and team first-piece editors', async ({ openPhone, t, captureScre
   await chooseInField(phone, t('workItems.fieldLabel'), 'Pier footings');
   await chooseInField(phone, t('workTeams.field'), 'Bridge 2');
   await captureScreen(phone, 'record-editor--team-first-piece');
-  await phone.fillInput(t('firstPiece.parameters.value', { number: 1 }), 'C30');
+  await phone.fillInput('Concrete', 'C35');
   await phone.tapButton(t('records.sections.parameters'));
   await captureScreen(phone, 'record-editor--against-sample');
 });
@@ -182,4 +189,19 @@ test('a returned record that another phone resubmits', async ({ openPhone, t, ca
   await phone.tapButton(t('sync.conflict.reload'));
   await phone.expectText(t('records.editor.blocked.locked.title'));
   await captureScreen(phone, 'record-editor--not-editable');
+});
+
+test('the longest texts', async ({ openPhone, t, language, captureScreen }) => {
+  const { contractor, project, records } = await createLongTextFixture(language);
+  const phone = await openPhone(contractor.email);
+  await phone.tapText(project.name);
+  await openModule(phone, t('records.types.briefing.module'));
+  await phone.getButton(t('records.list.csv.share')).waitFor();
+  await captureScreen(phone, 'module-list--long-text');
+
+  await phone.tapText(records.approvedBriefing.serialNo!);
+  await phone.tapButton(t('approvals.actions.copy'));
+  await captureScreen(phone, 'record-editor--long-text');
+  await phone.tapButton(t('briefing.attendees.collect'));
+  await captureScreen(phone, 'record-editor--long-text-signing');
 });

@@ -26,7 +26,6 @@ export {
   listAllowedActions,
   type RequestedAction,
 } from './domain/workflow';
-export { useIsRecordRowNarrow } from './hooks/useIsRecordRowNarrow';
 export { useRecordOpening } from './hooks/useRecordOpening';
 export { listMissingSteps } from './infrastructure/draftSubmission';
 export { createAwaitingCondition } from './infrastructure/awaitingCondition';

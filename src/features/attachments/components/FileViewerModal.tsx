@@ -6,7 +6,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AttachedFile } from '../../../shared/domain/models';
-import { ColorSchemeContext, IconButton, Text, ThemeRoot, ToastProvider } from '../../../shared/ui';
+import {
+  ColorSchemeContext,
+  HeaderTitleArea,
+  IconButton,
+  Text,
+  ThemeRoot,
+  ToastProvider,
+} from '../../../shared/ui';
 import { formatAddedTime } from '../domain/fileTitles';
 import { ShareFileButton } from './ShareFileButton';
 
@@ -52,7 +59,7 @@ export function FileViewerModal({
               >
                 <View className="min-h-16 flex-row items-center gap-1 p-2">
                   <IconButton icon={X} iconSize={24} label={t('common.close')} onPress={onClose} />
-                  <View className="flex-1">
+                  <HeaderTitleArea backgroundColor="asphalt">
                     <Text
                       role="heading"
                       aria-live="polite"
@@ -65,7 +72,7 @@ export function FileViewerModal({
                     <Text variant="secondary" numberOfLines={1} className="text-center">
                       {formatAddedTime(file)}
                     </Text>
-                  </View>
+                  </HeaderTitleArea>
                   <ShareFileButton file={file} fileName={file.name} />
                 </View>
                 {children}

@@ -5,6 +5,7 @@ import {
   storeLocalPhoto,
 } from '../../../../test';
 import { TransportError } from '../../../shared/infrastructure/api/errors';
+import { cachedFileTable } from '../../../shared/infrastructure/database/schema';
 import { MAX_PDF_BYTES } from '../domain/fileRules';
 import { copyAttachedFiles } from '../infrastructure/copyAttachedFiles';
 import { fetchPdf, fetchPdfThumbnail } from '../infrastructure/pdfCopies';
@@ -28,6 +29,18 @@ describe('fetchPhoto', () => {
     const { workspace, store, localPhoto } = await setUpFiles();
 
     expect(await fetchPhoto(workspace, localPhoto.id, 'thumbnail')).toBe(store.getPath(localPhoto));
+  });
+
+  it('records the use of a cached copy, which postpones its eviction', async () => {
+    const { phone, workspace, serverPhoto } = await setUpFiles();
+    await fetchPhoto(workspace, serverPhoto.id, 'preview');
+    workspace.database.update(cachedFileTable).set({ lastUsedAtMs: 0 }).run();
+
+    await fetchPhoto(workspace, serverPhoto.id, 'preview');
+
+    expect(workspace.database.select().from(cachedFileTable).all()).toMatchObject([
+      { lastUsedAtMs: phone.clock.getTimeMs() },
+    ]);
   });
 
   it('downloads the variant when the phone has only a smaller one', async () => {

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Field,
+  FieldRow,
   NumberField,
   SegmentedControl,
   type TextBinding,
@@ -68,10 +68,10 @@ export function LimitFields({ values, errors, onChange }: LimitFieldsProps): Rea
             : t('measurements.hints.preview', { limits: formatLimits(measurement) })
         }
       >
-        <View className="flex-row gap-2.5">
-          <NumberField className="flex-1" {...bindNumberField('lowerLimit')} />
-          <NumberField className="flex-1" {...bindNumberField('upperLimit')} />
-        </View>
+        <FieldRow>
+          <NumberField {...bindNumberField('lowerLimit')} />
+          <NumberField {...bindNumberField('upperLimit')} />
+        </FieldRow>
       </Field>
       {isExpanded ? (
         <>

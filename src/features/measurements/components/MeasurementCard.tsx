@@ -3,7 +3,7 @@ import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field, Icon, NumberField, Text, Touchable } from '../../../shared/ui';
+import { Field, FirstLineIcon, NumberField, Text, Touchable } from '../../../shared/ui';
 import { evaluateMeasurement } from '../domain/evaluateMeasurement';
 import {
   getMeasurementErrors,
@@ -75,9 +75,7 @@ export const MeasurementCard = memo(function MeasurementCard({
           className="min-h-touch flex-row gap-2.5"
         >
           <MeasurementHeading measurement={measurement} result={result} />
-          <View className="pt-[3px]">
-            <Icon icon={SlidersHorizontal} size={18} color="blue" />
-          </View>
+          <FirstLineIcon lineHeight={24} icon={SlidersHorizontal} size={18} color="blue" />
         </Touchable>
       </Field>
       {isDesignFieldVisible && (

@@ -17,7 +17,7 @@ import {
 import {
   Card,
   type ColorName,
-  Icon,
+  FirstLineIcon,
   type IconSource,
   Text,
   type TextVariant,
@@ -42,8 +42,8 @@ function CardLine({
   variant = 'secondary',
 }: CardLineProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon icon={icon} size={14} color={color} />
+    <View className="flex-row gap-1.5">
+      <FirstLineIcon lineHeight={18} icon={icon} size={14} color={color} />
       <Text variant={variant} color={color} numberOfLines={3} className="flex-1">
         {text}
       </Text>

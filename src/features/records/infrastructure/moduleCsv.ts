@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 
+import { formatCsv } from '../../../shared/domain/csv';
 import { formatStake } from '../../../shared/domain/stakes';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
 import { findMemberByUserId } from '../../members';
 import { formatWorkItemPath, getWorkItemPaths } from '../../work-items';
-import { formatCsv } from '../../../shared/domain/csv';
 import { getStatusLabel } from '../domain/recordLabels';
 import { listModuleSummaries, type ModuleQuery } from './recordListQueries';
 

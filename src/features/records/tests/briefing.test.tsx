@@ -29,6 +29,19 @@ it('collects the roster’s signatures one after another', async () => {
   });
 });
 
+it('saves typed attendees to the team’s roster', async () => {
+  const fixture = createProjectFixture();
+  fixture.addWorkTeam({ name: 'Bridge 1', roster: [{ name: 'Ana Silva', trade: 'Foreman' }] });
+  const attendees = ['ana silva', 'Musa Karim'];
+  await openNewRecord('briefing', { teamName: 'Bridge 1', attendees }, fixture);
+
+  await pressButton('Save 1 new name to the roster');
+
+  expect([...fixture.server.state.workTeam.values()]).toMatchObject([
+    { roster: [{ name: 'Ana Silva', trade: 'Foreman' }, { name: 'Musa Karim' }] },
+  ]);
+});
+
 it('labels a signature that was made before the text changed', async () => {
   await openNewRecord('briefing', { attendees: ['Ana Silva'] });
   await pressButton(/^Ana Silva/);

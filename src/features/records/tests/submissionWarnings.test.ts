@@ -60,3 +60,15 @@ it('warns of readings that lack the design value of their limits', async () => {
 
   expect(warnings).toContain('1 measured item isn’t checked: it lacks readings or limits.');
 });
+
+it('warns of concealed works without a photo', async () => {
+  expect(await listWarnings('concealedWork', {})).toContain(
+    'There is no photo. Concealed works can’t be approved without one.',
+  );
+});
+
+it('warns of a work item without an approved first piece', async () => {
+  expect(await listWarnings('concealedWork', {})).toContain(
+    'This work item has no approved first piece.',
+  );
+});

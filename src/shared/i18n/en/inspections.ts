@@ -7,7 +7,7 @@ export const inspections = {
   photoHint: 'Approval needs at least one photo of the uncovered work.',
   testItems: {
     progress: 'Test items · {{passCount}} of {{totalCount}} passed',
-    add: 'Add test item',
+    add: 'Add test',
     name: 'Test item {{number}}',
     namePlaceholder: 'Such as thickness',
     unit: 'Unit',

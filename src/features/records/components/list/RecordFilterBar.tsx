@@ -78,7 +78,7 @@ export function RecordFilterBar(props: FilterProps): ReactElement {
   const { role } = useCurrentProject();
   const { type, filter, onChange } = props;
   return (
-    <View className="gap-1.5 pb-1 pt-1">
+    <View className="gap-1.5 pt-1">
       <View className="px-gutter">
         <SearchField
           label={t('records.list.search')}

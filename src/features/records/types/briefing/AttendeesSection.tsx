@@ -16,6 +16,7 @@ import {
 } from '../../../../shared/ui';
 import { bindField, type SectionProps } from '../../components/editor/EditorForm';
 import { findNextSignerIndex } from '../../domain/signatures';
+import { AddToRosterButton } from './AddToRosterButton';
 import { AttendeeNameField } from './AttendeeNameField';
 import { AttendeeRow } from './AttendeeRow';
 import { SigningSheet } from './SigningSheet';
@@ -24,7 +25,7 @@ import { useAttendees } from './useAttendees';
 export function AttendeesSection({ form }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { extra } = form.values;
-  const { attendees, unlistedNames, getTrade, addAttendees, removeAttendee, saveSignature } =
+  const { attendees, team, unlistedNames, getTrade, addAttendees, removeAttendee, saveSignature } =
     useAttendees(form);
   const [signerIndex, setSignerIndex] = useState<number | null>(null);
   const [removedName, setRemovedName] = useState('');
@@ -99,6 +100,7 @@ export function AttendeesSection({ form }: SectionProps): ReactElement {
           ))}
         </View>
       )}
+      {team && <AddToRosterButton team={team} attendeeNames={extra.attendees} />}
       {signerIndex !== null && (
         <SigningSheet
           attendees={attendees}

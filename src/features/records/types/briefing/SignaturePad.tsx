@@ -58,11 +58,15 @@ export function SignaturePad({
 
   return (
     <View
-      className="w-full self-center overflow-hidden rounded-card border border-border bg-background"
+      className="w-full self-center overflow-hidden rounded-card border border-control-border bg-background"
       style={{ maxWidth: Math.min(MAX_WIDTH, maxHeight * ASPECT_RATIO) }}
     >
       <View className="min-h-touch flex-row items-center justify-between gap-3 px-3.5">
-        <Text variant="secondary" color={isReplacing ? 'amber' : undefined} className="shrink">
+        <Text
+          variant="secondary"
+          color={isReplacing ? 'amber' : undefined}
+          className="shrink py-1.5"
+        >
           {t(isReplacing ? 'briefing.signing.replaceHint' : 'briefing.signing.padHint')}
         </Text>
         <TextButton

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useLocalQuery } from '../../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../../shared/application/workspaceContext';
 import { MAX_LIST_LENGTH } from '../../../../shared/domain/limits';
+import type { WorkTeam } from '../../../../shared/domain/models';
 import { getNameKey } from '../../../../shared/domain/names';
 import { UserFacingError } from '../../../../shared/i18n/describeError';
 import { useToast } from '../../../../shared/ui';
@@ -18,6 +19,8 @@ import {
 
 interface AttendeeList {
   attendees: Attendee[];
+  /** Null when the briefing names no listed team. */
+  team: WorkTeam | null;
   /** The names on the team's roster that are not attendees yet. */
   unlistedNames: string[];
   getTrade: (name: string) => string;
@@ -31,11 +34,11 @@ export function useAttendees({ values, setFieldValue }: EditorForm): AttendeeLis
   const { serverClock } = useWorkspace();
   const toast = useToast();
   const { projectId, extra } = values;
-  const { data: roster = [] } = useLocalQuery(
-    ['briefingRoster', projectId, extra.teamName],
-    database => findWorkTeamByName(database, projectId, extra.teamName)?.roster ?? [],
+  const { data: team = null } = useLocalQuery(
+    ['briefingTeam', projectId, extra.teamName],
+    database => findWorkTeamByName(database, projectId, extra.teamName),
   );
-  const workersByKey = new Map(roster.map(worker => [getNameKey(worker.name), worker]));
+  const workersByKey = new Map(team?.roster.map(worker => [getNameKey(worker.name), worker]));
   const attendeeKeys = new Set(extra.attendees.map(getNameKey));
   const getTrade = (name: string): string => workersByKey.get(getNameKey(name))?.trade ?? '';
 
@@ -71,6 +74,7 @@ export function useAttendees({ values, setFieldValue }: EditorForm): AttendeeLis
 
   return {
     attendees: listAttendees(values),
+    team,
     unlistedNames: [...workersByKey]
       .filter(([key]) => !attendeeKeys.has(key))
       .map(([, worker]) => worker.name),

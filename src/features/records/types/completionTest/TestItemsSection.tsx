@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, NumberField, Text, TextField } from '../../../../shared/ui';
+import { Chip, FieldRow, NumberField, Text, TextField } from '../../../../shared/ui';
 import type { SectionProps } from '../../components/editor/EditorForm';
 import {
   bindItemField,
@@ -60,33 +60,29 @@ function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
         removeLabel={t('inspections.testItems.remove', { number })}
         {...bindItemField(row, 'name')}
       />
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <NumberField
-          className="flex-[3]"
           label={t('inspections.testItems.designValue')}
           {...bindItemField(row, 'designValue')}
         />
         <NumberField
           isSigned={false}
-          className="flex-[2]"
           label={t('inspections.testItems.tolerance')}
           {...bindItemField(row, 'tolerance')}
         />
-      </View>
-      <View className="flex-row gap-2.5">
+      </FieldRow>
+      <FieldRow>
         <NumberField
-          className="flex-[3]"
           label={t('inspections.testItems.measured')}
           {...bindItemField(row, 'measured')}
         />
         <TextField
           autoCapitalize="none"
           autoCorrect={false}
-          className="flex-[2]"
           label={t('inspections.testItems.unit')}
           {...bindItemField(row, 'unit')}
         />
-      </View>
+      </FieldRow>
       <TestResult item={row.item} />
     </View>
   );
