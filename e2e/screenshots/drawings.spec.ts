@@ -38,6 +38,10 @@ test('drawings and their viewer', async ({ openPhone, captureScreen, t }) => {
   await phone.tapButton(t('drawings.viewer.openCurrent', { revision: 'B' }));
   await waitForPdfPage(phone);
   await captureScreen(phone, 'drawing-viewer--current');
+  const { width, height } = phone.page.viewportSize()!;
+  await phone.page.setViewportSize({ width: height, height: width });
+  await captureScreen(phone, 'drawing-viewer--landscape');
+  await phone.page.setViewportSize({ width, height });
   await phone.page.locator('canvas').last().dblclick();
   await captureScreen(phone, 'drawing-viewer--zoomed');
   await phone.tapButton(t('drawings.viewer.revisions', { count: 2 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { joinParts } from '../../../shared/domain/joinParts';
-import { ActionBar, Button, ListCard, Sheet, useSheet } from '../../../shared/ui';
+import { Button, ListCard, Sheet, useSheet } from '../../../shared/ui';
 import { canUploadDrawings, type DrawingRevision } from '../domain/drawingRegister';
 import { RevisionRow } from './RevisionRow';
 
@@ -29,27 +29,25 @@ export function RevisionActions({
   const latestRevision = revisions.find(({ outboxState }) => outboxState !== 'failed') ?? drawing;
   return (
     <>
-      <ActionBar>
+      <Button
+        variant="secondary"
+        icon={canUpload ? undefined : RotateCcwClock}
+        label={t('drawings.viewer.revisions', { count: revisions.length })}
+        onPress={sheet.open}
+        className="shrink grow"
+      />
+      {canUpload && (
         <Button
-          variant="secondary"
-          icon={canUpload ? undefined : RotateCcwClock}
-          label={t('drawings.viewer.revisions', { count: revisions.length })}
-          onPress={sheet.open}
+          label={t('drawings.upload.newRevision')}
+          onPress={() =>
+            navigation.navigate('DrawingUpload', {
+              projectId: project.id,
+              supersededDrawingId: latestRevision.id,
+            })
+          }
           className="shrink grow"
         />
-        {canUpload && (
-          <Button
-            label={t('drawings.upload.newRevision')}
-            onPress={() =>
-              navigation.navigate('DrawingUpload', {
-                projectId: project.id,
-                supersededDrawingId: latestRevision.id,
-              })
-            }
-            className="shrink grow"
-          />
-        )}
-      </ActionBar>
+      )}
       <Sheet
         isVisible={sheet.isVisible}
         onClose={sheet.close}

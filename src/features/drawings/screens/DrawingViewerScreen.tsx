@@ -11,6 +11,7 @@ import { RevisionActions } from '../components/RevisionActions';
 import { RevisionReference } from '../components/RevisionLabels';
 import { RevisionStatusBar } from '../components/RevisionStatusBar';
 import { SupersededBanner } from '../components/SupersededBanner';
+import { ViewerLayout } from '../components/ViewerLayout';
 import { getDrawingFile, getSharedFileName, isCurrentRevision } from '../domain/drawingRegister';
 import { listRevisionHistory } from '../infrastructure/drawingQueries';
 
@@ -49,8 +50,8 @@ export function DrawingViewerScreen({
   const file = getDrawingFile(drawing);
   const isSuperseded = drawing.status === 'superseded';
   const openRevision = (id: string): void => navigation.setParams({ drawingId: id });
-  return (
-    <Screen>
+  const header = (
+    <>
       <ScreenHeader title={drawing.title} subtitle={<RevisionReference drawing={drawing} />}>
         <ShareFileButton file={file} fileName={getSharedFileName(drawing)} />
       </ScreenHeader>
@@ -61,12 +62,20 @@ export function DrawingViewerScreen({
           onOpenRevision={openRevision}
         />
       )}
+    </>
+  );
+  return (
+    <ViewerLayout
+      header={header}
+      actions={
+        <RevisionActions drawing={drawing} revisions={revisions} onOpenRevision={openRevision} />
+      }
+    >
       <View
-        className={`flex-1 overflow-hidden ${isSuperseded ? 'border-x-4 border-b-4 border-road-marking' : 'border-t border-border'}`}
+        className={`flex-1 overflow-hidden ${isSuperseded ? 'border-4 border-road-marking' : 'border-t border-border'}`}
       >
         <AttachedPdfViewer key={file.id} file={file} />
       </View>
-      <RevisionActions drawing={drawing} revisions={revisions} onOpenRevision={openRevision} />
-    </Screen>
+    </ViewerLayout>
   );
 }

@@ -60,7 +60,7 @@ export const drawings = {
     confirm: {
       title: 'Supersede Rev {{revision}}?',
       message:
-        'Rev {{revision}} becomes the current {{number}} for everyone. The revision below stays viewable, marked as superseded.',
+        '{{number}} Rev {{revision}} becomes current for everyone. The revision below stays viewable, marked as superseded.',
       action: 'Upload and supersede',
     },
   },
