@@ -1,4 +1,5 @@
 export { WorkProcessField } from './components/WorkProcessField';
+export { canEditWorkProcesses } from './domain/workProcesses';
 export { useWorkProcesses } from './hooks/useWorkProcesses';
 export { findWorkProcessByName, listWorkProcesses } from './infrastructure/workProcessQueries';
 export { StarterProcessesScreen } from './screens/StarterProcessesScreen';

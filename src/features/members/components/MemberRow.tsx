@@ -34,7 +34,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
           </Text>
           {!isInvited && <Chip label={t(`common.roles.${member.role}`)} tone={tone} />}
         </View>
-        <Text variant="secondary" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={2}>
           {isInvited
             ? t('members.invitedAs', { role: t(`common.roles.${member.role}`) })
             : member.organisation || member.inviteEmail}

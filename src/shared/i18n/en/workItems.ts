@@ -1,7 +1,7 @@
 export const workItems = {
   title: 'Work items',
   fieldLabel: 'Work item',
-  search: 'Search name, code or stake',
+  search: 'Name, code or stake',
   matchLimit: 'These are the first {{limit}} matches. Add a word or a stake to narrow them down.',
   expand: 'Expand {{name}}',
   collapse: 'Collapse {{name}}',

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import {
   Card,
-  Icon,
+  FirstLineIcon,
   IconTile,
   ListCard,
   ListRow,
@@ -37,7 +37,7 @@ export function ImportGuide(): ReactElement {
         <View className="gap-2.5 px-1 pb-2 pt-1">
           {RULE_KEYS.map(key => (
             <View key={key} className="flex-row gap-2.5">
-              <Icon icon={Check} size={18} color="green" />
+              <FirstLineIcon icon={Check} size={18} color="green" lineHeight={20} />
               <Text variant="note" className="flex-1">
                 {t(`workItemImport.guide.${key}`)}
               </Text>

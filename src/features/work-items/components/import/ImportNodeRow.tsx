@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { joinParts } from '../../../../shared/domain/joinParts';
-import { Chip, Icon, Text } from '../../../../shared/ui';
+import { Chip, FirstLineIcon, Text } from '../../../../shared/ui';
 import type { ImportNode } from '../../domain/importPreview';
 import { formatWorkItemPath, formatWorkItemStakes } from '../../domain/workItemText';
 import { NAME_VARIANTS } from '../WorkItemRow';
@@ -54,7 +54,7 @@ export function ImportNodeRow({ node, ancestorNames, hasPath }: ImportNodeRowPro
         <Text variant="secondary">{joinParts(rowLabel, path, node.workProcess)}</Text>
         {node.adjustments.map(({ code, value }, index) => (
           <View key={index} className="flex-row gap-1.5 pt-0.5">
-            <Icon icon={CornerDownRight} size={15} color="amber" />
+            <FirstLineIcon icon={CornerDownRight} size={15} color="amber" lineHeight={18} />
             <Text variant="secondary" color="amber" className="flex-1">
               {t(`workItemImport.adjustments.${code}`, { value })}
             </Text>

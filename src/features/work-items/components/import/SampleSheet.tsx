@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { ListCard, Text } from '../../../../shared/ui';
+import { ListCard, Text, useWindowLayout } from '../../../../shared/ui';
 import { getTemplateHeader, listTemplateRows } from '../../infrastructure/importTemplate';
+
+const ROW_HEIGHT = 44;
 
 interface SampleColumnProps {
   header: string;
@@ -12,15 +14,17 @@ interface SampleColumnProps {
 }
 
 function SampleColumn({ header, cells, isStakeColumn = false }: SampleColumnProps): ReactElement {
+  const { fontScale } = useWindowLayout();
   return (
     <View className={`grow ${isStakeColumn ? '' : 'border-r border-border'}`}>
-      <View className="h-9 justify-center bg-muted px-1.5">
+      <View className="bg-muted px-1.5 py-2.5">
         <Text variant="captionStrong">{header}</Text>
       </View>
       {cells.map((text, rowIndex) => (
         <View
           key={rowIndex}
-          className={`h-11 justify-center px-1.5 ${text ? 'border-t border-border' : ''}`}
+          style={{ height: ROW_HEIGHT * fontScale }}
+          className={`justify-center px-1.5 ${text ? 'border-t border-border' : ''}`}
         >
           <Text variant={isStakeColumn ? 'mono' : 'caption'}>{text}</Text>
         </View>
