@@ -1,3 +1,4 @@
+import { stallRequests } from '../support/apiFaults';
 import { test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
 import { createProjectFixture } from '../support/projectFixture';
@@ -11,6 +12,16 @@ test('a supervisor’s queue', async ({ openPhone, captureScreen, t }) => {
 
   await phone.tapButton(new RegExp(`^${t('records.types.inspectionRequest.name')} · \\d+$`));
   await captureScreen(phone, 'approval-queue--filtered');
+});
+
+test('the queue during the first download', async ({ openPhone, captureScreen, t }) => {
+  const { project, supervisor } = await createProjectFixture();
+  const phone = await openPhone(supervisor.email);
+  await stallRequests(phone, '/projects/*/changes*');
+  await phone.tapText(project.name);
+  await openModule(phone, t('home.modules.approvalQueue'));
+  await phone.expectText(t('sync.stillDownloading.title'));
+  await captureScreen(phone, 'approval-queue--downloading');
 });
 
 test('a contractor’s view of the queue', async ({ openPhone, captureScreen, t }) => {

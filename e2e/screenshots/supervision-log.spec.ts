@@ -2,14 +2,16 @@ import dayjs from 'dayjs';
 
 import { test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
+import { createLongTextFixture } from '../support/longTextFixture';
 import { createProjectFixture } from '../support/projectFixture';
+import { applyAction, createSubmittedRecord } from '../support/recordBuilders';
 import { scrollToHeading } from '../support/recordDetail';
 
-test('the calendar and the editor', async ({ openPhone, captureScreen, t }) => {
+test('the calendar', async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone('supervisor@example.com');
   await openProject(phone);
   await openModule(phone, t('home.modules.log'));
-  await phone.expectText(t('log.records'));
+  await phone.expectText(t('log.empty.title'));
   await captureScreen(phone, 'supervision-log--today');
 
   // In its first days, the current month may have no entry yet.
@@ -17,8 +19,19 @@ test('the calendar and the editor', async ({ openPhone, captureScreen, t }) => {
   const entrySuffix = t('log.calendar.dayWithEntry', { day: '' });
   await phone.tapButton(new RegExp(`${entrySuffix}$`));
   await captureScreen(phone, 'supervision-log--entry');
+});
 
-  await phone.tapButton(t('common.back'));
+test('the editor', async ({ openPhone, captureScreen, t }) => {
+  const fixture = await createProjectFixture();
+  const { project, supervisor } = fixture;
+  await createSubmittedRecord(fixture, {
+    type: 'patrol',
+    title: 'Morning patrol',
+    author: supervisor,
+  });
+  await applyAction(supervisor, await createSubmittedRecord(fixture), 'approve');
+  const phone = await openPhone(supervisor.email);
+  await openProject(phone, project.name);
   await openModule(phone, t('home.modules.log'));
   await phone.tapButton(t('log.actions.write'));
   await phone.tapButton(t('log.editor.save'));
@@ -71,6 +84,19 @@ test('one day written on two phones', async ({ openPhone, captureScreen, t }) =>
   await phone.tapButton(new RegExp(t('log.merge.offerMessage')));
   await phone.expectText(t('log.merge.title'));
   await captureScreen(phone, 'log-editor--merged');
+});
+
+test('the longest texts', async ({ openPhone, captureScreen, language, t }) => {
+  const { project, supervisor } = await createLongTextFixture(language);
+  const phone = await openPhone(supervisor.email);
+  await openProject(phone, project.name);
+  await openModule(phone, t('home.modules.log'));
+  await phone.tapButton(new RegExp(`${t('log.calendar.dayWithEntry', { day: '' })}$`));
+  await captureScreen(phone, 'supervision-log--long-text');
+
+  await phone.tapButton(t('common.back'));
+  await openModule(phone, t('home.modules.documents'));
+  await captureScreen(phone, 'qc-documents--long-text');
 });
 
 test('as a contractor', async ({ openPhone, captureScreen, t }) => {

@@ -17,6 +17,7 @@ import {
   ScreenScrollView,
   SyncBanner,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { QueueCard } from '../components/queue/QueueCard';
 import { TypeFilter } from '../components/queue/TypeFilter';
 import { useApprovalQueue } from '../hooks/useApprovalQueue';
@@ -52,12 +53,14 @@ export function ApprovalQueueScreen(): ReactElement {
         {page =>
           page.totalCount === 0 ? (
             <ScreenScrollView onRefresh={refresh}>
-              <EmptyView
-                icon={CheckCheck}
-                tone="green"
-                title={t(`approvals.queue.${mode}.emptyTitle`)}
-                hint={t('approvals.queue.emptyHint')}
-              />
+              <DownloadGate>
+                <EmptyView
+                  icon={CheckCheck}
+                  tone="green"
+                  title={t(`approvals.queue.${mode}.emptyTitle`)}
+                  hint={t('approvals.queue.emptyHint')}
+                />
+              </DownloadGate>
             </ScreenScrollView>
           ) : (
             <>

@@ -13,9 +13,11 @@ import {
   Screen,
   ScreenHeader,
   ScreenList,
+  ScreenScrollView,
   SearchField,
   SyncBanner,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { GroupCard } from '../components/GroupCard';
 import { useDocumentGroups } from '../hooks/useDocumentGroups';
 import { countApprovedRecords } from '../infrastructure/groupQueries';
@@ -40,11 +42,15 @@ export function QcDocumentsScreen({ route }: MainScreenProps<'QcDocuments'>): Re
       <QueryView query={query}>
         {groups =>
           groups.length === 0 && !count ? (
-            <EmptyView
-              icon={FolderCheck}
-              title={t('documents.list.emptyTitle')}
-              hint={t('documents.list.emptyHint')}
-            />
+            <ScreenScrollView onRefresh={refresh}>
+              <DownloadGate>
+                <EmptyView
+                  icon={FolderCheck}
+                  title={t('documents.list.emptyTitle')}
+                  hint={t('documents.list.emptyHint')}
+                />
+              </DownloadGate>
+            </ScreenScrollView>
           ) : (
             <>
               <View className="px-gutter pb-2">

@@ -30,6 +30,7 @@ export function LogEntryCard({ entry }: { entry: LocalLogEntry }): ReactElement 
         {conditions !== '' && (
           <Chip tone="blue" icon={getWeatherIcon(entry.weather)} label={conditions} />
         )}
+        {entry.outboxState && <OutboxStateChip state={entry.outboxState} />}
       </View>
       {LOG_TEXT_KEYS.filter(key => entry[key] !== '').map(key => (
         <View key={key} className="gap-1">
@@ -39,11 +40,6 @@ export function LogEntryCard({ entry }: { entry: LocalLogEntry }): ReactElement 
           </Text>
         </View>
       ))}
-      {entry.outboxState && (
-        <View className="items-start">
-          <OutboxStateChip state={entry.outboxState} />
-        </View>
-      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import { IconTile, ListCard, ListRow, Section } from '../../../shared/ui';
+import { useIsDownloading } from '../../projects';
 import { formatLogDay, getUtcOffsetMinutes } from '../domain/logDates';
 import { canWriteLog } from '../domain/logForm';
 import type { LocalLogEntry } from '../infrastructure/entryQueries';
@@ -16,8 +18,26 @@ interface SelectedDayProps {
   entries: LocalLogEntry[];
 }
 
-export function SelectedDay({ date, entries }: SelectedDayProps): ReactElement {
+function NoEntryRow(): ReactElement {
   const { t } = useTranslation();
+  const project = useCurrentProject();
+  const isDownloading = useIsDownloading();
+  return isDownloading ? (
+    <ListRow
+      leading={<IconTile icon={CloudDownload} tone="gray" />}
+      title={t('sync.stillDownloading.title')}
+      subtitle={t('sync.stillDownloading.hint')}
+    />
+  ) : (
+    <ListRow
+      leading={<IconTile icon={NotebookPen} tone="gray" />}
+      title={t('log.empty.title')}
+      subtitle={t(canWriteLog(project) ? 'log.empty.writerHint' : 'log.empty.readerHint')}
+    />
+  );
+}
+
+export function SelectedDay({ date, entries }: SelectedDayProps): ReactElement {
   const project = useCurrentProject();
   const { userId } = useWorkspace();
   const mainEntry = entries.find(entry => entry.authorId === userId) ?? entries[0];
@@ -34,11 +54,7 @@ export function SelectedDay({ date, entries }: SelectedDayProps): ReactElement {
         ))}
         {entries.length === 0 && (
           <ListCard>
-            <ListRow
-              leading={<IconTile icon={NotebookPen} tone="gray" />}
-              title={t('log.empty.title')}
-              subtitle={t(canWriteLog(project) ? 'log.empty.writerHint' : 'log.empty.readerHint')}
-            />
+            <NoEntryRow />
           </ListCard>
         )}
       </Section>

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field, Icon, Text, Touchable } from '../../../shared/ui';
+import { Field, Icon, Text, Touchable, useWindowLayout } from '../../../shared/ui';
 import { formatWeather, isWeatherKey, WEATHER_KEYS } from '../domain/weather';
 import { getWeatherIcon } from './weatherIcons';
-
-const COLUMN_COUNT = 4;
 
 interface WeatherFieldProps {
   value: string;
@@ -16,8 +14,9 @@ interface WeatherFieldProps {
 /** Pressing the selected choice clears it. */
 export function WeatherField({ value, onChange }: WeatherFieldProps): ReactElement {
   const { t } = useTranslation();
-  const rows: string[][] = [WEATHER_KEYS.slice(0, COLUMN_COUNT), WEATHER_KEYS.slice(COLUMN_COUNT)];
-  if (value !== '' && !isWeatherKey(value)) rows.push([value]);
+  // Two or four columns: the gaps leave no room for a third or a fifth.
+  const widthClassName = useWindowLayout().hasLargeText ? 'w-1/3' : 'w-1/5';
+  const choices = value === '' || isWeatherKey(value) ? WEATHER_KEYS : [...WEATHER_KEYS, value];
 
   const renderChoice = (weather: string): ReactElement => {
     const isSelected = weather === value;
@@ -27,7 +26,7 @@ export function WeatherField({ value, onChange }: WeatherFieldProps): ReactEleme
         role="radio"
         aria-checked={isSelected}
         onPress={() => onChange(isSelected ? '' : weather)}
-        className={`min-h-16 flex-1 items-center justify-center gap-1 rounded-input border py-2 ${isSelected ? 'border-blue bg-blue-fill' : 'border-border bg-card'}`}
+        className={`min-h-16 grow items-center justify-center gap-1 rounded-input border py-2 ${widthClassName} ${isSelected ? 'border-blue bg-blue-fill' : 'border-border bg-card'}`}
       >
         <Icon
           icon={getWeatherIcon(weather)}
@@ -43,12 +42,12 @@ export function WeatherField({ value, onChange }: WeatherFieldProps): ReactEleme
 
   return (
     <Field label={t('log.fields.weather')}>
-      <View role="radiogroup" aria-label={t('log.fields.weather')} className="gap-2">
-        {rows.map((row, index) => (
-          <View key={index} className="flex-row gap-2">
-            {row.map(renderChoice)}
-          </View>
-        ))}
+      <View
+        role="radiogroup"
+        aria-label={t('log.fields.weather')}
+        className="flex-row flex-wrap gap-2"
+      >
+        {choices.map(renderChoice)}
       </View>
     </Field>
   );

@@ -11,7 +11,7 @@ const TEMPERATURE_LIMIT_C = 100;
 export const LOG_TEXT_KEYS = ['activities', 'problems', 'actions'] as const;
 const FIELD_KEYS = ['weather', 'temperatureC', ...LOG_TEXT_KEYS] as const;
 
-export type LogFields = Record<(typeof FIELD_KEYS)[number], string>;
+type LogFields = Record<(typeof FIELD_KEYS)[number], string>;
 
 export interface LogFormValues extends LogFields {
   /** The saved entry that these values already account for, or null for none. */

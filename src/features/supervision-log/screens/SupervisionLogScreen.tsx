@@ -55,7 +55,7 @@ export function SupervisionLogScreen({
     <Screen>
       <ScreenHeader
         title={t('log.title')}
-        subtitle={t('log.monthCount', { count: entries.length })}
+        subtitle={entries.length > 0 ? t('log.monthCount', { count: entries.length }) : undefined}
       >
         {entries.length > 0 && (
           <IconButton

@@ -68,6 +68,15 @@ describe('the calendar', () => {
     expect(screen.getByLabelText('Monday 15 March, written only by others')).toBeOnTheScreen();
   });
 
+  it('does not say that a day has no entry before the project has downloaded', async () => {
+    const phone = createPhone(fixture.server, fixture.supervisor);
+    phone.network.respondWithError(/changes/, 'internal_error', Infinity);
+
+    await renderApp(phone, 'SupervisionLog', { projectId: fixture.projectId });
+
+    expect(screen.getByText('Still downloading')).toBeOnTheScreen();
+  });
+
   it('offers no future date', async () => {
     await renderLog();
 

@@ -1,6 +1,5 @@
 export const log = {
   title: 'Supervision log',
-  monthCount_zero: 'No entries this month',
   monthCount_one: '{{count}} entry this month',
   monthCount_other: '{{count}} entries this month',
   share: 'Share this month as a PDF',

@@ -2,7 +2,6 @@ import type { Translations } from '../en';
 
 export const log: Translations['log'] = {
   title: '监理日志',
-  monthCount_zero: '本月暂无日志',
   monthCount_one: '本月 {{count}} 篇',
   monthCount_other: '本月 {{count}} 篇',
   share: '导出本月日志 PDF',
