@@ -18,6 +18,7 @@ import {
   SearchField,
   Section,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import type { WorkItemEntry } from '../domain/workItemTree';
 import { useWorkItemBrowser, type WorkItemBrowser } from '../hooks/useWorkItemBrowser';
 import { listRecentEntries } from '../infrastructure/listRecentEntries';
@@ -78,11 +79,13 @@ export function WorkItemChoices(props: WorkItemChoicesProps): ReactElement {
 
   if (browser.isTreeEmpty) {
     return (
-      <EmptyView
-        icon={ListTree}
-        title={t('workItems.empty.title')}
-        hint={t('workItems.picker.emptyHint')}
-      />
+      <DownloadGate>
+        <EmptyView
+          icon={ListTree}
+          title={t('workItems.empty.title')}
+          hint={t('workItems.picker.emptyHint')}
+        />
+      </DownloadGate>
     );
   }
   const hasRecentChoices = !browser.isSearching && recentEntries.length > 0;

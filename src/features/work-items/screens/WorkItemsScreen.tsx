@@ -16,6 +16,7 @@ import {
   SyncBanner,
   TextButton,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { WorkItemTree } from '../components/WorkItemTree';
 import { useWorkItemBrowser } from '../hooks/useWorkItemBrowser';
 
@@ -60,13 +61,15 @@ export function WorkItemsScreen({ navigation }: MainScreenProps<'WorkItems'>): R
       {header}
       <SyncBanner />
       {browser.isTreeEmpty ? (
-        <EmptyView
-          icon={ListTree}
-          title={t('workItems.empty.title')}
-          hint={t('workItems.empty.hint')}
-          action={project.archived ? undefined : addAction}
-          secondaryAction={canImport ? importAction : undefined}
-        />
+        <DownloadGate>
+          <EmptyView
+            icon={ListTree}
+            title={t('workItems.empty.title')}
+            hint={t('workItems.empty.hint')}
+            action={project.archived ? undefined : addAction}
+            secondaryAction={canImport ? importAction : undefined}
+          />
+        </DownloadGate>
       ) : (
         <>
           <WorkItemTree browser={browser} />

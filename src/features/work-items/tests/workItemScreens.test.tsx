@@ -164,6 +164,16 @@ describe('removing', () => {
   });
 });
 
+it('does not call the tree empty before the project has downloaded', async () => {
+  const { server, admin, projectId } = createProjectFixture();
+  const phone = createPhone(server, admin);
+  phone.network.holdResponse(/changes/);
+
+  await renderApp(phone, 'WorkItems', { projectId });
+
+  expect(screen.getByText('Still downloading')).toBeOnTheScreen();
+});
+
 it('is not available to a contractor', async () => {
   const fixture = createProjectFixture();
 

@@ -15,6 +15,7 @@ import {
   ScreenHeader,
   SyncBanner,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { canEditWorkTeams, describeTeam } from '../domain/workTeams';
 import { useWorkTeams } from '../hooks/useWorkTeams';
 
@@ -46,12 +47,14 @@ export function WorkTeamsScreen({
       <QueryView query={query}>
         {teams =>
           teams.length === 0 ? (
-            <EmptyView
-              icon={HardHat}
-              title={t('workTeams.empty.title')}
-              hint={t('workTeams.empty.hint')}
-              action={canEdit ? createAction : undefined}
-            />
+            <DownloadGate>
+              <EmptyView
+                icon={HardHat}
+                title={t('workTeams.empty.title')}
+                hint={t('workTeams.empty.hint')}
+                action={canEdit ? createAction : undefined}
+              />
+            </DownloadGate>
           ) : (
             <LookupList
               entries={teams}
