@@ -23,14 +23,14 @@ export function HomeHeader(): ReactElement {
   const { isNarrow } = useWindowLayout();
   const roleName = t(`common.roles.${role}`);
   return (
-    <View className="min-h-16 flex-row items-center pb-2 pl-gutter pr-2 pt-3">
+    <View className="min-h-16 flex-row items-center pb-2 pl-gutter pr-1.5 pt-3">
       <HeaderTitleArea>
         <Touchable
           aria-label={t('home.switchProject', { name, code, roleName })}
           onPress={() => navigation.dispatch(StackActions.popToTop())}
           className="min-h-touch justify-center"
         >
-          <View className="flex-row items-center gap-1">
+          <View className="flex-row items-center gap-0.5">
             <Text
               variant={isNarrow ? 'heading' : 'titleCompact'}
               numberOfLines={2}

@@ -17,6 +17,15 @@ import { MODULE_STYLES } from './moduleStyles';
 
 const MODULES = Object.keys(MODULE_STYLES) as ModuleKey[];
 const CORE_MODULE_COUNT = 3;
+const COLUMN_CLASS_NAMES = { 2: 'w-1/2', 3: 'w-1/3', 4: 'w-1/4' };
+const MIN_WIDTH_FOR_THREE_COLUMNS = 240;
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 350;
+
+/** Returns as many columns as split no word of a label. */
+function getColumnCount(scaledWidth: number): 2 | 3 | 4 {
+  if (scaledWidth >= MIN_WIDTH_FOR_FOUR_COLUMNS) return 4;
+  return scaledWidth >= MIN_WIDTH_FOR_THREE_COLUMNS ? 3 : 2;
+}
 
 interface ModuleTileProps {
   module: ModuleKey;
@@ -56,17 +65,17 @@ function ModuleTile({
 
 export function ModuleGrid({ todoItems }: { todoItems: TodoItem[] }): ReactElement {
   const { t } = useTranslation();
-  const columnClassName = useWindowLayout().isNarrow ? 'w-1/3' : 'w-1/4';
+  const columnCount = getColumnCount(useWindowLayout().scaledWidth);
   return (
     <Section title={t('home.modules.section')}>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {MODULES.slice(0, CORE_MODULE_COUNT).map(module => (
           <ModuleTile
             key={module}
             isCore
             module={module}
             todoItems={todoItems}
-            className="flex-1 items-start rounded-card border border-border bg-card pb-3 pl-3 pr-2 pt-3.5"
+            className={`grow items-start rounded-card border border-border bg-card pb-3 pl-3 pr-2 pt-3.5 ${columnCount === 2 ? 'basis-1/3' : 'basis-1/4'}`}
           />
         ))}
       </View>
@@ -76,7 +85,7 @@ export function ModuleGrid({ todoItems }: { todoItems: TodoItem[] }): ReactEleme
             key={module}
             module={module}
             todoItems={todoItems}
-            className={`items-center px-0.5 ${columnClassName}`}
+            className={`items-center px-0.5 ${COLUMN_CLASS_NAMES[columnCount]}`}
           />
         ))}
       </View>

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRefresh } from '../../../shared/application/useRefresh';
 import { useSyncStatus } from '../../../shared/application/useSyncStatus';
-import { getInitials } from '../../../shared/domain/names';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
-  Avatar,
   FloatingButton,
   QueryView,
   Screen,
@@ -14,10 +12,10 @@ import {
   ScreenScrollView,
   Section,
   SyncBanner,
-  Touchable,
 } from '../../../shared/ui';
 import { useAccount } from '../../auth';
 import { NoProjectsView } from '../components/NoProjectsView';
+import { ProfileButton } from '../components/ProfileButton';
 import { ProjectEntryCard } from '../components/ProjectEntryCard';
 import { type ProjectEntry, useProjectEntries } from '../hooks/useProjectEntries';
 
@@ -27,7 +25,7 @@ function renderEntry(entry: ProjectEntry): ReactElement {
 
 export function ProjectListScreen({ navigation }: MainScreenProps<'ProjectList'>): ReactElement {
   const { t } = useTranslation();
-  const { canCreateProjects, displayName } = useAccount();
+  const { canCreateProjects } = useAccount();
   const refresh = useRefresh();
   const isOffline = useSyncStatus('isOffline');
   const hasProjectList = useSyncStatus('hasProjectList');
@@ -48,13 +46,7 @@ export function ProjectListScreen({ navigation }: MainScreenProps<'ProjectList'>
           t('home.projectList.activeCount', { count: activeEntries.length })
         }
       >
-        <Touchable
-          aria-label={t('home.projectList.openProfile', { initials: getInitials(displayName) })}
-          onPress={() => navigation.navigate('Profile')}
-          className="mr-1.5 h-touch w-touch items-center justify-center"
-        >
-          <Avatar name={displayName} />
-        </Touchable>
+        <ProfileButton />
       </ScreenHeader>
       {!isBlockedOffline && <SyncBanner />}
       <QueryView query={query}>

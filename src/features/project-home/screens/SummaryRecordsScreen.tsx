@@ -16,6 +16,7 @@ import {
   ScreenList,
   SyncBanner,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { RecordCard, useRecordOpening } from '../../records';
 import { useSelectedRecords } from '../hooks/useSelectedRecords';
 import type { RecordSelection } from '../infrastructure/summaryQueries';
@@ -54,12 +55,14 @@ export function SummaryRecordsScreen({ route }: MainScreenProps<'SummaryRecords'
       <QueryView query={query}>
         {({ entries }) =>
           entries.length === 0 ? (
-            <EmptyView
-              icon={selection === 'overdue' ? AlarmClockCheck : BadgeCheck}
-              tone="green"
-              title={t(`home.summary.empty.${selection}.title`)}
-              hint={t(`home.summary.empty.${selection}.hint`)}
-            />
+            <DownloadGate>
+              <EmptyView
+                icon={selection === 'overdue' ? AlarmClockCheck : BadgeCheck}
+                tone="green"
+                title={t(`home.summary.empty.${selection}.title`)}
+                hint={t(`home.summary.empty.${selection}.hint`)}
+              />
+            </DownloadGate>
           ) : (
             <ScreenList
               key={selection}

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createActionRequest,
   createPhone,
   createProjectFixture,
   DAY_MS,
   FakeServer,
+  openTestWorkspace,
   pressButton,
   renderApp,
 } from '../../../../test';
@@ -40,6 +42,21 @@ describe('the project list', () => {
     await renderApp(createPhone(fixture.server, fixture.supervisor));
 
     expect(screen.getByText('2 waiting for you')).toBeOnTheScreen();
+  });
+
+  it('flags a refused upload on the profile button', async () => {
+    const fixture = createProjectFixture();
+    const record = fixture.addRecord('concealedWork', { photoCount: 0 });
+    const phone = createPhone(fixture.server, fixture.supervisor);
+    const workspace = await openTestWorkspace(phone);
+    workspace.enqueueWrite(createActionRequest(record, 'approve'));
+    await workspace.syncEngine.syncNow();
+
+    await renderApp(phone);
+
+    expect(
+      screen.getByRole('button', { name: /an upload needs your attention/ }),
+    ).toBeOnTheScreen();
   });
 
   it("downloads a to-do's photos before the record is opened", async () => {

@@ -12,6 +12,7 @@ export const home = {
     emptyHint: 'Ask your project’s admin to invite\n{{email}}',
     checkAgain: 'Check again',
     openProfile: '{{initials}}, Profile',
+    openProfileWithRefusal: '{{initials}}, Profile: an upload needs your attention',
   },
   switchProject: '{{name}}, {{code}}, {{roleName}}, switch project',
   archivedNotice: { title: 'Archived.', message: 'This project is read-only.' },

@@ -14,6 +14,7 @@ export const home: Translations['home'] = {
     emptyHint: '请项目管理员邀请\n{{email}}',
     checkAgain: '刷新',
     openProfile: '{{initials}}，我的',
+    openProfileWithRefusal: '{{initials}}，我的：有上传需要处理',
   },
   switchProject: '{{name}}，{{code}}，{{roleName}}，切换项目',
   archivedNotice: { title: '已归档。', message: '该项目为只读。' },
@@ -26,7 +27,7 @@ export const home: Translations['home'] = {
   summary: {
     approved: '已批准',
     overdue: '已逾期',
-    passedFirstTime: '一次通过率',
+    passedFirstTime: '一次通过',
     notPassedFirstTime: '曾退回或驳回',
     noValue: '–',
     openRoute: '查看路线，{{startStake}} – {{endStake}}',
