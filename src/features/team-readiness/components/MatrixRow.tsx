@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { CardSegment, Text, Touchable } from '../../../shared/ui';
 import { describeReadiness, type MatrixEntry } from '../domain/readinessRows';
+import { MatrixColumns } from './MatrixColumns';
 import { ProcessHeading } from './ProcessHeading';
 import { StepCell } from './StepCell';
 
-const SUMMARY_CLASS_NAME = 'flex-1 gap-px py-3 pl-3.5 pr-1';
+const SUMMARY_CLASS_NAME = 'gap-px py-3 pl-3.5 pr-1';
 
-export function MatrixRow({ row, isFirstOfProcess, isLastOfProcess }: MatrixEntry): ReactElement {
+/** Opens the team's page, unless only records name the team. */
+function TeamSummary({ row }: Pick<MatrixEntry, 'row'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const projectId = useCurrentProject().id;
@@ -19,7 +21,7 @@ export function MatrixRow({ row, isFirstOfProcess, isLastOfProcess }: MatrixEntr
 
   const summary = (
     <>
-      <Text variant="rowTitle" numberOfLines={2}>
+      <Text variant="rowTitle" numberOfLines={3}>
         {row.teamName}
       </Text>
       <Text
@@ -36,25 +38,27 @@ export function MatrixRow({ row, isFirstOfProcess, isLastOfProcess }: MatrixEntr
     </>
   );
 
+  if (workTeamId === null) return <View className={SUMMARY_CLASS_NAME}>{summary}</View>;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('WorkTeam', { projectId, workTeamId })}
+      className={SUMMARY_CLASS_NAME}
+    >
+      {summary}
+    </Touchable>
+  );
+}
+
+export function MatrixRow({ row, isFirstOfProcess, isLastOfProcess }: MatrixEntry): ReactElement {
   return (
     <View className={isLastOfProcess ? 'pb-3' : ''}>
       <CardSegment isFirst={isFirstOfProcess} isLast={isLastOfProcess}>
         {isFirstOfProcess && <ProcessHeading processName={row.processName} />}
-        <View className="flex-row pr-1.5">
-          {workTeamId === null ? (
-            <View className={SUMMARY_CLASS_NAME}>{summary}</View>
-          ) : (
-            <Touchable
-              onPress={() => navigation.navigate('WorkTeam', { projectId, workTeamId })}
-              className={SUMMARY_CLASS_NAME}
-            >
-              {summary}
-            </Touchable>
-          )}
+        <MatrixColumns label={<TeamSummary row={row} />}>
           {row.steps.map(step => (
             <StepCell key={step.type} row={row} step={step} />
           ))}
-        </View>
+        </MatrixColumns>
       </CardSegment>
     </View>
   );

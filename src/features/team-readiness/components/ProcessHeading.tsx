@@ -4,28 +4,33 @@ import { View } from 'react-native';
 
 import { TEAM_RECORD_TYPES } from '../../../shared/domain/recordFields';
 import { Text } from '../../../shared/ui';
-import { STEP_COLUMN_CLASS_NAME } from './StepCell';
+import { MatrixColumns, STEP_COLUMN_CLASS_NAME } from './MatrixColumns';
 
-/** The column titles keep their size, since the columns do. Each cell's label repeats its title. */
+/** The column titles keep their size, since the cells do. Each cell's label repeats its title. */
 export function ProcessHeading({ processName }: { processName: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-button flex-row items-center border-b border-border bg-background py-2 pl-3.5 pr-1.5">
-      <Text role="heading" variant="cardTitle" numberOfLines={3} className="flex-1 pr-1">
-        {processName}
-      </Text>
-      {TEAM_RECORD_TYPES.map(type => (
-        <View key={type} aria-hidden className={STEP_COLUMN_CLASS_NAME}>
-          <Text
-            variant="caption"
-            color="muted-foreground"
-            allowFontScaling={false}
-            className="text-center"
-          >
-            {t(`readiness.columns.${type}`)}
+    <View className="border-b border-border bg-background">
+      <MatrixColumns
+        label={
+          <Text role="heading" variant="cardTitle" numberOfLines={3} className="py-2 pl-3.5 pr-1">
+            {processName}
           </Text>
-        </View>
-      ))}
+        }
+      >
+        {TEAM_RECORD_TYPES.map(type => (
+          <View key={type} aria-hidden className={STEP_COLUMN_CLASS_NAME}>
+            <Text
+              variant="caption"
+              color="muted-foreground"
+              allowFontScaling={false}
+              className="text-center"
+            >
+              {t(`readiness.columns.${type}`)}
+            </Text>
+          </View>
+        ))}
+      </MatrixColumns>
     </View>
   );
 }

@@ -8,9 +8,8 @@ import { View } from 'react-native';
 import { IconTile, MenuSheet, Touchable, useSheet } from '../../../shared/ui';
 import type { ReadinessStep, TeamReadinessRow } from '../../records';
 import { useStepActions } from '../hooks/useStepActions';
+import { STEP_COLUMN_CLASS_NAME } from './MatrixColumns';
 import { STEP_STYLES } from './stepStyles';
-
-export const STEP_COLUMN_CLASS_NAME = 'w-button items-center justify-center self-stretch';
 
 interface StepCellProps {
   row: TeamReadinessRow;

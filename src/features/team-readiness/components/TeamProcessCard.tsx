@@ -9,6 +9,7 @@ import { Button, CardSegment, Icon, Text } from '../../../shared/ui';
 import { RECORD_TYPE_STYLES, type TeamReadinessRow } from '../../records';
 import { describeReadiness } from '../domain/readinessRows';
 import { useStepActions } from '../hooks/useStepActions';
+import { MatrixColumns } from './MatrixColumns';
 import { ProcessHeading } from './ProcessHeading';
 import { StepCell } from './StepCell';
 import { STEP_STYLES } from './stepStyles';
@@ -57,18 +58,21 @@ export function TeamProcessCard({
   return (
     <CardSegment isFirst isLast>
       <ProcessHeading processName={row.processName} />
-      <View className="min-h-14 flex-row items-center pl-3.5 pr-1.5">
-        <Text
-          variant="labelStrong"
-          color={row.isCleared ? 'green' : undefined}
-          className="flex-1 py-2"
-        >
-          {describeReadiness(row)}
-        </Text>
+      <MatrixColumns
+        label={
+          <Text
+            variant="labelStrong"
+            color={row.isCleared ? 'green' : undefined}
+            className="py-2 pl-3.5"
+          >
+            {describeReadiness(row)}
+          </Text>
+        }
+      >
         {row.steps.map(step => (
           <StepCell key={step.type} row={row} step={step} />
         ))}
-      </View>
+      </MatrixColumns>
       {hasRoster && unbriefedNames.length === 0 && (
         <View className="flex-row items-center gap-2 border-t border-border px-3.5 py-3">
           <Icon icon={UserRoundCheck} size={16} color="green" />
@@ -82,7 +86,7 @@ export function TeamProcessCard({
           <View className="gap-1">
             <View className="flex-row items-center gap-2">
               <Icon icon={UserRoundX} size={16} color="amber" />
-              <Text variant="labelStrong" color="amber">
+              <Text variant="labelStrong" color="amber" className="flex-1">
                 {t('readiness.unbriefedCount', { count: unbriefedNames.length })}
               </Text>
             </View>

@@ -6,6 +6,7 @@ import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { EmptyView, QueryView, Screen, ScreenHeader, SyncBanner } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { listReadiness } from '../../records';
 import { canEditWorkTeams } from '../../work-teams';
 import { ReadinessMatrix } from '../components/ReadinessMatrix';
@@ -36,12 +37,14 @@ export function TeamReadinessScreen({
       <QueryView query={query}>
         {processes =>
           processes.length === 0 ? (
-            <EmptyView
-              icon={HardHat}
-              title={t('readiness.empty.title')}
-              hint={t(canEditTeams ? 'readiness.empty.hint' : 'readiness.empty.readerHint')}
-              action={canEditTeams ? openTeamsAction : undefined}
-            />
+            <DownloadGate>
+              <EmptyView
+                icon={HardHat}
+                title={t('readiness.empty.title')}
+                hint={t(canEditTeams ? 'readiness.empty.hint' : 'readiness.empty.readerHint')}
+                action={canEditTeams ? openTeamsAction : undefined}
+              />
+            </DownloadGate>
           ) : (
             <ReadinessMatrix processes={processes} />
           )

@@ -19,7 +19,8 @@ import {
   useWorkTeam,
   WorkTeamActionBar,
 } from '../../work-teams';
-import { TeamProcesses, TeamRoster } from '../components/TeamSections';
+import { TeamProcesses } from '../components/TeamProcesses';
+import { TeamRoster } from '../components/TeamRoster';
 
 export function WorkTeamScreen({
   navigation,

@@ -41,6 +41,11 @@ describe('the readiness matrix', () => {
     await app.syncNow();
 
     expect(screen.getByText('Cleared to start')).toBeOnTheScreen();
+  });
+
+  it('counts the workers who missed the briefing', async () => {
+    await openMatrix();
+
     expect(screen.getByText('1 not briefed')).toBeOnTheScreen();
   });
 

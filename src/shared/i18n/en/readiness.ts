@@ -3,7 +3,7 @@ export const readiness = {
   clearedCount: '{{clearedCount}} of {{rowCount}} cleared to start',
   cleared: 'Cleared to start',
   filters: { all: 'All teams', notCleared: 'Not cleared' },
-  search: 'Search teams and processes',
+  search: 'Team or process',
   unbriefedCount_one: '{{count}} not briefed',
   unbriefedCount_other: '{{count}} not briefed',
   cellLabel: '{{team}}, {{process}}, {{step}}: {{state}}',
