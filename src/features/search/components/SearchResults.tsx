@@ -13,6 +13,7 @@ import {
   ScreenList,
   Section,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { RecordSummaryRow } from '../../records';
 import { formatSearchQuery, type SearchQuery } from '../domain/searchQuery';
 import { useSearchMatches } from '../hooks/useSearchMatches';
@@ -61,7 +62,9 @@ export function SearchResults(props: SearchResultsProps): ReactElement {
         records.length + workItems.length === 0 ? (
           // Takes only the height that it needs, so that it stays above the keyboard.
           <View className="shrink">
-            <NoResultsView {...props} />
+            <DownloadGate>
+              <NoResultsView {...props} />
+            </DownloadGate>
           </View>
         ) : (
           <ScreenList

@@ -107,14 +107,13 @@ async function searchRecordText(
   database: LocalDatabase,
   request: SearchRequest<TextQuery>,
 ): Promise<RecordSummary[]> {
-  const records: RecordSummary[] = [];
-  let endTime: string | undefined;
-  do {
+  let batch = searchRecordBatch(database, request);
+  const records = [...batch.records];
+  while (batch.startTime && records.length < request.limit) {
     await yieldToEventLoop();
-    const batch = searchRecordBatch(database, request, endTime);
+    batch = searchRecordBatch(database, request, batch.startTime);
     records.push(...batch.records);
-    endTime = batch.startTime;
-  } while (endTime && records.length < request.limit);
+  }
   return records.slice(0, request.limit);
 }
 

@@ -36,7 +36,7 @@ it("opens a matching work item's page", async () => {
 it('finds the work items that cover a stake', async () => {
   await searchFor('K2+380');
 
-  expect(screen.getByText('Pier caps')).toBeOnTheScreen();
+  expect(await screen.findByText('Pier caps')).toBeOnTheScreen();
 });
 
 it('writes the stake of a record on a ramp with its alignment', async () => {
@@ -45,5 +45,5 @@ it('writes the stake of a record on a ramp with its alignment', async () => {
 
   await searchFor('slope');
 
-  expect(screen.getByText('AK0+060')).toBeOnTheScreen();
+  expect(await screen.findByText('AK0+060')).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
@@ -8,23 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { EmptyView } from '../../../shared/ui';
 
-/** Says that the project has no work items only once the phone has all of it. */
-export function EmptyRouteView({ isDownloading }: { isDownloading: boolean }): ReactElement {
+export function EmptyRouteView(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: projectId, archived, role } = useCurrentProject();
   const title = t('stakeMap.empty.title');
 
-  if (isDownloading) {
-    return (
-      <EmptyView
-        icon={CloudDownload}
-        tone="gray"
-        title={title}
-        hint={t('stakeMap.empty.downloadingHint')}
-      />
-    );
-  }
   if (role !== 'admin' || archived) {
     return <EmptyView icon={Route} title={title} hint={t('stakeMap.empty.hint')} />;
   }

@@ -12,13 +12,11 @@ export function RouteLegend(): ReactElement {
   const palette = usePalette();
   const { isNarrow } = useWindowLayout();
   return (
-    <View
-      className={`flex-row flex-wrap gap-y-1 ${isNarrow ? 'pr-touch' : 'justify-between gap-x-1'}`}
-    >
+    <View className={`flex-row flex-wrap gap-1 ${isNarrow ? '' : 'justify-between'}`}>
       {STRIP_STATES.filter(state => state !== 'notStarted').map(state => (
         <View
           key={state}
-          className={`flex-row items-center gap-1 ${isNarrow ? 'min-w-[50%]' : ''}`}
+          className={`flex-row items-center gap-1 ${isNarrow ? 'min-w-[42%]' : ''}`}
         >
           <View
             className="h-2 w-2 rounded-sm"

@@ -5,7 +5,7 @@ import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useRefresh } from '../../../shared/application/useRefresh';
 import { QueryView, Screen, ScreenHeader, ScreenScrollView, SyncBanner } from '../../../shared/ui';
-import { getDownloadFraction } from '../../projects';
+import { DownloadGate } from '../../projects';
 import { EmptyRouteView } from '../components/EmptyRouteView';
 import { RouteView } from '../components/RouteView';
 import { getRouteLayout } from '../infrastructure/routeQueries';
@@ -16,17 +16,14 @@ export function RouteScreen(): ReactElement {
   const project = useCurrentProject();
   const query = useLocalQuery(
     ['routeLayout', project],
-    database => ({
-      layout: getRouteLayout(database, project),
-      isDownloading: getDownloadFraction(database, project) !== null,
-    }),
+    database => getRouteLayout(database, project),
     { shouldKeepPreviousData: true },
   );
 
-  if (query.data && query.data.layout.itemCount > 0) {
+  if (query.data && query.data.itemCount > 0) {
     return (
       <Screen>
-        <RouteView layout={query.data.layout} />
+        <RouteView layout={query.data} />
       </Screen>
     );
   }
@@ -36,9 +33,11 @@ export function RouteScreen(): ReactElement {
       <ScreenHeader variant="page" title={t('stakeMap.title')} subtitle={project.name} />
       <SyncBanner />
       <QueryView query={query}>
-        {({ isDownloading }) => (
+        {() => (
           <ScreenScrollView onRefresh={refresh}>
-            <EmptyRouteView isDownloading={isDownloading} />
+            <DownloadGate>
+              <EmptyRouteView />
+            </DownloadGate>
           </ScreenScrollView>
         )}
       </QueryView>

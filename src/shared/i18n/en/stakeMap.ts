@@ -1,7 +1,7 @@
 export const stakeMap = {
   title: 'Route',
-  subtitle_one: '{{kilometers}} km · {{count}} item',
-  subtitle_other: '{{kilometers}} km · {{count}} items',
+  subtitle_one: '{{kilometers}} km · {{count}}\u00a0item',
+  subtitle_other: '{{kilometers}} km · {{count}}\u00a0items',
   mainLine: 'Main line',
   ramp: 'Ramp {{alignment}}',
   rampOfUnit: 'Ramp {{alignment}} · {{unitName}}',
@@ -41,7 +41,6 @@ export const stakeMap = {
   empty: {
     title: 'No route yet',
     hint: 'The route appears once the admin adds work items.',
-    downloadingHint: 'The project hasn’t finished downloading.',
     adminHint: 'Add work items to see quality along the road.',
     action: 'Add work items',
   },

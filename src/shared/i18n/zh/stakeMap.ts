@@ -43,7 +43,6 @@ export const stakeMap: Translations['stakeMap'] = {
   empty: {
     title: '还没有路线',
     hint: '管理员添加工程划分后将显示路线。',
-    downloadingHint: '项目尚未下载完成。',
     adminHint: '添加工程划分，即可沿路线查看质量状况。',
     action: '添加工程划分',
   },
