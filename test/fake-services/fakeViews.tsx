@@ -55,7 +55,8 @@ export function createFakeViews(fileStore: FakeFileStore): PlatformViews {
   return {
     PdfView,
     DateTimeDialog: props => (props.isVisible ? <OpenDateTimeDialog {...props} /> : null),
-    KeyboardAvoidingView,
-    KeyboardAwareScrollView: ScrollView,
+    // The wrappers defer loading React Native, which the simulation runs without.
+    KeyboardAvoidingView: props => <KeyboardAvoidingView {...props} />,
+    KeyboardAwareScrollView: props => <ScrollView {...props} />,
   };
 }
