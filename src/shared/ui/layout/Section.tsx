@@ -17,11 +17,13 @@ export function Section({ title, action, children, onLayout }: SectionProps): Re
   const { hasLargeText } = useWindowLayout();
   return (
     <View className="-mt-1.5" onLayout={onLayout}>
-      <View className="min-h-touch flex-row items-center justify-between gap-3">
+      <View
+        className={`min-h-touch flex-row items-center justify-between gap-x-3 ${hasLargeText ? 'flex-wrap content-center' : ''}`}
+      >
         <Text role="heading" variant="section" numberOfLines={3} className="shrink py-1.5">
           {title}
         </Text>
-        {action && <TextButton {...action} className={hasLargeText ? 'max-w-[45%]' : ''} />}
+        {action && <TextButton {...action} className="max-w-full" />}
       </View>
       <View className="gap-3">{children}</View>
     </View>
