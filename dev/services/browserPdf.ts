@@ -13,10 +13,12 @@ export async function openPdf(uri: string): Promise<Pdfjs.PDFDocumentProxy> {
   const moduleUrl = `${PDFJS_URL}/legacy/build/pdf.min.mjs`;
   const pdfjs = (await import(/* @metro-ignore */ moduleUrl)) as typeof Pdfjs;
   pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS_URL}/legacy/build/pdf.worker.min.mjs`;
-  sharedWorker ??= new pdfjs.PDFWorker();
+  const verbosity = pdfjs.VerbosityLevel.ERRORS;
+  sharedWorker ??= pdfjs.PDFWorker.create({ verbosity });
   return pdfjs.getDocument({
     data: await (await fetch(uri)).arrayBuffer(),
     worker: sharedWorker,
+    verbosity,
     cMapUrl: `${PDFJS_URL}/cmaps/`,
     standardFontDataUrl: `${PDFJS_URL}/standard_fonts/`,
     wasmUrl: `${PDFJS_URL}/wasm/`,
