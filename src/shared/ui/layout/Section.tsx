@@ -20,7 +20,7 @@ export function Section({ title, action, children, onLayout }: SectionProps): Re
       <View
         className={`min-h-touch flex-row items-center justify-between gap-x-3 ${hasLargeText ? 'flex-wrap content-center' : ''}`}
       >
-        <Text role="heading" variant="section" numberOfLines={3} className="shrink py-1.5">
+        <Text role="heading" variant="section" numberOfLines={3} className="my-1.5 shrink">
           {title}
         </Text>
         {action && <TextButton {...action} className="max-w-full" />}
