@@ -1,6 +1,8 @@
-import type { AttachedFile, RecordType, RoadProject, Role } from '../../../shared/domain/models';
+import type { AttachedFile, RecordType, RoadProject } from '../../../shared/domain/models';
 import type { StoredDraft } from '../../../shared/infrastructure/database/draftStore';
 import { canCreateRecord } from '../../records';
+import { canEditWorkProcesses } from '../../work-processes';
+import { canEditWorkTeams } from '../../work-teams';
 
 /** A draft of any kind, with the values that Profile reads where the kind has them. */
 export type AnyDraft = StoredDraft<{ workItemId?: string | null; files?: AttachedFile[] }>;
@@ -12,7 +14,8 @@ export interface DraftHeader extends Omit<AnyDraft, 'values' | 'baseVersion'> {
   title: string | null;
 }
 
-function canRoleSend(role: Role, { id, kind, type }: DraftHeader): boolean {
+function canSendDraft(project: RoadProject, { id, kind, type }: DraftHeader): boolean {
+  const { role } = project;
   switch (kind) {
     case 'record':
       return type !== null && canCreateRecord(role, type);
@@ -22,9 +25,9 @@ function canRoleSend(role: Role, { id, kind, type }: DraftHeader): boolean {
     case 'logEntry':
       return role === 'supervisor';
     case 'workProcess':
-      return role !== 'contractor';
+      return canEditWorkProcesses(project);
     case 'workTeam':
-      return role !== 'supervisor';
+      return canEditWorkTeams(project);
   }
 }
 
@@ -35,5 +38,5 @@ export function getDraftBlocker(
 ): DraftBlocker | null {
   if (!project) return 'projectLost';
   if (project.archived) return 'projectArchived';
-  return canRoleSend(project.role, draft) ? null : 'roleChanged';
+  return canSendDraft(project, draft) ? null : 'roleChanged';
 }
