@@ -27,9 +27,9 @@ interface ModuleList {
   shareCsv: () => void;
 }
 
-function describeCount({ entries, totalCount }: ModulePage): string {
+function describeCount({ entries, totalCount }: ModulePage): string | undefined {
   if (totalCount === null) return t('records.list.moreThan', { shownCount: entries.length });
-  return totalCount === 0 ? t('records.list.none') : t('records.list.count', { count: totalCount });
+  return totalCount === 0 ? undefined : t('records.list.count', { count: totalCount });
 }
 
 export function useModuleList({

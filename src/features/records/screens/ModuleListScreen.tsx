@@ -19,6 +19,7 @@ import {
   ScreenScrollView,
   SyncBanner,
 } from '../../../shared/ui';
+import { useIsDownloading } from '../../projects';
 import { RecordFilterBar } from '../components/list/RecordFilterBar';
 import { RecordCard } from '../components/RecordCard';
 import { EMPTY_FILTER } from '../domain/listEntries';
@@ -31,6 +32,9 @@ export function ModuleListScreen({ route }: MainScreenProps<'ModuleList'>): Reac
   const refresh = useRefresh();
   const nowMs = useNow();
   const { type } = route.params;
+  const emptyText = useIsDownloading()
+    ? { title: t('sync.stillDownloading.title'), hint: t('sync.stillDownloading.hint') }
+    : { title: t(`records.types.${type}.emptyTitle`), hint: t(`records.types.${type}.emptyHint`) };
   const newAction = list.canCreate
     ? { icon: Plus, label: t('common.new'), onPress: list.createRecord }
     : undefined;
@@ -53,12 +57,7 @@ export function ModuleListScreen({ route }: MainScreenProps<'ModuleList'>): Reac
           entries.length === 0 && !Object.values(filter).some(Boolean) ? (
             <ScreenScrollView onRefresh={refresh}>
               <View className="-mx-gutter grow">
-                <EmptyView
-                  {...RECORD_TYPE_STYLES[type]}
-                  title={t(`records.types.${type}.emptyTitle`)}
-                  hint={t(`records.types.${type}.emptyHint`)}
-                  action={newAction}
-                />
+                <EmptyView {...RECORD_TYPE_STYLES[type]} {...emptyText} action={newAction} />
               </View>
             </ScreenScrollView>
           ) : (

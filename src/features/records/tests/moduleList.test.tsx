@@ -141,6 +141,16 @@ describe('the module list', () => {
     expect(screen.queryByText('New')).toBeNull();
   });
 
+  it('does not call a module empty before the project has downloaded', async () => {
+    const { server, contractor, projectId } = createProjectFixture();
+    const phone = createPhone(server, contractor);
+    phone.network.respondWithError(/changes/, 'internal_error', Infinity);
+
+    await renderApp(phone, 'ModuleList', { projectId, type: 'briefing' });
+
+    expect(screen.getByText('Still downloading')).toBeOnTheScreen();
+  });
+
   it('opens one editor for a double tap on New', async () => {
     const { app } = await openList(createProjectFixture(), 'qualityCheck');
     const button = screen.getByText('New');

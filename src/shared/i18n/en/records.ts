@@ -147,7 +147,6 @@ export const records = {
     count_one: '{{count}} record',
     count_other: '{{count}} records',
     moreThan: 'More than {{shownCount}} records',
-    none: 'No records',
     search: 'Search titles',
     unsentChanges: 'Changes not submitted yet',
     filters: {

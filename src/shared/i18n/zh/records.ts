@@ -149,7 +149,6 @@ export const records: Translations['records'] = {
     count_one: '{{count}} 条记录',
     count_other: '{{count}} 条记录',
     moreThan: '超过 {{shownCount}} 条记录',
-    none: '暂无记录',
     search: '搜索标题',
     unsentChanges: '修改尚未提交',
     filters: {
