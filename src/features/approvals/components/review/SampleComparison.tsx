@@ -83,7 +83,10 @@ export function SampleComparison({
       action={{ label: sample.serialNo ?? sample.title, onPress: () => openRecord(sample.id) }}
     >
       <View className="flex-row gap-2">
-        <PhotoTile label={t('firstPiece.sample')} photos={listPhotos(getSubmittedFiles(sample))} />
+        <PhotoTile
+          label={t('approvals.sample.sample')}
+          photos={listPhotos(getSubmittedFiles(sample))}
+        />
         <PhotoTile label={t('approvals.sample.team')} photos={listPhotos(files)} />
       </View>
       <ComparisonTable
