@@ -68,7 +68,11 @@ export function SummaryPanel(): ReactElement {
       </View>
       {typeof downloadFraction === 'number' && (
         <View className="gap-2">
-          <ProgressTrack fraction={downloadFraction} label={t('sync.downloading')} />
+          <ProgressTrack
+            trackColor="summary-track"
+            fraction={downloadFraction}
+            label={t('sync.downloading')}
+          />
           <Text variant="caption" color="on-summary-muted">
             {t('sync.downloading')}
           </Text>
