@@ -13,7 +13,7 @@ import { searchWorkItems, type WorkItemEntry } from '../../work-items';
 import { formatSearchQuery, type SearchQuery, type TextQuery } from '../domain/searchQuery';
 
 /** SQLite blocks the JavaScript thread, so one statement scans the text of about this many records. */
-const BATCH_SIZE = 10_000;
+const BATCH_SIZE = 5_000;
 
 export interface SearchMatches {
   records: RecordSummary[];
