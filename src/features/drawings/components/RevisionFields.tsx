@@ -28,7 +28,7 @@ export function RevisionFields({ form, onSubmitEditing }: RevisionFieldsProps): 
   return (
     <Field error={numberError ?? revisionError}>
       <View className="flex-row items-end gap-2.5">
-        <Field label={t('drawings.fields.number')} className="flex-[2]">
+        <Field label={t('drawings.fields.number')} className="flex-1">
           <TextBox
             {...CODE_INPUT_PROPS}
             {...numberProps}
@@ -37,7 +37,7 @@ export function RevisionFields({ form, onSubmitEditing }: RevisionFieldsProps): 
             onSubmitEditing={() => revisionInputRef.current?.focus()}
           />
         </Field>
-        <Field label={t('drawings.fields.revision')} className="min-w-24 flex-1">
+        <Field label={t('drawings.fields.revision')} className="w-28">
           <TextBox
             {...CODE_INPUT_PROPS}
             {...revisionProps}

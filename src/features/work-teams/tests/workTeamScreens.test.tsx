@@ -58,7 +58,7 @@ describe('the list of teams', () => {
     fixture.addWorkTeam({ name: 'Bridge 2', roster: [{ name: 'Ana Silva' }] });
     await openTeams();
 
-    await typeInto('Search teams and workers', 'silva');
+    await typeInto('Team or worker name', 'silva');
 
     expect(screen.getByText(/^Bridge \d$/)).toHaveTextContent('Bridge 2');
   });

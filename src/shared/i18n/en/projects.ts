@@ -8,7 +8,7 @@ export const projects = {
   sections: { route: 'Route', organisations: 'Organisations', archive: 'When the contract ends' },
   fields: {
     name: 'Project name',
-    namePlaceholder: 'Name of the road or contract',
+    namePlaceholder: 'Road or contract name',
     code: 'Project code',
     codeHint: 'A short, unique code, usually the contract number.',
     startStake: 'Start stake',

@@ -8,7 +8,7 @@ export const workTeams = {
   noRoster: 'No roster yet',
   ledBy: 'Led by {{leader}}',
   addNamed: 'Add “{{name}}” as a team',
-  search: 'Search teams and workers',
+  search: 'Team or worker name',
   create: 'New team',
   edit: 'Edit team',
   saved: 'Team saved',
