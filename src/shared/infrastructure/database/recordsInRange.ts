@@ -1,4 +1,4 @@
-import { and, between, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 
 import { MAX_SHORT_RECORD_METERS, type RecordSummary, recordSummaryTable } from './schema';
 
@@ -9,20 +9,20 @@ import { MAX_SHORT_RECORD_METERS, type RecordSummary, recordSummaryTable } from 
 export function createRecordsInRangeCondition(
   projectId: string,
   range: Pick<RecordSummary, 'fromMeters' | 'toMeters'>,
-): SQL | undefined {
+): SQL {
   const { fromMeters, toMeters } = recordSummaryTable;
-  const isInProject = eq(recordSummaryTable.projectId, projectId);
-  const isNear = between(fromMeters, range.fromMeters - MAX_SHORT_RECORD_METERS, range.toMeters);
-  // A query on a partial index must repeat the index's condition, with the same literal.
-  const isLong = sql`${toMeters} - ${fromMeters} > ${sql.raw(String(MAX_SHORT_RECORD_METERS))}`;
-  return and(
-    sql`rowid in (
-      select rowid from ${recordSummaryTable} where ${isInProject} and ${isNear}
-      union all
-      select rowid from ${recordSummaryTable} indexed by long_record_summaries
-      where ${isInProject} and ${isLong}
-    )`,
+  const isInRange = and(
+    eq(recordSummaryTable.projectId, projectId),
     lte(fromMeters, range.toMeters),
     gte(toMeters, range.fromMeters),
   );
+  const isNear = gte(fromMeters, range.fromMeters - MAX_SHORT_RECORD_METERS);
+  // A query on a partial index must repeat the index's condition, with the same literal.
+  const isLong = sql`${toMeters} - ${fromMeters} > ${sql.raw(String(MAX_SHORT_RECORD_METERS))}`;
+  return sql`rowid in (
+    select rowid from ${recordSummaryTable} where ${isInRange} and ${isNear}
+    union all
+    select rowid from ${recordSummaryTable} indexed by long_record_summaries
+    where ${isInRange} and ${isLong}
+  )`;
 }
