@@ -11,6 +11,9 @@ import {
 import { RECORD_TYPES } from '../../records';
 import { createSearchCondition, getWorkItemPaths } from '../../work-items';
 
+/** A search text that this many work items have is a common word. */
+export const MIN_COMMON_MATCH_COUNT = 200;
+
 /** The approved records of one work item. */
 export interface DocumentGroup {
   workItem: WorkItem;
@@ -21,21 +24,39 @@ export interface DocumentGroup {
 const { occurredAt, status, type, workItemId } = recordSummaryTable;
 const isApproved = eq(status, 'approved');
 
+/** Matches the work items that have an approved record whose title or serial number has `searchText`. */
+function createRecordCondition(database: LocalDatabase, searchText: string): SQL {
+  // On long rows, GLOB is faster than instr. Brackets make a wildcard match itself.
+  const pattern = `*${searchText.toLowerCase().replace(/[*?[]/g, '[$&]')}*`;
+  const hasText = sql`${approvedTextTable.searchText} glob ${pattern}`;
+  const id = approvedTextTable.workItemId;
+  const ids = database
+    .select({ id })
+    .from(approvedTextTable)
+    .where(hasText)
+    .limit(MIN_COMMON_MATCH_COUNT)
+    .all()
+    .map(match => match.id);
+  if (ids.length < MIN_COMMON_MATCH_COUNT) return inArray(workItemTable.id, ids);
+
+  // A common word fills a page early, so testing each work item is faster than listing all matches.
+  return exists(
+    database
+      .select({ id })
+      .from(approvedTextTable)
+      .where(and(eq(id, workItemTable.id), hasText)),
+  );
+}
+
 function createMatchCondition(
   database: LocalDatabase,
   projectId: string,
   searchText: string,
 ): SQL | undefined {
   if (searchText === '') return undefined;
-  // On long rows, GLOB is twice as fast as instr. Brackets make a wildcard match itself.
-  const pattern = `*${searchText.toLowerCase().replace(/[*?[]/g, '[$&]')}*`;
-  const matchingRecords = database
-    .select({ workItemId: approvedTextTable.workItemId })
-    .from(approvedTextTable)
-    .where(sql`${approvedTextTable.searchText} glob ${pattern}`);
   return or(
     createSearchCondition(database, projectId, searchText),
-    inArray(workItemTable.id, matchingRecords),
+    createRecordCondition(database, searchText),
   );
 }
 

@@ -4,7 +4,7 @@ import {
   createProjectFixture,
   openTestWorkspace,
 } from '../../../../test';
-import { listDocumentGroups } from '../infrastructure/groupQueries';
+import { listDocumentGroups, MIN_COMMON_MATCH_COUNT } from '../infrastructure/groupQueries';
 
 it('counts the approved records of a work item by type', async () => {
   const { server, admin, projectId, addRecord } = createProjectFixture();
@@ -46,6 +46,19 @@ it('finds a group by a record that was approved after its first one', async () =
   await syncEngine.syncNow();
 
   expect(listDocumentGroups(database, projectId, 'honeycomb', 30)).toHaveLength(1);
+});
+
+it('finds every group that has a common word', async () => {
+  const { server, admin, projectId, addRecord, addWorkItem } = createProjectFixture();
+  const expectedCount = MIN_COMMON_MATCH_COUNT + 1;
+  addRecord('patrol', { title: 'Night round' });
+  for (let index = 0; index < expectedCount; index += 1) {
+    const workItem = addWorkItem({ name: `Culvert ${index}` });
+    addRecord('patrol', { title: 'Morning round', workItemId: workItem.id });
+  }
+  const { database } = await openTestWorkspace(createPhone(server, admin));
+
+  expect(listDocumentGroups(database, projectId, 'morning', 300)).toHaveLength(expectedCount);
 });
 
 it('finds no group by a record that is not approved', async () => {
