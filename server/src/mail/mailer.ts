@@ -7,6 +7,9 @@ const DEFAULT_TIMEOUTS_MS = {
   socketTimeout: 15_000,
 };
 
+/** The enhanced status codes (RFC 3463) of an unknown mailbox or domain, or a malformed address. */
+const BAD_ADDRESS_REPLY = /^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -19,18 +22,21 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-/** The mail server has refused the recipient or the message permanently, so a retry is useless. */
+/** The mail server has refused the recipient's address permanently, so a retry is useless. */
 export class UndeliverableMailError extends Error {
   override readonly name = 'UndeliverableMailError';
 }
 
-/** A 5xx reply to an earlier command is about our login or sender, which the operator can correct. */
-function isPermanentRefusal({ command, responseCode = 0 }: NodemailerError): boolean {
-  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+/**
+ * A 5xx reply alone does not suffice: relays also answer RCPT TO and DATA with one for a missing
+ * login, an unverified sender or an exhausted quota, and that mail must be retried.
+ */
+function isAddressRefusal({ command, response = '' }: NodemailerError): boolean {
+  return command === 'RCPT TO' && BAD_ADDRESS_REPLY.test(response);
 }
 
 function rethrowSmtpError(error: NodemailerError): never {
-  throw isPermanentRefusal(error) ? new UndeliverableMailError(error.message) : error;
+  throw isAddressRefusal(error) ? new UndeliverableMailError(error.message) : error;
 }
 
 /** Nodemailer reads transport options, TLS and timeouts among them, from the URL's parameters. */
