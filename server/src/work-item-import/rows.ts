@@ -6,6 +6,7 @@ export const LEVELS = ['unit', 'subunit', 'item'] as const;
 /** Marks a cell that does not apply. */
 const PLACEHOLDER = /^[/／\p{Dash}]+$/u;
 const DITTO_MARK = /^(同上|ditto|[〃"”])$/i;
+const TOTAL_LABEL = /^([合小总] ?计|(grand |sub-?)?total) ?[:：]?$/i;
 
 /** The cells that are not empty. */
 export type Row = Partial<Record<Field, Cell>>;
@@ -16,6 +17,15 @@ function listRowCells(row: Row): [Field, Cell][] {
 
 export function removePlaceholders(row: Row): Row {
   return Object.fromEntries(listRowCells(row).filter(([, cell]) => !PLACEHOLDER.test(cell.text)));
+}
+
+/** Reduces a row of totals to the parents that it names, which the rows below it may repeat. */
+export function removeTotalLabel(row: Row): Row {
+  const filledRow = removePlaceholders(row);
+  const parentLevels: Field[] = LEVELS.filter(level => filledRow[level]).slice(0, -1);
+  const otherCells = listRowCells(filledRow).filter(([, cell]) => !TOTAL_LABEL.test(cell.text));
+  const isTotal = otherCells.every(([field]) => parentLevels.includes(field));
+  return isTotal ? Object.fromEntries(otherCells) : row;
 }
 
 /** Fills in the cells that refer to an earlier row. It takes a table's rows in order. */

@@ -10,7 +10,7 @@ import { readCsv } from './csv.js';
 import { createFileError } from './errors.js';
 import { findStakeColumns, isHeaderRow, isNameHeader, readHeader, type Header } from './header.js';
 import { MAX_DATA_ROW_COUNT, MAX_HEADER_ROW_NUMBER } from './limits.js';
-import { LEVELS, removePlaceholders, RowResolver, type Row } from './rows.js';
+import { LEVELS, removePlaceholders, removeTotalLabel, RowResolver, type Row } from './rows.js';
 import type { ImportError } from './schemas.js';
 import { readWorkbook } from './workbook.js';
 
@@ -19,7 +19,6 @@ const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const FOOTER_LABEL =
   /^((编制|制表|复核|审核|审批|批准)人?|日期|备?注|说明|(prepared|checked|approved) by|date|notes?) ?[:：]/i;
-const TOTAL_LABEL = /^([合小总] ?计|(grand |sub-?)?total) ?[:：]?$/i;
 
 interface SheetTable {
   sheetName: string;
@@ -65,13 +64,12 @@ function getRowKey(row: Row): string {
   return JSON.stringify(Object.entries(row).map(([field, cell]) => [field, cell.text]));
 }
 
-/** False for an empty row, a header that each printed page repeats, a total and a footer. */
+/** False for an empty row, a header that each printed page repeats, and a footer. */
 function isDataRow(row: Row): boolean {
   const texts = Object.values(removePlaceholders(row)).map(cell => cell.text);
   const hasName = LEVELS.some(level => row[level]);
   const isSubheader = hasName ? isNameHeader(row.unit?.text) : findStakeColumns(texts) !== null;
-  const hasData = texts.some(text => !FOOTER_LABEL.test(text) && !TOTAL_LABEL.test(text));
-  return hasData && !isSubheader && !isHeaderRow(texts);
+  return texts.some(text => !FOOTER_LABEL.test(text)) && !isSubheader && !isHeaderRow(texts);
 }
 
 /** Reads hidden rows too, as saving the sheet as CSV does: a filter or a collapsed group is a view. */
@@ -97,14 +95,15 @@ function readSheetTable({ name, rows, hiddenRowNumbers, mergedRanges }: Sheet): 
   const rowResolver = new RowResolver(mergedRanges);
   for (let rowIndex = headerIndex + 1; rowIndex < rows.length; rowIndex++) {
     const rowNumber = rowIndex + 1;
-    const row = readRow(rows[rowIndex] ?? [], rowNumber, header, table.errors);
+    const values = rows[rowIndex] ?? [];
+    const row = removeTotalLabel(readRow(values, rowNumber, header, table.errors));
     if (isDataRow(row)) {
       table.rows.push(rowResolver.resolveRow(row, rowNumber));
       if (hiddenRowNumbers.has(rowNumber)) {
         table.hiddenRowNumbers.push(rowNumber);
       }
-    } else if (row.unit) {
-      // This is a repeated header, and the title rows repeat directly above it.
+    } else if (row.unit && isHeaderRow(values)) {
+      // The title rows repeat directly above a repeated header.
       table.rows.length = table.rows.findLastIndex(other => !titleKeys.has(getRowKey(other))) + 1;
     }
     if (table.rows.length > MAX_DATA_ROW_COUNT) {

@@ -62,6 +62,15 @@ const TEXT_BY_FORM = {
   'ditto marks': CLEAN_TEXT.replace(CLEAN_LINES[2], '同上,〃,Earth fill,K1+260,K2+000,002,Ditto'),
   'a footer': `${CLEAN_TEXT}\n编制：张三,,复核：李四\nNote: stakes follow the 2026 design`,
   'rows of totals': [...CLEAN_LINES.toSpliced(3, 0, ',,小 计', ',Subtotal'), 'Total:'].join('\n'),
+  'totals beside their parents': CLEAN_TEXT.replace(
+    CLEAN_LINES[3],
+    'Subgrade,Earthworks,Subtotal,/,/\n$&\nSubgrade,合计',
+  ),
+  'a total that starts its unit': CLEAN_TEXT.replace('青山隧道', '青山隧道,合计\n'),
+  'a note below a unit that has the title as its name': `青山隧道\n${CLEAN_TEXT.replace(
+    '青山隧道',
+    '$&\nNote: left bore only\n',
+  )}`,
   'a repeated header': CLEAN_LINES.toSpliced(3, 0, HEADER).join('\n'),
   'a repeated title and header': ['Title', ...CLEAN_LINES.toSpliced(3, 0, 'Title', HEADER)].join(
     '\n',
@@ -81,6 +90,12 @@ const TEXT_BY_FORM = {
 describe('a CSV file', () => {
   it.each(Object.entries(TEXT_BY_FORM))('gives the clean tree with %s', async (_form, text) => {
     expect(await describeFile(text)).toEqual(CLEAN_TREE);
+  });
+
+  it('reads a work item named Total that has stakes', async () => {
+    const text = buildCsv('Service areas,,Total,K1+000');
+
+    expect(await describeFile(text)).toContain('Service areas > Total: K1+000~K1+000');
   });
 
   it('reads levels that have a code column and a name column each', async () => {
