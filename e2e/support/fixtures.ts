@@ -18,6 +18,8 @@ const IGNORED_CONSOLE_MESSAGES = [
   'Failed to load resource',
   // react-native-web, about a prop that React Navigation passes.
   'props.pointerEvents is deprecated',
+  // react-native-web has no native animation driver, and falls back to JavaScript.
+  'Animated: `useNativeDriver` is not supported',
 ];
 
 function isConsoleProblem(message: ConsoleMessage) {
