@@ -40,28 +40,28 @@ function assertProperty(arbitrary, runCount, predicate) {
 }
 
 it('gives valid nodes or errors for arbitrary CSV cells', () =>
-  assertProperty(arbitraryRows, 300, rows =>
+  assertProperty(arbitraryRows, 1000, rows =>
     expectValidNodesOrErrors(buildCsv(...rows.map(formatRow))),
   ));
 
 it('gives valid nodes or errors for arbitrary text after a header', () =>
-  assertProperty(fc.string(), 200, text => expectValidNodesOrErrors(buildCsv(text))));
+  assertProperty(fc.string(), 500, text => expectValidNodesOrErrors(buildCsv(text))));
 
 it('gives valid nodes or errors for arbitrary workbook cells', () =>
-  assertProperty(arbitraryRows, 20, async rows =>
+  assertProperty(arbitraryRows, 50, async rows =>
     expectValidNodesOrErrors(await buildWorkbook({ Items: [HEADER.split(','), ...rows] })),
   ));
 
 it('gives valid nodes or errors for a workbook with a corrupt byte', async () => {
   const bytes = await buildWorkbook({ Items: CLEAN_LINES.map(line => line.split(',')) });
 
-  await assertProperty(fc.nat(bytes.length - 1), 60, index =>
+  await assertProperty(fc.nat(bytes.length - 1), 200, index =>
     expectValidNodesOrErrors(Uint8Array.from(bytes).with(index, ~bytes[index])),
   );
 });
 
 it('finds nothing new in a sheet that was imported', () =>
-  assertProperty(fc.array(plausibleRow, { minLength: 1 }), 150, async rows => {
+  assertProperty(fc.array(plausibleRow, { minLength: 1 }), 500, async rows => {
     const text = buildCsv('Road,,Kerb,K1+000', ...rows.map(formatRow));
     fc.pre((await planFile(text)).errors.length === 0);
     const table = await readTable(Buffer.from(text));
