@@ -7,8 +7,8 @@ import typescript from 'typescript-eslint';
 
 /** Lowest first. A feature imports only the index.ts of features in an earlier layer. */
 const FEATURE_LAYERS = [
-  ['auth', 'attachments', 'measurements'],
-  ['projects', 'members', 'work-processes'],
+  ['auth', 'attachments', 'measurements', 'projects'],
+  ['members', 'work-processes'],
   ['work-items', 'work-teams', 'drawings'],
   ['records'],
   ['alerts', 'approvals', 'supervision-log', 'profile', 'team-readiness', 'stake-map', 'search'],
