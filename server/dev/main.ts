@@ -88,9 +88,9 @@ function getDevDatabaseName(): string {
 }
 
 /** Repeated signals are ignored: a terminal and npm each deliver the same Ctrl-C. */
-function cleanUpOnSignal(cleanUp: () => Promise<void>): void {
+function registerSignalCleanup(runCleanup: () => Promise<void>): void {
   void new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve))
-    .then(cleanUp)
+    .then(runCleanup)
     .finally(() => process.exit());
 }
 
@@ -113,7 +113,7 @@ async function startDevServer(): Promise<void> {
     await deleteStorage();
   }
   if (flags.temporary) {
-    cleanUpOnSignal(() => dropDatabase(databaseName).then(deleteStorage));
+    registerSignalCleanup(() => dropDatabase(databaseName).then(deleteStorage));
   }
 
   const ownerDatabase = createOwnerDatabase(getDatabaseUrl(databaseName));

@@ -71,7 +71,7 @@ async function loadRecords(projectCode: string, recordCount: number): Promise<vo
   await ownerDatabase.raw('vacuum analyze');
 }
 
-async function cleanUp(): Promise<void> {
+async function runCleanup(): Promise<void> {
   await killApi();
   await rm(storageDirectory, { recursive: true, force: true, maxRetries: 3 });
   await dropDatabase(databaseName);
@@ -91,4 +91,4 @@ process.on(
 );
 // Ctrl-C also reaches the parent process, whose exit starts the clean-up.
 process.on('SIGINT', () => undefined).on('SIGTERM', () => undefined);
-process.once('disconnect', () => void cleanUp().finally(() => process.exit()));
+process.once('disconnect', () => void runCleanup().finally(() => process.exit()));

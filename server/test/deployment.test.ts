@@ -75,7 +75,11 @@ async function submitPhotoRecord() {
 }
 
 describe('the compiled server', () => {
-  it('contains no dev code and imports no dev package', async () => {
+  it('contains no dev code', async () => {
+    expect(await readdir(outputDirectory)).toEqual(['migrations', 'src']);
+  });
+
+  it('imports no dev package', async () => {
     const fileNames = await readdir(outputDirectory, { recursive: true });
     const sources = await Promise.all(
       fileNames
@@ -84,7 +88,6 @@ describe('the compiled server', () => {
     );
     const devPackageNames = Object.keys(packageJson.devDependencies).join('|');
 
-    expect(await readdir(outputDirectory)).toEqual(['migrations', 'src']);
     expect(sources.join('\n')).not.toMatch(new RegExp(`from '(${devPackageNames})['/]`));
   });
 
@@ -116,7 +119,7 @@ describe('the compiled server', () => {
     });
   });
 
-  it('finishes a request in progress after SIGTERM, and exits with code 0', async () => {
+  it('finishes a request in progress before a clean exit on SIGTERM', async () => {
     const server = await startServerProcess(deployment);
     const request = createRequest(`${server.url}/auth/code`, {
       method: 'POST',

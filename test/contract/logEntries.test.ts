@@ -28,8 +28,8 @@ const CASES: ContractCase[] = [
     'forbidden',
     async project => {
       const entry = await addLogEntry(project);
-      const colleague = await project.addMember('supervisor');
-      await colleague.call('saveLogEntry', { id: entry.id, body: entry });
+      const otherSupervisor = await project.addMember('supervisor');
+      await otherSupervisor.call('saveLogEntry', { id: entry.id, body: entry });
     },
   ],
   [

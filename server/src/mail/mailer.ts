@@ -8,7 +8,7 @@ const DEFAULT_TIMEOUTS_MS = {
 };
 
 /** The enhanced status codes (RFC 3463) of an unknown mailbox or domain, or a malformed address. */
-const BAD_ADDRESS_REPLY = /^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/;
+const INVALID_ADDRESS_REPLY = /^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/;
 
 export interface Mail {
   to: string;
@@ -32,7 +32,7 @@ export class UndeliverableMailError extends Error {
  * login, an unverified sender or an exhausted quota, and that mail must be retried.
  */
 function isAddressRefusal({ command, response = '' }: NodemailerError): boolean {
-  return command === 'RCPT TO' && BAD_ADDRESS_REPLY.test(response);
+  return command === 'RCPT TO' && INVALID_ADDRESS_REPLY.test(response);
 }
 
 function rethrowSmtpError(error: NodemailerError): never {

@@ -14,7 +14,7 @@ import {
 import { expectAllowedCallers } from '../support/sql.js';
 import { ownerDatabase, services } from '../support/testServer.js';
 
-const EVERYBODY = ['anonymous', ...SIGNED_IN_USERS];
+const ALL_CALLERS = ['anonymous', ...SIGNED_IN_USERS];
 
 /** They read and write no table. */
 const PURE_FUNCTIONS = [
@@ -38,7 +38,7 @@ const ACCESS_RULES = [
   ['app.can_create_projects()', ['admin', "other project's admin"]],
   ['app.get_project_ids() @> array[:projectId]::uuid[]', MEMBERS],
   ['app.get_role(:projectId)', MEMBERS],
-  ['app.is_project_id_taken(:projectId)', EVERYBODY],
+  ['app.is_project_id_taken(:projectId)', ALL_CALLERS],
   ["app.can_create_record(:projectId, 'briefing')", CONTRACTORS],
   ["app.can_create_record(:projectId, 'patrol')", SUPERVISORS],
   ['app.authorize_upload(:projectId, :draftId)', ['contractor']],
@@ -88,7 +88,7 @@ const ACCESS_RULES = [
   ['app.consume_passkey_challenge(:challengeId)', ['contractor']],
 
   // Sign-in and the background jobs run before or without any user.
-  ['app.authenticate(:tokenHash)', EVERYBODY],
+  ['app.authenticate(:tokenHash)', ALL_CALLERS],
   [
     "app.store_sign_in_code(:email, 'forged', 'en')",
     ['anonymous'],
@@ -123,7 +123,7 @@ const ACCESS_RULES = [
     [],
     'select where not exists (select from sessions where user_id = :userId)',
   ],
-  ['app.list_applied_migrations()', EVERYBODY],
+  ['app.list_applied_migrations()', ALL_CALLERS],
 ];
 
 const fixture = await createProjectFixture();

@@ -35,8 +35,8 @@ await executeAsSuperuser(`
 `);
 
 afterAll(async () => {
-  for (const cleanUp of cleanups.toReversed()) {
-    await cleanUp();
+  for (const runCleanup of cleanups.toReversed()) {
+    await runCleanup();
   }
   await executeAsSuperuser(`drop role ${ownerLogin}, ${apiLogin}`);
   await rm(rootDirectory, { recursive: true });
@@ -60,7 +60,7 @@ export async function createEmptyDeployment() {
     revoke all on database ${databaseName} from public;
     grant connect on database ${databaseName} to ${apiLogin};
   `);
-  const { smtpUrl, messages } = await startSmtpServer({}, cleanUp => cleanups.push(cleanUp));
+  const { smtpUrl, messages } = await startSmtpServer({}, runCleanup => cleanups.push(runCleanup));
 
   return {
     messages,

@@ -152,7 +152,7 @@ export async function writeRecords(
 ): Promise<void> {
   const context: RecordContext = { ...projectContext, workItemIds, writtenRecords: [] };
   const sortedPlans = plans.toSorted(
-    (a, b) => getSubmissionTime(a).getTime() - getSubmissionTime(b).getTime(),
+    (first, second) => getSubmissionTime(first).getTime() - getSubmissionTime(second).getTime(),
   );
 
   async function writeRecordsOfType(type: RecordType): Promise<void> {
