@@ -1,8 +1,8 @@
-import { Animated, Easing, Platform } from 'react-native';
+import { Animated, Easing } from 'react-native';
 
 const TRANSITION_MS = 180;
 
-/** Returns the kit's standard animation of `value`, which a phone runs on its UI thread. */
+/** Returns the kit's standard animation of `value`, which runs on the UI thread. */
 export function createTransition(
   value: Animated.Value,
   toValue: number,
@@ -11,6 +11,6 @@ export function createTransition(
     toValue,
     duration: TRANSITION_MS,
     easing: Easing.out(Easing.cubic),
-    useNativeDriver: Platform.OS !== 'web',
+    useNativeDriver: true,
   });
 }
