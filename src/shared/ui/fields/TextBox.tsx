@@ -14,8 +14,10 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className'
   icon?: IconSource;
   trailing?: ReactNode;
   isMonospaced?: boolean;
-  /** One line of text that wraps: the box grows with it, and the return key adds no line break. */
+  /** One line of text that wraps: the box grows with it, and a pasted line break becomes a space. */
   isWrapping?: boolean;
+  /** With `isWrapping`, passes pasted line breaks to `onChangeText`. */
+  shouldKeepLineBreaks?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -27,6 +29,8 @@ export function TextBox({
   trailing,
   isMonospaced = false,
   isWrapping = false,
+  shouldKeepLineBreaks = !isWrapping,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -55,6 +59,9 @@ export function TextBox({
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={`min-w-0 flex-1 px-0 py-3 text-[16px] text-foreground ${isMonospaced ? 'font-mono font-medium' : 'font-sans'} ${inputProps.multiline ? 'min-h-28 leading-[22px]' : 'min-h-[46px]'}`}
         style={styles.input}
+        onChangeText={text =>
+          onChangeText?.(shouldKeepLineBreaks ? text : text.replace(/[\r\n]+/g, ' '))
+        }
         onFocus={event => {
           setIsFocused(true);
           notifyFocus?.(boxRef.current);
