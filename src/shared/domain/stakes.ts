@@ -1,4 +1,5 @@
 const METERS_PER_KILOMETER = 1_000;
+const MAX_COMPACT_ALIGNMENT_LENGTH = 3;
 const STAKE_PATTERN = /^K(\d{1,4})\+(\d{3})$/;
 const ALIGNED_STAKE_PATTERN = /^(?:([A-Z]*)K)?(\d+\+\d+)$/;
 const INCOMPLETE_STAKE_PATTERN = /^K(\d{1,4})(?:\+(\d{0,2}))?$/;
@@ -44,6 +45,15 @@ export function getStakeMeters(stake: string): number {
 export function formatStake(meters: number, alignment = ''): string {
   const kilometers = Math.floor(meters / METERS_PER_KILOMETER);
   return `${alignment}K${kilometers}+${String(meters % METERS_PER_KILOMETER).padStart(3, '0')}`;
+}
+
+/** Returns empty text for an alignment that is a name, not a prefix: it would displace the stake. */
+export function getCompactAlignment(alignment = ''): string {
+  return alignment.length > MAX_COMPACT_ALIGNMENT_LENGTH ? '' : alignment;
+}
+
+export function formatCompactStake(meters: number, alignment = ''): string {
+  return formatStake(meters, getCompactAlignment(alignment));
 }
 
 /** Returns one stake for a point and both for a range. A draft may lack either. */

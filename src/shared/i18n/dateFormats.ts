@@ -1,10 +1,7 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 
-import { MS_PER_MINUTE } from '../domain/timeUnits';
-
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
+import { HOURS_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../domain/timeUnits';
 
 /** An ISO timestamp, a `YYYY-MM-DD` date or milliseconds. It is shown in the phone's time zone. */
 type DateInput = string | number;

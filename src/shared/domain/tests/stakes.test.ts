@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {
+  formatCompactStake,
   formatStake,
   formatStakeRange,
   getLengthKilometers,
@@ -66,4 +67,14 @@ it.each([
   ['K3+200', 'K2+100', null],
 ])('measures %s to %s as %s km', (stakeFrom, stakeTo, kilometers) => {
   expect(getLengthKilometers({ stakeFrom, stakeTo })).toBe(kilometers);
+});
+
+describe('formatCompactStake', () => {
+  it('keeps a short alignment', () => {
+    expect(formatCompactStake(120, 'A')).toBe('AK0+120');
+  });
+
+  it('leaves out an alignment that is a name', () => {
+    expect(formatCompactStake(120, 'North link')).toBe('K0+120');
+  });
 });
