@@ -13,7 +13,6 @@ module.exports = {
     extend: {
       fontFamily: { sans: ['Inter'], mono: ['JetBrains Mono'] },
       borderRadius: { input: '12px', button: '14px', card: '16px', sheet: '24px' },
-      maxWidth: { content: '720px' },
       spacing: { gutter: '20px', touch: '44px', input: '48px', button: '52px' },
     },
   },

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { useBottomInset } from '../layout/useBottomInset';
+import { useColumnMargin } from '../layout/useColumnMargin';
 import { useWindowLayout } from '../layout/useWindowLayout';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -19,12 +20,13 @@ export function FloatingButton({ label, onPress, icon = Plus }: ButtonAction): R
   const { isNarrow, isShort } = useWindowLayout();
   const isExtended = !isNarrow && !isShort;
   const bottom = useBottomInset() + GUTTER;
+  const right = useColumnMargin() + GUTTER;
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      className={`absolute right-gutter h-14 min-w-14 flex-row items-center justify-center gap-2 rounded-full bg-primary ${isExtended ? 'pl-5 pr-6' : ''}`}
-      style={{ bottom, boxShadow: `0 8px 20px ${palette.primary}59` }}
+      className={`absolute h-14 min-w-14 flex-row items-center justify-center gap-2 rounded-full bg-primary ${isExtended ? 'pl-5 pr-6' : ''}`}
+      style={{ bottom, right, boxShadow: `0 8px 20px ${palette.primary}59` }}
     >
       <Icon icon={icon} size={isExtended ? 20 : 24} color="on-primary" />
       {isExtended && (

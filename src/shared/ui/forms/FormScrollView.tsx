@@ -13,7 +13,7 @@ import { AccessibilityInfo, type ScrollView, type ScrollViewProps, View } from '
 
 import { useServices } from '../../application/servicesContext';
 import { ErrorViewRegistryContext } from '../fields/errorViewRegistry';
-import { useScrollDivider } from '../layout/useScrollDivider';
+import { useScreenScroll } from '../layout/useScreenScroll';
 import { GUTTER } from '../theme/tokens';
 
 interface FormScrollViewProps extends Pick<ScrollViewProps, 'onScroll'> {
@@ -39,7 +39,7 @@ export function FormScrollView({
   const scrollViewRef = ref ?? ownRef;
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
-  const dividerProps = useScrollDivider(onScroll);
+  const { frameStyle, paddingHorizontal, scrollProps } = useScreenScroll(onScroll);
 
   const scrollToFirstError = useEffectEvent(async () => {
     const content = contentRef.current;
@@ -54,14 +54,17 @@ export function FormScrollView({
   }, [form.isSubmitting, form.submitCount]);
 
   return (
-    <views.KeyboardAwareScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      {...dividerProps}
-    >
-      <View ref={contentRef} collapsable={false} className="gap-4 px-gutter pb-6 pt-2">
-        <ErrorViewRegistryContext value={errorViews}>{children}</ErrorViewRegistryContext>
-      </View>
-    </views.KeyboardAwareScrollView>
+    <View style={frameStyle}>
+      <views.KeyboardAwareScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal }}
+        {...scrollProps}
+      >
+        <View ref={contentRef} collapsable={false} className="gap-4 pb-6 pt-2">
+          <ErrorViewRegistryContext value={errorViews}>{children}</ErrorViewRegistryContext>
+        </View>
+      </views.KeyboardAwareScrollView>
+    </View>
   );
 }

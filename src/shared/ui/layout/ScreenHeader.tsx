@@ -34,13 +34,13 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, isShort } = useWindowLayout();
   const isPage = variant === 'page';
   // An editor's header stays low, since the keyboard leaves little of the window.
   const subtitleLineCount = hasLargeText && variant !== 'editor' ? 2 : 1;
   return (
     <View
-      className={`min-h-16 flex-row items-center gap-1 pb-2 pt-3 ${isPage ? 'pl-gutter' : 'pl-2'} ${children ? 'pr-3' : 'pr-gutter'}`}
+      className={`flex-row items-center gap-1 ${isShort ? 'min-h-touch py-0.5' : 'min-h-16 pb-2 pt-3'} ${isPage ? 'pl-gutter' : 'pl-2'} ${children ? 'pr-3' : 'pr-gutter'}`}
     >
       {variant === 'detail' && (
         <IconButton

@@ -2,10 +2,9 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { GUTTER } from '../theme/tokens';
 import { useScrollBottomPadding } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
-import { useScrollDivider } from './useScrollDivider';
+import { useScreenScroll } from './useScreenScroll';
 
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'style'> {
   onRefresh?: () => Promise<unknown>;
@@ -28,20 +27,22 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>): ReactElement {
   const paddingBottom = useScrollBottomPadding(hasFloatingButton);
   const refreshControl = useRefreshControl(onRefresh);
-  const dividerProps = useScrollDivider(onScroll);
+  const { frameStyle, paddingHorizontal, scrollProps } = useScreenScroll(onScroll);
   return (
-    <FlashList
-      // A hardware keyboard can then scroll content that has no controls.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // Otherwise a row inserted at the top is scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      ItemSeparatorComponent={hasGaps ? Gap : undefined}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom }}
-      {...dividerProps}
-      {...listProps}
-    />
+    <View style={frameStyle}>
+      <FlashList
+        // A hardware keyboard can then scroll content that has no controls.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // Otherwise a row inserted at the top is scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        ItemSeparatorComponent={hasGaps ? Gap : undefined}
+        contentContainerStyle={{ paddingHorizontal, paddingTop: 4, paddingBottom }}
+        {...scrollProps}
+        {...listProps}
+      />
+    </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { GAP, GUTTER } from '../theme/tokens';
+import { GAP } from '../theme/tokens';
 import { useScrollBottomPadding } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
-import { useScrollDivider } from './useScrollDivider';
+import { useScreenScroll } from './useScreenScroll';
 
 interface ScreenScrollViewProps {
   children: ReactNode;
@@ -22,24 +22,26 @@ export function ScreenScrollView({
 }: ScreenScrollViewProps): ReactElement {
   const paddingBottom = useScrollBottomPadding(hasFloatingButton);
   const refreshControl = useRefreshControl(onRefresh);
-  const dividerProps = useScrollDivider();
+  const { frameStyle, paddingHorizontal, scrollProps } = useScreenScroll();
   return (
-    <ScrollView
-      ref={ref}
-      // A hardware keyboard can then scroll content that has no controls.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={{
-        flexGrow: 1,
-        gap: GAP,
-        paddingHorizontal: GUTTER,
-        paddingTop: 4,
-        paddingBottom,
-      }}
-      {...dividerProps}
-    >
-      {children}
-    </ScrollView>
+    <View style={frameStyle}>
+      <ScrollView
+        ref={ref}
+        // A hardware keyboard can then scroll content that has no controls.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: GAP,
+          paddingHorizontal,
+          paddingTop: 4,
+          paddingBottom,
+        }}
+        {...scrollProps}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
