@@ -21,8 +21,9 @@ export function usePresence(isVisible: boolean, onHidden?: () => void): Presence
   useEffect(() => {
     if (!isMounted) return undefined;
     const transition = createTransition(progress, isVisible ? 1 : 0);
-    transition.start(({ finished }) => {
-      if (finished && !isVisible) setIsMounted(false);
+    // An exit also ends unfinished, when its animated views unmount first.
+    transition.start(() => {
+      if (!isVisible) setIsMounted(false);
     });
     return () => transition.stop();
   }, [isMounted, isVisible, progress]);

@@ -10,8 +10,9 @@ import type { IconSource } from '../primitives/Icon';
 import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
 import type { Tone } from '../theme/tokens';
-import { SheetModal } from './SheetModal';
+import { QueuedModal } from './QueuedModal';
 import { SheetScrollView } from './SheetScrollView';
+import { SheetSurface } from './SheetSurface';
 
 /** A longer title, such as one that quotes a name, is set in a smaller font. */
 const MAX_LARGE_TITLE_LENGTH = 40;
@@ -43,16 +44,17 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!isMounted) return null;
 
   return (
-    <SheetModal
-      label={title}
-      isVisible={isVisible}
-      progress={progress}
-      isFullHeight={layout === 'fill'}
-      onClose={onClose}
-      header={<SheetHeader {...props} />}
-    >
-      {layout === 'scroll' ? <ScrollingBody {...props} /> : <FixedBody {...props} />}
-    </SheetModal>
+    <QueuedModal label={title} onClose={onClose}>
+      <SheetSurface
+        isVisible={isVisible}
+        progress={progress}
+        isFullHeight={layout === 'fill'}
+        onClose={onClose}
+        header={<SheetHeader {...props} />}
+      >
+        {layout === 'scroll' ? <ScrollingBody {...props} /> : <FixedBody {...props} />}
+      </SheetSurface>
+    </QueuedModal>
   );
 }
 
@@ -61,7 +63,7 @@ function SheetHeader({ title, icon, tone, onClose }: SheetProps): ReactElement {
   const { isNarrow, isShort } = useWindowLayout();
   const isTitleSmall = isNarrow || isShort || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
-    <View className="flex-row items-start pb-1.5 pl-gutter pr-2">
+    <View className={`flex-row items-start pb-1.5 pl-gutter pr-2 ${isShort ? '' : 'pt-1.5'}`}>
       <View className="flex-1 items-start gap-3 self-center">
         {icon && !isShort && <IconTile icon={icon} tone={tone} />}
         <Text
