@@ -29,7 +29,7 @@ export function useToast(): Toaster {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-/** Shows one toast at a time: above an open sheet, in the screen's header, or else at the top. */
+/** Shows one toast at a time: above an open sheet, in the screen's host, or else at the top. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const [hosts, setHosts] = useState<ToastHost[]>([]);

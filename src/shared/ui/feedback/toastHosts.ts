@@ -10,7 +10,7 @@ export interface ToastMessage {
 /** A component that can display the toast. */
 export interface ToastHost {
   id: string;
-  kind: 'header' | 'sheet';
+  kind: 'screen' | 'sheet';
 }
 
 interface ToastHostState {
@@ -22,7 +22,7 @@ interface ToastHostState {
 
 export const ToastHostContext = createContext<ToastHostState | null>(null);
 
-/** Returns the newest sheet, whose Modal covers everything else, or else the newest header. */
+/** Returns the newest sheet, whose Modal covers everything else, or else the newest screen. */
 export function findActiveHost(hosts: ToastHost[]): ToastHost | undefined {
   return hosts.filter(host => host.kind === 'sheet').at(-1) ?? hosts.at(-1);
 }

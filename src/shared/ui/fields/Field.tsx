@@ -52,6 +52,6 @@ export function Field({
 
 /** Returns the classes of the bordered box that every input shares. */
 export function getInputBoxClassName(hasError: boolean, isFocused = false): string {
-  const restingBorder = isFocused ? 'border-blue-solid' : 'border-control-border';
-  return `min-h-input flex-row items-center gap-2.5 rounded-input border bg-card px-3.5 ${hasError ? 'border-red-solid' : restingBorder}`;
+  const validClassName = isFocused ? 'border-blue-solid' : 'border-control-border';
+  return `min-h-input flex-row items-center gap-2.5 rounded-input border bg-card px-3.5 ${hasError ? 'border-red-solid' : validClassName}`;
 }

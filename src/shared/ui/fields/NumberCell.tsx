@@ -24,13 +24,13 @@ function getBorderClassName({ value, isActive, hasError }: NumberCellProps): str
 export function NumberCell(props: NumberCellProps): ReactElement {
   const { label, isActive, hasError, isFlagged, ...inputProps } = props;
   const baseProps = useBaseInputProps('next');
-  const restingFill = inputProps.value === '' || hasError ? 'bg-card' : 'bg-muted';
+  const fillClassName = inputProps.value === '' || hasError ? 'bg-card' : 'bg-muted';
   return (
     <TextInput
       aria-label={label}
       keyboardType="numeric"
       submitBehavior="submit"
-      className={`min-h-touch w-full rounded-[10px] border-[1.5px] p-0 font-mono text-[15px] font-medium ${getBorderClassName(props)} ${isFlagged ? 'bg-red-fill text-red' : `${restingFill} text-foreground`}`}
+      className={`min-h-touch w-full rounded-[10px] border-[1.5px] p-0 font-mono text-[15px] font-medium ${getBorderClassName(props)} ${isFlagged ? 'bg-red-fill text-red' : `${fillClassName} text-foreground`}`}
       style={styles.input}
       {...baseProps}
       {...inputProps}

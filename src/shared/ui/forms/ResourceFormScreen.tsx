@@ -8,6 +8,7 @@ import { Banner } from '../feedback/Banner';
 import { ActionBar } from '../layout/ActionBar';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import type { IconSource } from '../primitives/Icon';
 import { ConflictSheet } from '../sync/ConflictSheet';
 import { FormScrollView } from './FormScrollView';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
@@ -17,6 +18,7 @@ interface ResourceFormScreenProps<Values> extends ResourceForm<Values> {
   title: string;
   subtitle?: string;
   submitLabel?: string;
+  submitIcon?: IconSource;
   /** The initial values came from a draft, so they are unsaved although the form is not dirty. */
   isRestored?: boolean;
   onDiscard?: () => void;
@@ -29,6 +31,7 @@ export function ResourceFormScreen<Values>({
   title,
   subtitle,
   submitLabel,
+  submitIcon = Check,
   isRestored = false,
   onDiscard,
   children,
@@ -45,7 +48,7 @@ export function ResourceFormScreen<Values>({
       </FormScrollView>
       <ActionBar>
         <Button
-          icon={Check}
+          icon={submitIcon}
           label={submitLabel ?? t('common.save')}
           isLoading={form.isSubmitting}
           onPress={form.handleSubmit}

@@ -21,7 +21,7 @@ export function HeaderTitleArea({
   children,
 }: HeaderTitleAreaProps): ReactElement {
   const palette = usePalette();
-  const message = useToastHost('header', useIsScreenFocused());
+  const message = useToastHost('screen', useIsScreenFocused());
   return (
     <View className="flex-1 flex-row">
       <View className="w-full justify-center">{children}</View>
