@@ -1,0 +1,25 @@
+export const recordList = {
+  count_one: '{{count}} record',
+  count_other: '{{count}} records',
+  moreThan: 'More than {{shownCount}} records',
+  search: 'Search titles',
+  unsentChanges: 'Changes not submitted yet',
+  filters: {
+    status: 'Status',
+    anyStatus: 'Any status',
+    date: 'Date',
+    anyDate: 'Any date',
+    lastDays: 'Last {{dayCount}} days',
+    from: 'From',
+    to: 'To',
+    since: 'From {{day}}',
+    until: 'Until {{day}}',
+    mine: 'Mine',
+  },
+  csv: {
+    share: 'Share as CSV',
+    serialNo: 'Serial number',
+    author: 'Author',
+    fileCount: 'Photos and files',
+  },
+};

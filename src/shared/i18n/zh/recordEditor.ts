@@ -1,0 +1,47 @@
+import type { Translations } from '../en';
+
+export const recordEditor: Translations['records']['editor'] = {
+  editTitle: '修改 {{serialNo}}',
+  fallbackTitle: '记录',
+  saveDraft: '保存草稿',
+  draftSaved: '草稿已保存到本机',
+  descriptionPlaceholder: '其他需要记录的情况',
+  openWorkItem: '查看该部位的进度和记录',
+  outsideWorkItem: '已超出工程部位范围（{{range}}）。',
+  outsideProject: '已超出项目范围（{{range}}）。',
+  returnedBy: '{{name}} 已退回。',
+  refused: '上传被拒。',
+  conflictTitle: '已被他人修改。',
+  conflictNotice: '请重新加载后继续，您的版本会保留。',
+  removeItem: { title: '移除此项？', message: '已填写的内容将一并移除。' },
+  location: {
+    use: '使用当前位置',
+    finding: '正在定位…',
+    remove: '移除位置',
+    unavailable: '暂时无法定位，不影响提交。',
+  },
+  deleteDraft: {
+    action: '删除草稿',
+    title: '删除这份草稿？',
+    message: '文字和照片仅保存在本机，删除后无法恢复。',
+    confirm: '删除',
+    done: '草稿已删除',
+  },
+  discardChanges: {
+    action: '放弃修改',
+    title: '放弃修改？',
+    message: '记录将恢复为退回时的内容。',
+    confirm: '放弃',
+    done: '已放弃修改',
+  },
+  blocked: {
+    contractorOnly: '此类记录只能由施工单位填写。',
+    supervisorOnly: '此类记录只能由监理填写。',
+    missing: { title: '未找到记录', hint: '记录已删除，或尚未同步到本机。' },
+    queued: { title: '记录已提交', hint: '等待上传期间不能修改。' },
+    refused: { title: '上传被拒', hint: '请修改后重新提交。' },
+    locked: { title: '该记录不能修改', hint: '只有退回后，填写人才能修改。' },
+    view: '查看记录',
+    correct: '去修改',
+  },
+};
