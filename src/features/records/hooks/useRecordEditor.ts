@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../../shared/application/workspaceContext';
@@ -30,6 +30,8 @@ interface RecordEditorState extends RecordForm {
   submitSheet: SheetState;
   warnings: string[];
   discardKind: 'deleteDraft' | 'discardChanges';
+  /** True once the draft is saved, submitted or discarded. */
+  isClosing: boolean;
   saveAndClose: () => void;
   submitAndClose: () => void;
   discardAndClose: () => void;
@@ -46,7 +48,9 @@ export function useRecordEditor({
   const toast = useToast();
   const submitSheet = useSheet();
   const [warnings, setWarnings] = useState<string[]>([]);
-  const isClosed = useRef(false);
+  const [isClosing, setIsClosing] = useState(false);
+  // A second tap in the same frame does not see `isClosing` yet.
+  const hasWritten = useRef(false);
 
   const recordForm = useRecordForm(initialDraft, values => {
     setWarnings(reviewSubmission(workspace.database, values));
@@ -60,18 +64,23 @@ export function useRecordEditor({
 
   /** If `write` fails, as on a full disk, the editor stays open with its values. */
   const writeAndClose = (write: () => void, successMessage: string): void => {
-    if (isClosed.current) return;
+    if (hasWritten.current) return;
     try {
       write();
     } catch (error) {
       toast.showError(error);
       return;
     }
-    isClosed.current = true;
+    hasWritten.current = true;
     autosave.skipUnsavedChanges();
     toast.showSuccess(successMessage);
-    navigation.goBack();
+    setIsClosing(true);
   };
+
+  // In an effect, so that the unsaved-changes guard has already seen `isClosing`.
+  useEffect(() => {
+    if (isClosing) navigation.goBack();
+  }, [isClosing, navigation]);
 
   return {
     ...recordForm,
@@ -80,6 +89,7 @@ export function useRecordEditor({
     submitSheet,
     warnings,
     discardKind,
+    isClosing,
     saveAndClose: () =>
       writeAndClose(
         () => writeRecordDraft(workspace.database, draft, workspace.serverClock.getTimestamp()),

@@ -95,6 +95,17 @@ describe('drafts', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Cast at dawn');
   });
 
+  it('does not focus a blank checkpoint when a draft is reopened', async () => {
+    const { app, fixture } = await openNewRecord('qualityCheck');
+    await pressButton('Add point');
+    await pressButton('Close');
+
+    await app.navigateTo('ModuleList', { projectId: fixture.projectId, type: 'qualityCheck' });
+    await pressButton(/Pier caps quality check/);
+
+    expect(screen.getByLabelText('Inspection point 1')).toHaveProp('autoFocus', false);
+  });
+
   it('asks before removing a checkpoint that has content', async () => {
     await openNewRecord('qualityCheck');
     await pressButton('Add point');
@@ -119,8 +130,8 @@ describe('drafts', () => {
 });
 
 describe('submitting', () => {
-  it('queues one submission for a double tap and leaves no draft', async () => {
-    const { fixture, readDrafts } = await openNewRecord('qualityCheck');
+  it('queues one submission for a double tap', async () => {
+    const { fixture } = await openNewRecord('qualityCheck');
     await typeInto('Title', 'Cap 3');
     await pressButton('Submit');
     const button = getTopLayer().getByRole('button', { name: 'Submit for approval' });
@@ -131,6 +142,16 @@ describe('submitting', () => {
     });
 
     expect(fixture.listRecords()).toMatchObject([{ title: 'Cap 3', status: 'submitted' }]);
+  });
+
+  it('deletes the submitted draft', async () => {
+    const { app, readDrafts } = await openNewRecord('qualityCheck');
+    await typeInto('Title', 'Cap 3');
+    await app.advanceTime(500);
+    await typeInto('Description', 'Cast at dawn');
+
+    await submitRecord();
+
     expect(await readDrafts()).toEqual([]);
   });
 
@@ -166,17 +187,57 @@ describe('submitting', () => {
 
     expect(screen.getByText('1 inspection point failed.')).toBeOnTheScreen();
   });
+});
 
-  it('stays open with its text and queues nothing when the storage is full', async () => {
+describe('when the storage is full', () => {
+  async function typeWithFullStorage() {
     const { app, phone } = await openNewRecord('qualityCheck');
+    phone.setStorageFull(true);
     await typeInto('Description', 'Cast at dawn');
+    await app.advanceTime(500);
+    return { app, phone };
+  }
+
+  it('keeps the text of a failed submission', async () => {
+    await typeWithFullStorage();
+
+    await submitRecord();
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Cast at dawn');
+  });
+
+  it('says why a submission failed', async () => {
+    const { phone } = await openNewRecord('qualityCheck');
     phone.setStorageFull(true);
 
     await submitRecord();
 
     expect(screen.getAllByText(/storage is full/)).not.toHaveLength(0);
-    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Cast at dawn');
+  });
+
+  it('queues nothing', async () => {
+    const { app } = await typeWithFullStorage();
+
+    await submitRecord();
+
     expect(listOutboxItems(await app.openDatabase())).toEqual([]);
+  });
+
+  it('asks before closing', async () => {
+    await typeWithFullStorage();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('closes without asking once the draft can be saved', async () => {
+    const { app, phone } = await typeWithFullStorage();
+    phone.setStorageFull(false);
+
+    await pressButton('Save draft');
+
+    expect(app.getCurrentRoute()?.name).not.toBe('RecordEditor');
   });
 });
 

@@ -30,7 +30,7 @@ function CheckpointRow(row: ItemRowProps<CheckpointValues>): ReactElement {
             <ItemNameField
               isLabelHidden
               row={row}
-              autoFocus={item.label === ''}
+              autoFocus={item === BLANK_CHECKPOINT}
               label={t('records.checklist.point', { number })}
               placeholder={t('records.checklist.pointPlaceholder')}
               removeLabel={t('records.checklist.remove', { number })}

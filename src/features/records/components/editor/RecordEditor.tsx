@@ -12,6 +12,7 @@ import {
   OUTBOX_STATE_STYLES,
   Screen,
   ScreenHeader,
+  UnsavedChangesGuard,
   useAutosaveText,
 } from '../../../../shared/ui';
 import { type RecordEditorOptions, useRecordEditor } from '../../hooks/useRecordEditor';
@@ -89,6 +90,9 @@ export function RecordEditor(options: RecordEditorOptions): ReactElement {
         onConfirm={editor.submitAndClose}
       />
       <ConflictSheet {...conflict.sheet} />
+      <UnsavedChangesGuard
+        form={{ dirty: autosave.saveError !== null, isSubmitting: editor.isClosing }}
+      />
     </Screen>
   );
 }

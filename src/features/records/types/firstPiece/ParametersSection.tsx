@@ -38,7 +38,7 @@ function ParameterRow(row: ItemRowProps<MethodParameter>): ReactElement {
         <ItemNameField
           isLabelHidden
           row={row}
-          autoFocus={name === ''}
+          autoFocus={row.item === BLANK_PARAMETER}
           label={t('firstPiece.parameters.name', { number })}
           placeholder={t('firstPiece.parameters.namePlaceholder')}
           removeLabel={t('firstPiece.parameters.remove', { number })}
