@@ -2,18 +2,16 @@ import { test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
 import { createPdfFile, pickFile, waitForPdfPage } from '../support/pdfFiles';
 import { createProjectFixture } from '../support/projectFixture';
+import { takePhoto } from '../support/recordDetail';
+import { openNewRecord } from '../support/recordEditor';
 
 test('attaching photos and PDFs', async ({ openPhone, captureScreen, t }) => {
   const { project, contractor } = await createProjectFixture();
   const phone = await openPhone(contractor.email);
   await openProject(phone, project.name);
-  await openModule(phone, t('records.types.qualityCheck.module'));
-  await phone.tapButton(t('common.new'));
+  await openNewRecord(phone, t, 'concealedWork');
 
-  for (const number of [1, 2, 3]) {
-    await phone.tapButton(t('attachments.field.camera'));
-    await phone.getButton(t('attachments.photoNumber', { number })).waitFor();
-  }
+  for (const number of [1, 2, 3]) await takePhoto(phone, t, number);
   const file = await createPdfFile('Mix design');
   await pickFile(phone, t('attachments.field.pdf'), file);
   await phone.getButton(file.name).waitFor();
@@ -25,12 +23,10 @@ test('attaching photos and PDFs', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, 'attachments--removal');
   await phone.tapButton(t('common.cancel'));
   await phone.tapButton(t('common.done'));
-  await phone.getButton(file.name).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'attachments--filled');
 
   await pickFile(phone, t('attachments.field.pdf'), { ...file, buffer: Buffer.from('plain text') });
   await phone.expectText(t('attachments.rejections.notPdf'));
-  await phone.getButton(file.name).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'attachments--rejected');
 
   await phone.updateSettings({ isCameraDenied: true });

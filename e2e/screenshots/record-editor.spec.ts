@@ -96,6 +96,7 @@ test('briefing and team first-piece editors', async ({ openPhone, t, captureScre
   await chooseInField(phone, t('workTeams.field'), 'Bridge 2');
   await captureScreen(phone, 'record-editor--team-first-piece');
   await phone.fillInput('Concrete', 'C35');
+  await phone.fillInput('Layer depth', '40 cm');
   await phone.tapButton(t('records.sections.parameters'));
   await captureScreen(phone, 'record-editor--against-sample');
 });
@@ -122,11 +123,11 @@ test('inspection editors', async ({ openPhone, t, captureScreen }) => {
   }
 
   await openNewRecord(phone, t, 'completionTest');
-  await phone.fillInput(t('inspections.testItems.name', { number: 1 }), 'Base thickness');
-  await phone.fillInput(t('inspections.testItems.designValue'), '200');
-  await phone.fillInput(t('inspections.testItems.tolerance'), '2');
-  await phone.fillInput(t('inspections.testItems.measured'), '203');
-  await phone.fillInput(t('inspections.testItems.unit'), 'mm');
+  await phone.fillInput(t('inspections.testItems.name', { number: 1 }), 'Deck level');
+  await phone.fillInput(t('inspections.testItems.designValue'), '1204.350');
+  await phone.fillInput(t('inspections.testItems.tolerance'), '0.015');
+  await phone.fillInput(t('inspections.testItems.measured'), '1204.368');
+  await phone.fillInput(t('inspections.testItems.unit'), 'm');
   await phone.tapButton(t('records.sections.testItems'));
   await captureScreen(phone, 'record-editor--completion-test');
 });

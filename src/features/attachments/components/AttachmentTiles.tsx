@@ -5,13 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AttachedFile } from '../../../shared/domain/models';
-import { type ButtonAction, Icon, Spinner, Text, Touchable } from '../../../shared/ui';
+import {
+  type ButtonAction,
+  Icon,
+  Spinner,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../../shared/ui';
 import { useFileProblem } from '../hooks/useFileProblem';
 import { PdfFirstPage } from './PdfFirstPage';
 import { PhotoImage } from './PhotoImage';
 
+const MIN_EIGHT_COLUMN_WIDTH = 640;
+
 function GridCell({ children }: PropsWithChildren): ReactElement {
-  return <View className="aspect-square w-1/4 p-1">{children}</View>;
+  const widthClassName =
+    useWindowLayout().scaledWidth < MIN_EIGHT_COLUMN_WIDTH ? 'w-1/4' : 'w-[12.5%]';
+  return <View className={`aspect-square p-1 ${widthClassName}`}>{children}</View>;
 }
 
 export function PickerTile({ icon, label, onPress }: Required<ButtonAction>): ReactElement {

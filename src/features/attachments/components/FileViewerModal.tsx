@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import {
   ColorSchemeContext,
   HeaderTitleArea,
   IconButton,
+  QueuedModal,
   Text,
   ThemeRoot,
   ToastProvider,
@@ -33,15 +34,7 @@ export function FileViewerModal({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <QueuedModal label={title} animationType="fade" onClose={onClose}>
       <StatusBar barStyle="light-content" />
       <GestureHandlerRootView>
         <ColorSchemeContext value="dark">
@@ -81,6 +74,6 @@ export function FileViewerModal({
           </ThemeRoot>
         </ColorSchemeContext>
       </GestureHandlerRootView>
-    </Modal>
+    </QueuedModal>
   );
 }

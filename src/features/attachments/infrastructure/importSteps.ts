@@ -6,7 +6,7 @@ import { FileRejectedError, type RejectionReason } from '../domain/fileRules';
 
 const SAMPLE_BYTES = 16_384;
 
-export interface FileSample {
+interface FileSample {
   sizeBytes: number;
   head: Uint8Array;
   tail: Uint8Array;

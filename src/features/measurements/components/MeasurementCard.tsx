@@ -3,7 +3,14 @@ import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field, FirstLineIcon, NumberField, Text, Touchable } from '../../../shared/ui';
+import {
+  Field,
+  FirstLineIcon,
+  NumberField,
+  Text,
+  Touchable,
+  useErrorViewRef,
+} from '../../../shared/ui';
 import { evaluateMeasurement } from '../domain/evaluateMeasurement';
 import {
   getMeasurementErrors,
@@ -46,6 +53,8 @@ export const MeasurementCard = memo(function MeasurementCard({
   const { t } = useTranslation();
   const measurement = parseMeasurementValues(values);
   const result = evaluateMeasurement(measurement);
+  // Scrolling to an invalid reading also shows the name of its item.
+  const viewRef = useErrorViewRef(hasFormError);
 
   // Once shown, the field stays: it must not vanish at the first digit.
   const [hasDesignField, setHasDesignField] = useState(false);
@@ -67,7 +76,7 @@ export const MeasurementCard = memo(function MeasurementCard({
   );
 
   return (
-    <View className="gap-2.5 px-3.5 py-3">
+    <View ref={viewRef} collapsable={false} className="gap-2.5 px-3.5 py-3">
       <Field error={headingError}>
         <Touchable
           accessibilityHint={t('measurements.editHint')}
@@ -90,6 +99,7 @@ export const MeasurementCard = memo(function MeasurementCard({
             unit={values.unit}
             value={values.designValue}
             error={designValue}
+            onFocus={() => cellNavigation.activateCell(null)}
             onChangeText={text => setFieldValue(`${path}.designValue`, text)}
           />
         </View>

@@ -11,7 +11,7 @@ export function ToleranceBand({ measurement }: { measurement: Measurement }): Re
   return (
     <View aria-hidden className="h-4 overflow-hidden rounded-full bg-muted">
       <View
-        className="absolute h-full bg-green-fill"
+        className="absolute h-full bg-green-solid opacity-20"
         style={{ left: `${layout.zoneStart}%`, width: `${layout.zoneEnd - layout.zoneStart}%` }}
       />
       {layout.markers.map(({ position, isWithinLimits }, index) => (

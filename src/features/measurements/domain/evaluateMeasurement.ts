@@ -15,7 +15,7 @@ export interface MeasurementResult {
   status: 'pass' | 'fail' | 'incomplete';
 }
 
-export type FailedRule = 'passRate' | 'extremeValue' | 'representativeValue';
+type FailedRule = 'passRate' | 'extremeValue' | 'representativeValue';
 
 function getSum(values: Big.BigSource[]): Big {
   return values.reduce<Big>((sum, value) => sum.plus(value), new Big(0));

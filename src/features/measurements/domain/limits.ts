@@ -12,7 +12,7 @@ const LIMIT_KEYS = [
 ] as const;
 
 /** Limits on the scale of the readings, with the design value already added to relative ones. */
-export type AbsoluteLimits = Record<(typeof LIMIT_KEYS)[number], Big | null>;
+type AbsoluteLimits = Record<(typeof LIMIT_KEYS)[number], Big | null>;
 
 /** Returns null when there is no limit, or when relative limits have no design value. */
 export function getAbsoluteLimits(definition: MeasurementDefinition): AbsoluteLimits | null {

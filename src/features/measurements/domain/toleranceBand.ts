@@ -5,7 +5,7 @@ const LIMIT_MARGIN_RATIO = 0.3;
 const READING_MARGIN_RATIO = 0.08;
 
 /** Positions are percentages of the band's width. */
-export interface BandLayout {
+interface BandLayout {
   zoneStart: number;
   zoneEnd: number;
   markers: { position: number; isWithinLimits: boolean }[];

@@ -6,7 +6,8 @@ import { type CellPosition, getNextCell } from '../domain/readingCells';
 
 /** Stable across renders, so that passing it re-renders no memoized cell. */
 export interface CellNavigation {
-  activateCell: (position: CellPosition) => void;
+  /** Null leaves no cell active, without closing the keyboard. */
+  activateCell: (position: CellPosition | null) => void;
   advanceFromCell: (position: CellPosition) => void;
   finishEntry: () => void;
 }

@@ -86,12 +86,20 @@ describe('typing readings', () => {
     expect(screen.getByLabelText(expectedLabel)).toHaveDisplayValue('-');
   });
 
-  it('refuses text that is not a number and keeps it in its cell', async () => {
+  it('refuses text that is not a number', async () => {
     const { submitForm } = await renderForm([LEVEL]);
     await typeReading('Level, reading 1', '1..5');
 
     expect(await submitForm()).toBeUndefined();
     expect(screen.getByText('Reading 1 isn’t a number. Write it like 12.5.')).toBeOnTheScreen();
+  });
+
+  it('keeps refused text in its cell', async () => {
+    const { submitForm } = await renderForm([LEVEL]);
+    await typeReading('Level, reading 1', '1..5');
+
+    await submitForm();
+
     expect(screen.getByLabelText('Level, reading 1')).toHaveDisplayValue('1..5');
   });
 
@@ -102,6 +110,15 @@ describe('typing readings', () => {
     await typeInto('Thickness, design value', '200');
 
     expect(screen.getByLabelText('Fail, 0 of 1 within limits')).toBeOnTheScreen();
+  });
+
+  it('hides the reading keys when the design value takes the focus', async () => {
+    await renderForm([createMeasurement({ designValue: null, lowerLimit: -10 })]);
+    await typeReading('Thickness, reading 1', '185');
+
+    await fireEventAsync(screen.getByLabelText('Thickness, design value'), 'focus');
+
+    expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
   });
 
   it('re-renders one card and one cell for a keystroke in 20 × 20 readings', async () => {

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { preventLineBreaks } from '../../../shared/domain/preventLineBreaks';
-import { formatStakeRange } from '../../../shared/domain/stakes';
+import { formatStakeRange, getCompactAlignment } from '../../../shared/domain/stakes';
 import {
   formatRelativeDateTime,
   formatRelativeDay,
@@ -100,7 +100,7 @@ export function RecordCard({
   const pathEnds = entry.workItemPath.filter(
     (_name, index, path) => index === 0 || index === path.length - 1,
   );
-  const stakeText = formatStakeRange(entry, entry.alignment);
+  const stakeText = formatStakeRange(entry, getCompactAlignment(entry.alignment));
   return (
     <Card onPress={onPress} className="gap-1.5">
       <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
@@ -114,12 +114,12 @@ export function RecordCard({
           {formatRelativeDay(entry.occurredAt, nowMs)}
         </Text>
         <View className="shrink flex-row flex-wrap gap-1.5">
-          {isOverdue(entry, nowMs) && <OverdueChip />}
           <RecordStatusChip
             type={entry.type}
             status={entry.status}
             outboxState={entry.outboxState}
           />
+          {isOverdue(entry, nowMs) && <OverdueChip />}
         </View>
       </View>
       <View className="flex-row gap-3">

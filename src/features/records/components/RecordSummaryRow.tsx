@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatStake } from '../../../shared/domain/stakes';
+import { formatCompactStake } from '../../../shared/domain/stakes';
 import type { RecordSummary } from '../../../shared/infrastructure/database/schema';
 import { Text } from '../../../shared/ui';
 import { getStatusLabel } from '../domain/recordLabels';
@@ -26,7 +26,7 @@ export function RecordSummaryRow({ record, nowMs }: RecordSummaryRowProps): Reac
       subtitle={
         <>
           <Text variant="mono">{record.serialNo}</Text> ·{' '}
-          <Text variant="mono">{formatStake(record.fromMeters, record.alignment)}</Text>
+          <Text variant="mono">{formatCompactStake(record.fromMeters, record.alignment)}</Text>
         </>
       }
       status={status}

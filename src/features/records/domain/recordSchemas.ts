@@ -8,6 +8,7 @@ import {
   stakeSchema,
 } from '../../../shared/domain/fieldSchemas';
 import {
+  MAX_CHECKPOINT_LABEL_LENGTH,
   MAX_LIST_LENGTH,
   MAX_LONG_TEXT_LENGTH,
   MAX_NAME_LENGTH,
@@ -15,7 +16,6 @@ import {
 import { measurementListSchema } from '../../measurements';
 
 export const MAX_TITLE_LENGTH = 100;
-const MAX_CHECKPOINT_LABEL_LENGTH = 1_000;
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 export const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);

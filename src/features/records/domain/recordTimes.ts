@@ -2,8 +2,7 @@ import dayjs from 'dayjs';
 import { t } from 'i18next';
 
 import type { QualityRecord } from '../../../shared/domain/models';
-
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR } from '../../../shared/domain/timeUnits';
 
 export function isOverdue(
   { status, dueAt }: Pick<QualityRecord, 'status' | 'dueAt'>,

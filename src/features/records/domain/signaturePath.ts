@@ -4,7 +4,7 @@ export const SIGNATURE_SIZE = { width: 300, height: 150 };
 const MAX_PATH_LENGTH = 8_000;
 const INITIAL_TOLERANCE = 0.5;
 /** A smaller mark is an accidental touch. */
-const MIN_INK_LENGTH = 20;
+const MIN_STROKE_LENGTH = 20;
 
 export interface Point {
   x: number;
@@ -22,11 +22,11 @@ export function scaleToSignature({ x, y }: Point, padWidth: number): Point {
   };
 }
 
-export function hasEnoughInk(strokes: Stroke[]): boolean {
+export function hasMinimumStrokeLength(strokes: Stroke[]): boolean {
   const segmentLengths = strokes.flatMap(stroke =>
     stroke.map((point, index) => getDistance(point, stroke[index - 1] ?? point)),
   );
-  return segmentLengths.reduce((total, length) => total + length, 0) >= MIN_INK_LENGTH;
+  return segmentLengths.reduce((total, length) => total + length, 0) >= MIN_STROKE_LENGTH;
 }
 
 function getDistance(first: Point, second: Point): number {

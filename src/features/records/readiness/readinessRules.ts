@@ -53,8 +53,8 @@ function isMoreAdvanced(first: StepCandidate, second: StepCandidate): boolean {
 function selectStep(type: ReadinessStepType, candidates: StepCandidate[]): ReadinessStep {
   const matches = candidates.filter(candidate => candidate.type === type);
   if (matches.length === 0) return { type, state: 'missing', recordId: null };
-  const { state, recordId } = matches.reduce((best, candidate) =>
-    isMoreAdvanced(candidate, best) ? candidate : best,
+  const { state, recordId } = matches.reduce((selected, candidate) =>
+    isMoreAdvanced(candidate, selected) ? candidate : selected,
   );
   return { type, state, recordId };
 }
@@ -65,13 +65,13 @@ export function evaluateReadiness(candidates: StepCandidate[], teamKey: string):
   const ownFirstPiece = selectStep('firstPiece', teamCandidates);
   const teamFirstPiece = selectStep('teamFirstPiece', teamCandidates);
   // The team that built an approved sample needs no second piece.
-  const isSampleItsPiece =
+  const isTeamPieceWaived =
     teamKey !== '' && ownFirstPiece.state === 'approved' && teamFirstPiece.state !== 'approved';
 
   const steps: ReadinessStep[] = [
     selectStep('briefing', teamCandidates),
     selectStep('firstPiece', candidates),
-    isSampleItsPiece ? { ...ownFirstPiece, type: 'teamFirstPiece' } : teamFirstPiece,
+    isTeamPieceWaived ? { ...ownFirstPiece, type: 'teamFirstPiece' } : teamFirstPiece,
   ];
   return { steps, isCleared: steps.every(step => step.state === 'approved') };
 }

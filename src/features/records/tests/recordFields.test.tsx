@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
-import { pickDateTime, pressButton, typeInto } from '../../../../test';
+import { flushUpdates, pickDateTime, pressButton, typeInto } from '../../../../test';
 import { openNewRecord } from './editorActions';
 
 it('opens the page of the chosen work item', async () => {
@@ -14,10 +15,46 @@ it('opens the page of the chosen work item', async () => {
   });
 });
 
+describe('the section pills', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => flushUpdates(() => Dimensions.set({ window: initialWindow })));
+
+  it.each([
+    ['are shown in portrait', { width: 390, height: 844 }, 1],
+    ['are omitted in landscape', { width: 844, height: 390 }, 0],
+  ])('%s', async (_title, size, expectedCount) => {
+    Dimensions.set({ window: { ...size, scale: 3, fontScale: 1 } });
+
+    await openNewRecord('qualityCheck');
+
+    expect(screen.queryAllByRole('button', { name: 'Details' })).toHaveLength(expectedCount);
+  });
+});
+
 it('says from the start that concealed works need a photo', async () => {
   await openNewRecord('concealedWork');
 
   expect(screen.getByText(/Approval needs at least one photo/)).toBeOnTheScreen();
+});
+
+describe('the time of an inspection', () => {
+  it('warns of a day that has passed', async () => {
+    await openNewRecord('inspectionRequest');
+
+    await pressButton('Requested for');
+    await pickDateTime('2027-03-15T16:00:00+08:00');
+
+    expect(screen.getByText(/This day has passed/)).toBeOnTheScreen();
+  });
+
+  it('accepts a time earlier today without a warning', async () => {
+    await openNewRecord('inspectionRequest');
+
+    await pressButton('Requested for');
+    await pickDateTime('2027-03-16T09:00:00+08:00');
+
+    expect(screen.queryByText(/This day has passed/)).toBeNull();
+  });
 });
 
 it('shows a test item’s result and deviation as it is typed', async () => {

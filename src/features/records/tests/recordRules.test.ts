@@ -4,7 +4,7 @@ import { createProjectFixture, createRecordContent } from '../../../../test';
 import '../../../shared/i18n/language';
 import { getRecordFormValues } from '../domain/recordForm';
 import { getActionLabel } from '../domain/recordLabels';
-import { encodeSignature, hasEnoughInk, scaleToSignature } from '../domain/signaturePath';
+import { encodeSignature, hasMinimumStrokeLength, scaleToSignature } from '../domain/signaturePath';
 import { hashBriefingText } from '../domain/signatures';
 import { isTestItemPassed } from '../domain/testItems';
 import { getDetailRows, RECORD_TYPE_DEFINITIONS } from '../types/definitions';
@@ -97,7 +97,7 @@ describe('signatures', () => {
   });
 
   it('does not count a tap as a signature', () => {
-    expect(hasEnoughInk([[{ x: 5, y: 5 }]])).toBe(false);
+    expect(hasMinimumStrokeLength([[{ x: 5, y: 5 }]])).toBe(false);
   });
 
   it('encodes any strokes as integer M and L commands within 8,000 characters', () => {

@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'reac
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 
-import { FormScrollView, GUTTER, Pill, PillRow } from '../../../../shared/ui';
+import { FormScrollView, GUTTER, Pill, PillRow, useWindowLayout } from '../../../../shared/ui';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import type { EditorSections, SectionName, SectionProps } from './EditorForm';
 
@@ -63,13 +63,17 @@ export function SectionedForm({
   notices,
 }: SectionedFormProps): ReactElement {
   const scroll = useSectionScroll();
+  // In a short window, the focused field needs all the height above the keyboard.
+  const hasPills = !useWindowLayout().isShort;
   return (
     <>
-      <SectionPills
-        sections={sections}
-        activeIndex={scroll.activeIndex}
-        onSelect={scroll.scrollToSection}
-      />
+      {hasPills && (
+        <SectionPills
+          sections={sections}
+          activeIndex={scroll.activeIndex}
+          onSelect={scroll.scrollToSection}
+        />
+      )}
       <FormScrollView ref={scroll.scrollViewRef} form={submitState} onScroll={scroll.trackScroll}>
         <View>
           {Object.entries(sections).map(([name, SectionFields], index) => (

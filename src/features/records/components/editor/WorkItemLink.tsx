@@ -18,7 +18,7 @@ export const WorkItemLink = memo(function WorkItemLink({
     <TextButton
       icon={ListChecks}
       label={t('records.editor.openWorkItem')}
-      className="-my-4 self-start"
+      className="-mb-2 -mt-4 self-start"
       onPress={() => navigation.navigate('WorkItem', { projectId, workItemId })}
     />
   );

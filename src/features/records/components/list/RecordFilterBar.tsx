@@ -1,3 +1,4 @@
+import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,7 +42,10 @@ function StatusFilter({ type, filter, onChange }: FilterProps): ReactElement {
         isVisible={sheet.isVisible}
         onClose={sheet.close}
         title={title}
-        choices={[{ value: null, label: t('records.list.filters.anyStatus') }, ...choices]}
+        choices={[
+          { value: null, label: t('records.list.filters.anyStatus'), icon: List, tone: 'gray' },
+          ...choices,
+        ]}
         selectedValue={filter.status}
         onSelect={status => onChange({ status })}
       />

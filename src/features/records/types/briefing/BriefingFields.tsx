@@ -41,6 +41,7 @@ export function BriefingFields({ form }: SectionProps): ReactElement {
       <ProcessAndTeamFields form={form} />
       <LevelField {...bindField(form, 'extra.level')} />
       <FormTextField
+        isWrapping
         label={t('briefing.briefer')}
         autoCapitalize="words"
         {...bindField(form, 'extra.briefer')}

@@ -15,7 +15,7 @@ import {
   useSheet,
   useWindowLayout,
 } from '../../../../shared/ui';
-import { encodeSignature, hasEnoughInk, type Stroke } from '../../domain/signaturePath';
+import { encodeSignature, hasMinimumStrokeLength, type Stroke } from '../../domain/signaturePath';
 import { type Attendee, findNextSignerIndex } from '../../domain/signatures';
 import { SignaturePad } from './SignaturePad';
 
@@ -49,7 +49,7 @@ export function SigningSheet({
   const { width, height } = useWindowDimensions();
   const isSideBySide = useWindowLayout().isShort && width > height;
   const name = attendees[index]?.name ?? '';
-  const hasSignature = hasEnoughInk(strokes);
+  const hasSignature = hasMinimumStrokeLength(strokes);
   const nextIndex = findNextSignerIndex(attendees, index + 1);
   const position = t('briefing.signing.position', {
     number: index + 1,

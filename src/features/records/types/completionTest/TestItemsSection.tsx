@@ -4,7 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, FieldRow, NumberField, Text, TextField } from '../../../../shared/ui';
+import {
+  Chip,
+  FieldRow,
+  NumberField,
+  Text,
+  TextField,
+  useErrorViewRef,
+} from '../../../../shared/ui';
 import type { SectionProps } from '../../components/editor/EditorForm';
 import {
   bindItemField,
@@ -50,8 +57,10 @@ function TestResult({ item }: { item: TestItemValues }): ReactElement | null {
 function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
   const { t } = useTranslation();
   const number = row.index + 1;
+  // Scrolling to an invalid figure also shows the name of its item.
+  const viewRef = useErrorViewRef(row.errors !== undefined);
   return (
-    <View className="gap-3 p-3.5">
+    <View ref={viewRef} collapsable={false} className="gap-3 p-3.5">
       <ItemNameField
         row={row}
         autoFocus={row.index > 0 && row.item === BLANK_TEST_ITEM}
@@ -60,7 +69,7 @@ function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
         removeLabel={t('inspections.testItems.remove', { number })}
         {...bindItemField(row, 'name')}
       />
-      <FieldRow>
+      <FieldRow isFirstWider>
         <NumberField
           label={t('inspections.testItems.designValue')}
           {...bindItemField(row, 'designValue')}
@@ -71,7 +80,7 @@ function TestItemRow(row: ItemRowProps<TestItemValues>): ReactElement {
           {...bindItemField(row, 'tolerance')}
         />
       </FieldRow>
-      <FieldRow>
+      <FieldRow isFirstWider>
         <NumberField
           label={t('inspections.testItems.measured')}
           {...bindItemField(row, 'measured')}

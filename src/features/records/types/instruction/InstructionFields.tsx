@@ -24,7 +24,11 @@ export function InstructionFields({ form }: SectionProps): ReactElement {
         {...bindField(form, 'extra.requirement')}
       />
       <DueDateField {...bindField(form, 'dueAt')} />
-      <FormTextField label={t('supervision.targetOrg')} {...bindField(form, 'extra.targetOrg')} />
+      <FormTextField
+        isWrapping
+        label={t('supervision.targetOrg')}
+        {...bindField(form, 'extra.targetOrg')}
+      />
       <ClosingFields form={form} />
     </>
   );
