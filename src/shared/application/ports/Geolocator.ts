@@ -7,6 +7,6 @@ export type PositionResult =
   { status: 'found'; position: GeoPosition } | { status: 'denied' | 'unavailable' };
 
 export interface Geolocator {
-  /** Always settles and never rejects. A cached position is never returned. */
+  /** Always settles and never rejects. A stale position is never returned. */
   getCurrentPosition(): Promise<PositionResult>;
 }

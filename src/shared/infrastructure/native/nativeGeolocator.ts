@@ -1,4 +1,7 @@
-import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import { PERMISSIONS, request, requestMultiple } from 'react-native-permissions';
 
@@ -6,6 +9,9 @@ import type { Geolocator, PositionResult } from '../../application/ports/Geoloca
 
 const POSITION_TIMEOUT_MS = 30_000;
 const MAX_POSITION_AGE_MS = 15_000;
+/** With Precise Location off, iOS computes four positions an hour, accurate to kilometers. */
+const MAX_APPROXIMATE_POSITION_AGE_MS = 20 * 60_000;
+const APPROXIMATE_ACCURACY_METERS = 1_000;
 
 type LocationAccess = 'precise' | 'approximate' | 'denied' | 'unavailable';
 
@@ -22,8 +28,15 @@ async function requestLocationAccess(): Promise<LocationAccess> {
 }
 
 /** iOS reports its cached position first. Android reports only new ones, stamped with GPS time. */
-function isCachedPosition({ timestamp }: GeolocationResponse): boolean {
-  return Platform.OS === 'ios' && Date.now() - timestamp > MAX_POSITION_AGE_MS;
+function isStalePosition({ coords, timestamp }: GeolocationResponse): boolean {
+  const isApproximate = coords.accuracy >= APPROXIMATE_ACCURACY_METERS;
+  const maxAgeMs = isApproximate ? MAX_APPROXIMATE_POSITION_AGE_MS : MAX_POSITION_AGE_MS;
+  return Platform.OS === 'ios' && Date.now() - timestamp > maxAgeMs;
+}
+
+/** iOS, and Android up to version 9, report an error while the receiver is still searching. */
+function isTransientError(error: GeolocationError): boolean {
+  return error.code === (Platform.OS === 'ios' ? error.POSITION_UNAVAILABLE : error.TIMEOUT);
 }
 
 /** Watches the position, because `getCurrentPosition` stops at a cached one. */
@@ -44,11 +57,10 @@ function waitForNewPosition(enableHighAccuracy: boolean): Promise<GeolocationRes
     );
     watchId = Geolocation.watchPosition(
       position => {
-        if (!isCachedPosition(position)) resolve(position);
+        if (!isStalePosition(position)) resolve(position);
       },
       error => {
-        // Android 9 and earlier report TIMEOUT while the receiver is still searching.
-        if (error.code !== error.TIMEOUT) reject(new Error(error.message));
+        if (!isTransientError(error)) reject(new Error(error.message));
       },
       { enableHighAccuracy, distanceFilter: 0 },
     );

@@ -15,13 +15,14 @@ jest.mock('@react-native-community/geolocation', () => ({
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 
 const WATCH_ID = 1000;
-const HOUR_MS = 3_600_000;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
 
 const watchPosition = jest.mocked(Geolocation.watchPosition);
 
-function createPosition(latitude: number, ageMs = 0) {
-  const coords = { latitude, longitude: 103.5 };
+function createPosition(latitude: number, ageMs = 0, accuracyMeters = 5) {
+  const coords = { latitude, longitude: 103.5, accuracy: accuracyMeters };
   return { coords, timestamp: Date.now() - ageMs } as GeolocationResponse;
 }
 
@@ -61,14 +62,26 @@ it('skips the cached position that precedes a new one', async () => {
   expect(await nativeGeolocator.getCurrentPosition()).toMatchObject({ position: { lat: 30.2 } });
 });
 
+it('accepts an approximate position that is ten minutes old', async () => {
+  mockWatchEvents(createPosition(30.2, 10 * MINUTE_MS, 5_000));
+
+  expect(await nativeGeolocator.getCurrentPosition()).toMatchObject({ status: 'found' });
+});
+
+it('keeps waiting while the position is not yet known', async () => {
+  mockWatchEvents(createError('POSITION_UNAVAILABLE'), createPosition(30.2));
+
+  expect(await nativeGeolocator.getCurrentPosition()).toMatchObject({ status: 'found' });
+});
+
 it('reports a refused permission as denied', async () => {
   jest.mocked(request).mockResolvedValue('blocked');
 
   expect(await nativeGeolocator.getCurrentPosition()).toEqual({ status: 'denied' });
 });
 
-it('reports a provider error as unavailable', async () => {
-  mockWatchEvents(createError('POSITION_UNAVAILABLE'));
+it('reports unavailable when location services stop during the search', async () => {
+  mockWatchEvents(createError('PERMISSION_DENIED'));
 
   expect(await nativeGeolocator.getCurrentPosition()).toEqual({ status: 'unavailable' });
 });
@@ -113,6 +126,12 @@ describe('on Android', () => {
     mockWatchEvents(createPosition(30.2, HOUR_MS));
 
     expect(await nativeGeolocator.getCurrentPosition()).toMatchObject({ status: 'found' });
+  });
+
+  it('reports a provider error as unavailable', async () => {
+    mockWatchEvents(createError('POSITION_UNAVAILABLE'));
+
+    expect(await nativeGeolocator.getCurrentPosition()).toEqual({ status: 'unavailable' });
   });
 
   it('keeps waiting while the receiver is searching', async () => {
