@@ -14,6 +14,7 @@ export interface LocalAlert {
 export interface AlertScheduler {
   getPermission(): Promise<'granted' | 'denied' | 'undetermined'>;
   requestPermission(): Promise<boolean>;
+  /** The caller keeps at most 50 alerts pending, which is Android's limit. iOS allows 64. */
   scheduleAlert(alert: LocalAlert): Promise<void>;
   /** Returns the ids of the scheduled and the displayed alerts. */
   listAlertIds(): Promise<string[]>;

@@ -13,8 +13,6 @@ import { observeAlertPresses } from './observeAlertPresses';
 
 const CHANNEL_ID = 'reminders';
 const HAS_REQUESTED_KEY = 'hasRequestedAlertPermission';
-/** Android's limit. iOS allows 64. */
-const MAX_TRIGGER_COUNT = 50;
 /** Notifee throws for a timestamp that has passed by the time it is validated. */
 const MIN_TRIGGER_DELAY_MS = 5_000;
 
@@ -40,22 +38,6 @@ function buildNotification({ id, title, body, data }: LocalAlert): Notification 
   };
 }
 
-/** At the limit, keeps the earliest triggers. Returns whether `alert` is one of them. */
-async function reserveTrigger(alert: LocalAlert): Promise<boolean> {
-  const otherTriggers = (await notifee.getTriggerNotifications()).flatMap(
-    ({ notification: { id }, trigger }) =>
-      id && id !== alert.id && 'timestamp' in trigger ? { id, timestamp: trigger.timestamp } : [],
-  );
-  if (otherTriggers.length < MAX_TRIGGER_COUNT) return true;
-
-  const latestTrigger = otherTriggers.reduce((latest, trigger) =>
-    trigger.timestamp > latest.timestamp ? trigger : latest,
-  );
-  if (latestTrigger.timestamp <= alert.showAtMs) return false;
-  await notifee.cancelTriggerNotification(latestTrigger.id);
-  return true;
-}
-
 async function scheduleAlert(alert: LocalAlert): Promise<void> {
   // For an existing channel this only updates the name, which follows the app's language.
   await notifee.createChannel({ id: CHANNEL_ID, name: t('common.alertChannel'), sound: 'default' });
@@ -63,7 +45,7 @@ async function scheduleAlert(alert: LocalAlert): Promise<void> {
   if (alert.showAtMs < Date.now() + MIN_TRIGGER_DELAY_MS) {
     await notifee.cancelTriggerNotification(alert.id);
     await notifee.displayNotification(buildNotification(alert));
-  } else if (await reserveTrigger(alert)) {
+  } else {
     await notifee.createTriggerNotification(buildNotification(alert), {
       type: TriggerType.TIMESTAMP,
       timestamp: alert.showAtMs,
