@@ -79,7 +79,9 @@ function checkAndroidFonts() {
 function checkVersions() {
   const { version: expectedVersion } = JSON.parse(readFileSync('package.json', 'utf8'));
   for (const [filePath, pattern] of Object.entries(VERSION_PATTERNS_BY_PATH)) {
-    for (const [, version] of readFileSync(filePath, 'utf8').matchAll(pattern)) {
+    const matches = [...readFileSync(filePath, 'utf8').matchAll(pattern)];
+    if (matches.length === 0) throw new Error(`${filePath} has no line that matches ${pattern}`);
+    for (const [, version] of matches) {
       if (version !== expectedVersion) {
         throw new Error(`${filePath} has version ${version}, expected ${expectedVersion}`);
       }
