@@ -2,7 +2,6 @@ const STORAGE_KEY = 'previewSettings';
 
 /** What the panel and the end-to-end tests simulate. The app's frame reads it from localStorage. */
 export interface PreviewSettings {
-  apiUrl: string;
   isOffline: boolean;
   isCameraDenied: boolean;
   isLocationDenied: boolean;
@@ -11,7 +10,6 @@ export interface PreviewSettings {
 }
 
 const DEFAULT_SETTINGS: PreviewSettings = {
-  apiUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? 'http://127.0.0.1:3000',
   isOffline: false,
   isCameraDenied: false,
   isLocationDenied: false,

@@ -55,6 +55,11 @@ export function PreviewPanel({ onSignIn, onRestart }: PreviewPanelProps): ReactE
               onPress={() => onSignIn(email)}
             />
           ))}
+          <ListRow
+            leading={<IconTile icon={Mail} />}
+            title={latestCode ? `Sign-in code · ${latestCode.code}` : 'Any other address'}
+            subtitle={latestCode?.email ?? 'Its sign-in code appears here'}
+          />
         </ListCard>
       </Section>
       <Section title="Phone" action={{ label: 'Restart the app', onPress: onRestart }}>
@@ -71,15 +76,6 @@ export function PreviewPanel({ onSignIn, onRestart }: PreviewPanelProps): ReactE
               }}
             />
           ))}
-        </ListCard>
-      </Section>
-      <Section title="Latest sign-in code">
-        <ListCard>
-          <ListRow
-            leading={<IconTile icon={Mail} />}
-            title={latestCode?.code ?? 'None yet'}
-            subtitle={latestCode?.email ?? 'Tap “Send code” in the app.'}
-          />
         </ListCard>
       </Section>
     </View>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, useColorScheme, useWindowDimensions, View } from 'react-native';
 
 import { ColorSchemeContext, ThemeRoot } from '../../src/shared/ui';
-import { signInWithoutCode } from '../devApi';
+import { API_URL, signInWithoutCode } from '../devApi';
 import { PreviewPanel } from './PreviewPanel';
 
 const PHONE_WIDTH = 390;
@@ -17,6 +17,12 @@ export function PreviewShell(): ReactElement {
 
   const restartApp = (): void => setLaunchCount(count => count + 1);
 
+  const signIn = (email: string): void => {
+    signInWithoutCode(email).then(restartApp, () =>
+      alert(`Could not sign in. Check that the API is running at ${API_URL}.`),
+    );
+  };
+
   return (
     <ColorSchemeContext value={colorScheme}>
       <ThemeRoot>
@@ -29,11 +35,8 @@ export function PreviewShell(): ReactElement {
               style={{ width: PHONE_WIDTH, height, border: 0 }}
             />
           </View>
-          <ScrollView className="w-[340px] grow-0" style={{ maxHeight: height }}>
-            <PreviewPanel
-              onSignIn={email => void signInWithoutCode(email).then(restartApp)}
-              onRestart={restartApp}
-            />
+          <ScrollView className="max-h-full w-[340px] grow-0" contentContainerClassName="py-3">
+            <PreviewPanel onSignIn={signIn} onRestart={restartApp} />
           </ScrollView>
         </View>
       </ThemeRoot>

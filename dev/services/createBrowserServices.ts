@@ -4,6 +4,7 @@ import type { FileSharer } from '../../src/shared/application/ports/FileSharer';
 import type { Geolocator } from '../../src/shared/application/ports/Geolocator';
 import type { OperatingSystem } from '../../src/shared/application/ports/OperatingSystem';
 import type { Services } from '../../src/shared/application/ports/Services';
+import { API_URL } from '../devApi';
 import { readPreviewSettings } from '../previewSettings';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserFileStore } from './browserFileStore';
@@ -36,7 +37,7 @@ const downloadingFileSharer: FileSharer = {
 };
 
 const browserOperatingSystem: OperatingSystem = {
-  getAppVersion: () => '1.0.0 (preview)',
+  getAppVersion: () => 'preview',
   getDeviceModel: () => 'Preview phone',
   getLanguageTag: () => navigator.language,
   createUuid: () => crypto.randomUUID(),
@@ -53,7 +54,7 @@ const browserOperatingSystem: OperatingSystem = {
 
 export function createBrowserServices(): Services {
   return {
-    apiUrl: readPreviewSettings().apiUrl,
+    apiUrl: API_URL,
     httpAdapter: browserHttpAdapter,
     openSqliteClient: openBrowserSqliteClient,
     alertScheduler: consoleAlertScheduler,
