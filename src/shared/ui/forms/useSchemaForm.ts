@@ -36,24 +36,27 @@ export function useSchemaForm<Values extends object, Output>({
   onSubmit,
 }: SchemaFormOptions<Values, Output>): FormikProps<Values> {
   const toast = useToast();
-  // Formik's isSubmitting is state, which a second tap in the same frame does not see yet.
-  const isSubmitRunning = useRef(false);
+  const runningSubmit = useRef<Promise<void> | null>(null);
+
+  const submitValues = async (values: Values, helpers: FormikHelpers<Values>): Promise<void> => {
+    try {
+      await onSubmit(schema.parse(values), helpers);
+    } catch (error) {
+      toast.showError(error);
+    }
+  };
 
   const form = useFormik<Values>({
     initialValues,
     validateOnChange: false,
     validateOnBlur: false,
     validate: values => getFormErrors(schema, values),
-    onSubmit: async (values, helpers) => {
-      if (isSubmitRunning.current) return;
-      isSubmitRunning.current = true;
-      try {
-        await onSubmit(schema.parse(values), helpers);
-      } catch (error) {
-        toast.showError(error);
-      } finally {
-        isSubmitRunning.current = false;
-      }
+    // A second submit joins the first, or Formik would clear isSubmitting while that one runs.
+    onSubmit: (values, helpers) => {
+      runningSubmit.current ??= submitValues(values, helpers).finally(() => {
+        runningSubmit.current = null;
+      });
+      return runningSubmit.current;
     },
   });
 
