@@ -44,5 +44,5 @@ export function Toast({ message, style }: ToastProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'center', pointerEvents: 'none' },
+  container: { justifyContent: 'center' },
 });

@@ -40,7 +40,7 @@ export function ScreenHeader({
   const subtitleLineCount = hasLargeText && variant !== 'editor' ? 2 : 1;
   return (
     <View
-      className={`flex-row items-center gap-1 ${isShort ? 'min-h-touch py-0.5' : 'min-h-16 pb-2 pt-3'} ${isPage ? 'pl-gutter' : 'pl-2'} ${children ? 'pr-3' : 'pr-gutter'}`}
+      className={`flex-row items-center gap-1 ${isShort ? 'py-1' : 'min-h-16 pb-2 pt-3'} ${isPage ? 'pl-gutter' : 'pl-2'} ${children ? 'pr-3' : 'pr-gutter'}`}
     >
       {variant === 'detail' && (
         <IconButton

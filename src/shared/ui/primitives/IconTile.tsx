@@ -8,7 +8,6 @@ import { Icon, type IconSource } from './Icon';
 const SHAPES = {
   square: { className: 'h-10 w-10 rounded-input', iconSize: 20 },
   circle: { className: 'h-8 w-8 rounded-full', iconSize: 16 },
-  hero: { className: 'h-[88px] w-[88px] rounded-sheet', iconSize: 40 },
 };
 
 interface IconTileProps {
