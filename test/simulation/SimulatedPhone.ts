@@ -50,10 +50,10 @@ export async function launchWorkspace(services: FakePhone, history: History): Pr
 export function enqueueTrackedWrite(
   { workspace, history }: SimulatedPhone,
   createRequest: (token: string) => OutboxRequest,
-  writeAlongside?: (transaction: LocalDatabase) => void,
+  writeInTransaction?: (transaction: LocalDatabase) => void,
 ): void {
   const token = `write${history.allocateNumber()}`;
   const request = createRequest(token);
-  const itemId = workspace.enqueueWrite(request, writeAlongside);
+  const itemId = workspace.enqueueWrite(request, writeInTransaction);
   history.writeByItemId.set(itemId, { ...request, token, refusedItem: null });
 }

@@ -17,12 +17,12 @@ export interface Workspace extends SyncContext {
   userIds: string[];
   syncEngine: SyncEngine;
   /**
-   * Queues a write, starts a push and returns the item's id. `writeAlongside` runs in the same
+   * Queues a write, starts a push and returns the item's id. `writeInTransaction` runs in the same
    * transaction, so that a draft is deleted only if its submission is stored.
    */
   enqueueWrite: (
     request: OutboxRequest,
-    writeAlongside?: (transaction: LocalDatabase) => void,
+    writeInTransaction?: (transaction: LocalDatabase) => void,
   ) => string;
 }
 
@@ -85,11 +85,11 @@ export async function openWorkspace(
   };
   const syncEngine = new SyncEngine(context);
 
-  const enqueueWrite: Workspace['enqueueWrite'] = (request, writeAlongside) => {
+  const enqueueWrite: Workspace['enqueueWrite'] = (request, writeInTransaction) => {
     const id = operatingSystem.createUuid();
     database.transaction(transaction => {
       insertOutboxItem(transaction, { ...request, id, createdAt: serverClock.getTimestamp() });
-      writeAlongside?.(transaction);
+      writeInTransaction?.(transaction);
     });
     notifyDataChanged();
     void syncEngine.push();

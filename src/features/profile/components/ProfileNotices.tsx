@@ -2,11 +2,10 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocalQuery } from '../../../shared/application/useLocalQuery';
+import { useLossSummary } from '../../../shared/application/useLossSummary';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
 import { MS_PER_MINUTE } from '../../../shared/domain/timeUnits';
 import { formatElapsedTime } from '../../../shared/i18n/dateFormats';
-import { countLostCopies } from '../../../shared/infrastructure/sync/lostCopies';
 import { Banner, RestoreBanner } from '../../../shared/ui';
 
 const MAX_CLOCK_OFFSET_MS = 5 * MS_PER_MINUTE;
@@ -34,8 +33,6 @@ export function ClockNotice(): ReactElement | null {
 
 /** Until the user has opened the list, SyncBanner reports the loss on every screen instead. */
 export function RestoreNotice(): ReactElement | null {
-  const { data: lostCount = 0 } = useLocalQuery(['acknowledgedLostCount'], database =>
-    countLostCopies(database, { isAcknowledged: true }),
-  );
-  return lostCount > 0 ? <RestoreBanner lostCount={lostCount} /> : null;
+  const { lostCount, isAcknowledged } = useLossSummary();
+  return lostCount > 0 && isAcknowledged ? <RestoreBanner lostCount={lostCount} /> : null;
 }

@@ -19,15 +19,18 @@ function useRecoveryAction(copy: RetainedCopyDetails): ButtonAction | null {
   const { t } = useTranslation();
   const navigation = useNavigation<MainScreenProps<'RetainedCopy'>['navigation']>();
   const workspace = useWorkspace();
-  const params = { projectId: copy.projectId, recordId: copy.id };
+  const params = { projectId: copy.projectId, recordId: copy.data.id };
   if (copy.status === 'missing' || copy.entity === 'drawing') return null;
 
   if (copy.entity === 'logEntry') {
+    if (copy.status !== 'ownLogEntry') return null;
     return {
       icon: CloudUpload,
       label: t('profile.retained.uploadAgain'),
       onPress: () =>
-        navigation.replace('OutboxItem', { itemId: resendLostLogEntry(workspace, copy.data) }),
+        navigation.replace('OutboxItem', {
+          itemId: resendLostLogEntry(workspace, copy.id, copy.data),
+        }),
     };
   }
   switch (copy.status) {

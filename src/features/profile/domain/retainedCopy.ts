@@ -22,12 +22,20 @@ export type RetainedCopy = { id: string; projectId: string } & (
 /**
  * - `ownRecord`, `ownReply`, `ownLogEntry`: the user wrote it and can send it again
  * - `drafted`: the user has a draft of the record
+ * - `queued`: the outbox has a write of it, which the server has not accepted yet
  * - `reentered`: it has been sent again since the restore
  * - `outdated`: the server has the record, without its latest timeline entries
  * - `missing`: somebody else has to enter it again, or its project is unavailable
  */
 export type RecoveryStatus =
-  'ownRecord' | 'ownReply' | 'ownLogEntry' | 'drafted' | 'reentered' | 'outdated' | 'missing';
+  | 'ownRecord'
+  | 'ownReply'
+  | 'ownLogEntry'
+  | 'drafted'
+  | 'queued'
+  | 'reentered'
+  | 'outdated'
+  | 'missing';
 
 export function getCopyTitle({ entity, data }: RetainedCopy): string {
   if (entity === 'logEntry') return joinParts(formatFullDate(data.date), data.authorName);
@@ -57,10 +65,32 @@ export function getCopyFiles({ entity, data }: RetainedCopy): AttachedFile[] {
   ];
 }
 
-/** Returns the first timeline entry of `lostRecord` that the server's `record` lacks. */
-export function findFirstLostAction(
+/** Returns the timeline entries of `record` that `otherRecord` lacks. */
+function listExclusiveActions(record: QualityRecord, otherRecord: QualityRecord): ApprovalAction[] {
+  return record.actions.filter(({ id }) => !otherRecord.actions.some(action => action.id === id));
+}
+
+/** Returns whether anybody has acted on the server's `record` since the restore. */
+export function hasNewActions(lostRecord: QualityRecord, record: QualityRecord): boolean {
+  return listExclusiveActions(record, lostRecord).length > 0;
+}
+
+/** Returns whether the server lost a submission and has received none in its place. */
+export function hasLostSubmission(lostRecord: QualityRecord, record: QualityRecord): boolean {
+  const isSubmission = ({ action }: ApprovalAction): boolean =>
+    action === 'submit' || action === 'resubmit';
+  return (
+    listExclusiveActions(lostRecord, record).some(isSubmission) &&
+    !listExclusiveActions(record, lostRecord).some(isSubmission)
+  );
+}
+
+/** Returns the earliest lost reply that no reply since the restore has replaced. */
+export function findNextLostReply(
   lostRecord: QualityRecord,
   record: QualityRecord,
 ): ApprovalAction | undefined {
-  return lostRecord.actions.find(({ id }) => !record.actions.some(action => action.id === id));
+  const isReply = ({ action }: ApprovalAction): boolean => action === 'reply';
+  const newReplyCount = listExclusiveActions(record, lostRecord).filter(isReply).length;
+  return listExclusiveActions(lostRecord, record).filter(isReply)[newReplyCount];
 }

@@ -13,7 +13,7 @@ import {
   getSubmittedFiles,
   writeRecordDraft,
 } from '../../records';
-import { findFirstLostAction } from '../domain/retainedCopy';
+import { findNextLostReply } from '../domain/retainedCopy';
 import { deleteRetainedCopy } from './retainedCopies';
 
 /**
@@ -40,7 +40,7 @@ export function recoverLostReply(
 ): void {
   const id = getActionDraftId(lostRecord.id, 'reply');
   const record = findRecordDocument(database, lostRecord.id);
-  const reply = record && findFirstLostAction(lostRecord, record);
+  const reply = record && findNextLostReply(lostRecord, record);
   if (!reply || findDraft(database, 'action', id)) return;
 
   const files = lostRecord.attachments.filter(file => reply.attachmentIds.includes(file.id));
@@ -59,7 +59,11 @@ export function recoverLostReply(
  * Moves the entry to the outbox and returns the item's id. It is sent as new, so that an entry
  * which the server has for that day causes a conflict to merge, and is not overwritten.
  */
-export function resendLostLogEntry(workspace: Workspace, entry: SupervisionLogEntry): string {
+export function resendLostLogEntry(
+  workspace: Workspace,
+  copyId: string,
+  entry: SupervisionLogEntry,
+): string {
   const data = { ...entry, authorId: workspace.userId, version: NEW_VERSION };
   return workspace.enqueueWrite(
     {
@@ -68,6 +72,6 @@ export function resendLostLogEntry(workspace: Workspace, entry: SupervisionLogEn
       title: formatFullDate(entry.date),
       payload: { kind: 'put', entity: 'logEntry', data },
     },
-    transaction => deleteRetainedCopy(transaction, entry.id),
+    transaction => deleteRetainedCopy(transaction, copyId),
   );
 }

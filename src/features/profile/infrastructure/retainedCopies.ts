@@ -4,11 +4,17 @@ import type { QualityRecord, RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { lostCopyTable } from '../../../shared/infrastructure/database/schema';
 import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
+import {
+  listOutboxHeaders,
+  UNSETTLED_STATES,
+} from '../../../shared/infrastructure/outbox/outboxStore';
 import { createLossCondition } from '../../../shared/infrastructure/sync/lostCopies';
 import { findProject } from '../../projects';
 import { canCreateRecord, canEditRecord, getRecordState } from '../../records';
 import {
-  findFirstLostAction,
+  findNextLostReply,
+  hasLostSubmission,
+  hasNewActions,
   type RecoveryStatus,
   type RetainedCopy,
 } from '../domain/retainedCopy';
@@ -22,25 +28,29 @@ function getRecordRecoveryStatus(
 ): RecoveryStatus {
   const { record, draft, outboxItem } = getRecordState(database, lostRecord.id);
   if (draft) return 'drafted';
-  if (outboxItem?.payload.kind === 'submit' || outboxItem?.state === 'pending') return 'reentered';
+  if (outboxItem?.payload.kind === 'submit' || outboxItem?.state === 'pending') return 'queued';
   if (!record) {
     const isAuthor = userIds.includes(lostRecord.createdBy);
     return isAuthor && canCreateRecord(project.role, lostRecord.type) ? 'ownRecord' : 'missing';
   }
-  const lastActionId = record.actions.at(-1)?.id;
-  if (!lostRecord.actions.some(action => action.id === lastActionId)) return 'reentered';
-
-  const lostAction = findFirstLostAction(lostRecord, record);
-  const isOwnReply = lostAction?.action === 'reply' && userIds.includes(lostAction.actorId);
-  if (isOwnReply && project.role === 'contractor') return 'ownReply';
-  // A record that is returned again has lost its resubmission.
-  return canEditRecord(record, project, userId) ? 'ownRecord' : 'outdated';
+  if (hasLostSubmission(lostRecord, record)) {
+    return canEditRecord(record, project, userId) ? 'ownRecord' : 'outdated';
+  }
+  const lostReply = findNextLostReply(lostRecord, record);
+  if (lostReply) {
+    const canReply = record.status === 'issued' && project.role === 'contractor';
+    return canReply && userIds.includes(lostReply.actorId) ? 'ownReply' : 'outdated';
+  }
+  return hasNewActions(lostRecord, record) ? 'reentered' : 'outdated';
 }
 
 function getRecoveryStatus(workspace: Workspace, copy: RetainedCopy): RecoveryStatus {
   const project = findProject(workspace.database, copy.projectId);
   if (!project || project.archived || copy.entity === 'drawing') return 'missing';
   if (copy.entity === 'record') return getRecordRecoveryStatus(workspace, project, copy.data);
+  // Another upload would replace a refused write of the entry, and its text with it.
+  const filter = { entityId: copy.data.id, states: UNSETTLED_STATES };
+  if (listOutboxHeaders(workspace.database, filter).length > 0) return 'queued';
   const isAuthor = workspace.userIds.includes(copy.data.authorId);
   return isAuthor && project.role === 'supervisor' ? 'ownLogEntry' : 'missing';
 }
@@ -54,7 +64,10 @@ export function listRetainedCopies(workspace: Workspace, limit: number): Retaine
   const { database, userIds } = workspace;
   const { data } = lostCopyTable;
   const authorId = sql`coalesce(json_extract(${data}, '$.createdBy'), json_extract(${data}, '$.authorId'))`;
-  const createdAt = sql`coalesce(json_extract(${data}, '$.createdAt'), json_extract(${data}, '$.date'))`;
+  const createdAt = sql`coalesce(
+    json_extract(${data}, '$.actions[0].at'),
+    json_extract(${data}, '$.date'),
+    json_extract(${data}, '$.createdAt'))`;
   const copies = database
     .select()
     .from(lostCopyTable)

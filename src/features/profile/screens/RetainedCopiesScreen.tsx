@@ -31,6 +31,7 @@ const STATUS_COLORS = {
   ownReply: 'amber',
   ownLogEntry: 'amber',
   drafted: 'amber',
+  queued: 'muted-foreground',
   reentered: 'green',
   outdated: 'muted-foreground',
   missing: 'muted-foreground',

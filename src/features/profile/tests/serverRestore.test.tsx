@@ -4,15 +4,17 @@ import {
   createActionRequest,
   createPhone,
   createProjectFixture,
+  createPutRequest,
   createRecordContent,
   createSubmitRequest,
+  type FakePhone,
   openTestWorkspace,
   pressButton,
   renderApp,
   storeLocalPhoto,
 } from '../../../../test';
 import { pullStateTable } from '../../../shared/infrastructure/database/schema';
-import { countLostCopies } from '../../../shared/infrastructure/sync/lostCopies';
+import { getLossSummary } from '../../../shared/infrastructure/sync/lostCopies';
 import { listRetainedCopies } from '../infrastructure/retainedCopies';
 
 /** The server keeps "Pier 1 cap", and loses "Pier 2 cap" with its photo and its approval. */
@@ -41,6 +43,11 @@ async function loseRecord(role: 'contractor' | 'supervisor' = 'contractor') {
   return { ...fixture, phone: phones[role], workspace, recordId: request.entityId };
 }
 
+async function openLostCopy(phone: FakePhone, rowName: RegExp) {
+  await renderApp(phone, 'RetainedCopies');
+  await pressButton(rowName);
+}
+
 async function submitOpenDraft() {
   await pressButton(/^(Submit|Resubmit)/);
   await pressButton(/^(Submit|Resubmit)/);
@@ -50,7 +57,7 @@ describe('the count of lost items', () => {
   it('leaves out what the server still has', async () => {
     const { workspace } = await loseRecord();
 
-    expect(countLostCopies(workspace.database, { isAcknowledged: false })).toBe(1);
+    expect(getLossSummary(workspace.database).lostCount).toBe(1);
   });
 
   it('is zero while the resync is incomplete', async () => {
@@ -58,7 +65,7 @@ describe('the count of lost items', () => {
 
     database.update(pullStateTable).set({ completedAt: null, remainingCount: 250 }).run();
 
-    expect(countLostCopies(database, { isAcknowledged: false })).toBe(0);
+    expect(getLossSummary(database).lostCount).toBe(0);
   });
 
   it('is announced outside Profile until the user has opened the list', async () => {
@@ -76,6 +83,28 @@ describe('the count of lost items', () => {
     await app.navigateTo('Profile');
 
     expect(screen.getByText(/It lost 1 item/)).toBeOnTheScreen();
+  });
+
+  it('is announced without a connection', async () => {
+    const { phone } = await loseRecord();
+    phone.network.isOffline = true;
+
+    await renderApp(phone);
+
+    expect(screen.getByText(/It lost 1 item/)).toBeOnTheScreen();
+  });
+
+  it('is one total after a second restore', async () => {
+    const { server, phone, addRecord } = await loseRecord();
+    const backup = server.createBackup();
+    addRecord('firstPiece');
+    const app = await renderApp(phone, 'RetainedCopies');
+    await app.navigateTo('Profile');
+
+    server.restoreBackup(backup);
+    await app.syncNow();
+
+    expect(screen.getByText(/It lost \d/)).toHaveTextContent(/It lost 2 items/);
   });
 });
 
@@ -100,7 +129,7 @@ describe('a lost record', () => {
 
   it('is recovered as a draft that its author submits with its photo', async () => {
     const { phone, recordId, getRecord } = await loseRecord();
-    await renderApp(phone, 'RetainedCopy', { copyId: recordId });
+    await openLostCopy(phone, /Pier 2 cap/);
 
     await pressButton('Recover as draft');
     await submitOpenDraft();
@@ -112,10 +141,22 @@ describe('a lost record', () => {
     });
   });
 
-  it('cannot be recovered by anybody else', async () => {
-    const { phone, recordId } = await loseRecord('supervisor');
+  it('is not marked as entered again while its upload is refused', async () => {
+    const { phone, workspace, workItem, recordId } = await loseRecord();
+    phone.network.respondWithError(/PUT/, 'validation_failed');
+    const content = createRecordContent(workItem, 'firstPiece');
+    workspace.enqueueWrite(createSubmitRequest(content, { recordId }));
+    await workspace.syncEngine.push();
 
-    await renderApp(phone, 'RetainedCopy', { copyId: recordId });
+    await renderApp(phone, 'RetainedCopies');
+
+    expect(screen.getByText('Not uploaded yet')).toBeOnTheScreen();
+  });
+
+  it('cannot be recovered by anybody else', async () => {
+    const { phone } = await loseRecord('supervisor');
+
+    await openLostCopy(phone, /Pier 2 cap/);
 
     expect(screen.getByText(/Whoever wrote this has to enter it again/)).toBeOnTheScreen();
     expect(screen.queryByText('Recover as draft')).toBeNull();
@@ -134,6 +175,22 @@ describe('a lost record', () => {
   });
 });
 
+it('lists a lost patrol before the instruction that followed it', async () => {
+  const { server, supervisor, addRecord } = createProjectFixture();
+  const backup = server.createBackup();
+  addRecord('patrol');
+  addRecord('instruction');
+  const workspace = await openTestWorkspace(createPhone(server, supervisor));
+
+  server.restoreBackup(backup);
+  await workspace.syncEngine.pull();
+
+  expect(listRetainedCopies(workspace, 10)).toMatchObject([
+    { data: { type: 'patrol' } },
+    { data: { type: 'instruction' } },
+  ]);
+});
+
 it('recovers a lost resubmission onto its returned record', async () => {
   const { server, contractor, addRecord, applyAction, getRecord } = createProjectFixture();
   const record = addRecord('firstPiece', { status: 'returned' });
@@ -142,12 +199,46 @@ it('recovers a lost resubmission onto its returned record', async () => {
   const phone = createPhone(server, contractor);
   await openTestWorkspace(phone);
   server.restoreBackup(backup);
-  await renderApp(phone, 'RetainedCopy', { copyId: record.id });
+  await openLostCopy(phone, /Yours to recover/);
 
   await pressButton('Recover as draft');
   await submitOpenDraft();
 
   expect(getRecord(record.id)).toMatchObject({ status: 'submitted', serialNo: record.serialNo });
+});
+
+it('offers a lost resubmission once the supervisor has repeated the lost return', async () => {
+  const { server, contractor, addRecord, applyAction } = createProjectFixture();
+  const record = addRecord('firstPiece');
+  const backup = server.createBackup();
+  applyAction(record, 'return');
+  applyAction(record, 'submit');
+  const phone = createPhone(server, contractor);
+  await openTestWorkspace(phone);
+  server.restoreBackup(backup);
+  applyAction(record, 'return');
+
+  await renderApp(phone, 'RetainedCopies');
+
+  expect(screen.getByText('Yours to recover')).toBeOnTheScreen();
+});
+
+it('offers a lost reply once the supervisor has issued the lost instruction again', async () => {
+  const { server, contractor, supervisor, workItem, addRecord, applyAction } =
+    createProjectFixture();
+  const backup = server.createBackup();
+  const record = applyAction(addRecord('instruction'), 'reply');
+  const phone = createPhone(server, contractor);
+  await openTestWorkspace(phone);
+  server.restoreBackup(backup);
+  const authorWorkspace = await openTestWorkspace(createPhone(server, supervisor));
+  const content = createRecordContent(workItem, 'instruction');
+  authorWorkspace.enqueueWrite(createSubmitRequest(content, { recordId: record.id }));
+  await authorWorkspace.syncEngine.push();
+
+  await renderApp(phone, 'RetainedCopies');
+
+  expect(screen.getByText('Your reply to recover')).toBeOnTheScreen();
 });
 
 it('recovers a lost reply with its photo', async () => {
@@ -161,7 +252,7 @@ it('recovers a lost reply with its photo', async () => {
   await workspace.syncEngine.push();
   workspace.syncEngine.stop();
   server.restoreBackup(backup);
-  await renderApp(phone, 'RetainedCopy', { copyId: record.id });
+  await openLostCopy(phone, /Your reply to recover/);
 
   await pressButton('Recover as draft');
   await pressButton('Send reply');
@@ -201,17 +292,29 @@ describe('a lost log entry', () => {
 
   it('is uploaded again by its author', async () => {
     const { server, phone, entry } = await loseLogEntry();
-    await renderApp(phone, 'RetainedCopy', { copyId: entry.id });
+    await openLostCopy(phone, /Yours to upload again/);
 
     await pressButton('Upload again');
 
     expect(server.state.logEntry.get(entry.id)?.activities).toBe('Watched the cap pour');
   });
 
+  it('is not offered for upload over a refused later edit', async () => {
+    const { phone, entry } = await loseLogEntry();
+    const workspace = await openTestWorkspace(phone);
+    phone.network.respondWithError(/PUT/, 'not_found');
+    workspace.enqueueWrite(createPutRequest('logEntry', { ...entry, problems: 'Late trucks' }));
+    await workspace.syncEngine.push();
+
+    await openLostCopy(phone, /Not uploaded yet/);
+
+    expect(screen.queryByText('Upload again')).toBeNull();
+  });
+
   it('is offered for merging when the server has an entry for that day', async () => {
-    const { phone, entry, addLogEntry } = await loseLogEntry();
+    const { phone, addLogEntry } = await loseLogEntry();
     addLogEntry({ activities: 'Checked the drains' });
-    await renderApp(phone, 'RetainedCopy', { copyId: entry.id });
+    await openLostCopy(phone, /Yours to upload again/);
 
     await pressButton('Upload again');
 

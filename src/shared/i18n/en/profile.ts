@@ -100,12 +100,13 @@ export const profile = {
     notice_one: 'It lost {{count}} item that this phone still has.',
     notice_other: 'It lost {{count}} items that this phone still has.',
     advice:
-      'It lost these, or their latest changes. Recover your own, and tell the project’s admin about the rest.',
+      'It lost these, or their latest changes. Recover your own, starting at the top, and tell the project’s admin about the rest.',
     statuses: {
       ownRecord: 'Yours to recover',
       ownReply: 'Your reply to recover',
       ownLogEntry: 'Yours to upload again',
       drafted: 'Draft, not submitted yet',
+      queued: 'Not uploaded yet',
       reentered: 'Entered again',
       outdated: 'Latest steps lost',
       missing: 'Not entered again yet',
@@ -116,6 +117,8 @@ export const profile = {
         'Recover it as a draft, check it and submit it again. Earlier decisions on it have to be made again.',
       ownLogEntry: 'It lost this entry, or your latest changes to it. You can upload it again.',
       drafted: 'You have a draft of this record. Open it and submit it again.',
+      queued:
+        'Your new version hasn’t uploaded yet, and Profile says why. Keep this copy until it has.',
       reentered: 'This has been entered again since. Discard this copy once you no longer need it.',
       outdated:
         'It has this record without its latest steps. Whoever took them has to repeat them.',

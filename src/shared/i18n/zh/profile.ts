@@ -97,12 +97,14 @@ export const profile: Translations['profile'] = {
     cause: '服务器已从备份恢复。',
     notice_one: '丢失的 {{count}} 项内容仍保留在本机。',
     notice_other: '丢失的 {{count}} 项内容仍保留在本机。',
-    advice: '以下内容或其最新修改已丢失。请恢复您本人填写的内容，其余请告知项目管理员。',
+    advice:
+      '以下内容或其最新修改已丢失。请从上到下依次恢复您本人填写的内容，其余请告知项目管理员。',
     statuses: {
       ownRecord: '待您恢复',
       ownReply: '您的回复待恢复',
       ownLogEntry: '待您重新上传',
       drafted: '已有草稿，尚未提交',
+      queued: '尚未上传',
       reentered: '已补录',
       outdated: '最新流转已丢失',
       missing: '尚未补录',
@@ -112,6 +114,7 @@ export const profile: Translations['profile'] = {
       ownRecord: '请恢复为草稿，核对后重新提交。此前的审批需要重新进行。',
       ownLogEntry: '这篇日志或您的最新修改已丢失，可以重新上传。',
       drafted: '您已有该记录的草稿，请打开并重新提交。',
+      queued: '新版本尚未上传，可在“我的”中查看原因。上传完成前请保留这份副本。',
       reentered: '该内容已补录。不再需要这份副本时可以丢弃。',
       outdated: '该记录仍在，但最新的流转步骤已丢失，需由原操作人重新操作。',
       missing: '该内容需由原填写人补录。您可以复制文字、分享文件。',

@@ -57,19 +57,19 @@ function getQueueKey({ entity, entityId, projectId }: ScheduledItem): string {
 /** Returns the pending items, oldest first, that depend on no other item in the outbox. */
 export function listUnblockedItems(database: LocalDatabase): PendingItem[] {
   const uncreatedProjectIds = listUncreatedProjectIds(database);
-  const occupiedKeys = new Set<string>();
-  const occupiedProjectIds = new Set<string>();
+  const blockedKeys = new Set<string>();
+  const pendingProjectIds = new Set<string>();
   return listPendingItems(database).filter(item => {
     const queueKey = getQueueKey(item);
     const dependencyKeys = [queueKey, `project:${item.projectId}`, `record:${item.linkedRecordId}`];
     // An archived project would refuse the writes that were queued before its archiving.
     const isBlockedByProject =
       item.entity === 'project'
-        ? item.isArchived && occupiedProjectIds.has(item.projectId)
+        ? item.isArchived && pendingProjectIds.has(item.projectId)
         : uncreatedProjectIds.includes(item.projectId);
-    const isBlocked = isBlockedByProject || dependencyKeys.some(key => occupiedKeys.has(key));
-    occupiedKeys.add(queueKey);
-    occupiedProjectIds.add(item.projectId);
+    const isBlocked = isBlockedByProject || dependencyKeys.some(key => blockedKeys.has(key));
+    blockedKeys.add(queueKey);
+    pendingProjectIds.add(item.projectId);
     return !isBlocked;
   });
 }

@@ -165,10 +165,14 @@ export function requeueFailedItems(database: LocalDatabase, entityId?: string): 
     .run();
 }
 
-/** Queues again what was refused while the user was not a member. */
+/**
+ * Queues again what was refused while the user was not a member. A member or a drawing has no
+ * `version`, so its stale write would replace a later role or revision: only the user retries those.
+ */
 export function requeueAfterRejoining(database: LocalDatabase, projectId: string): void {
   const items = listOutboxItems(database, { projectId, states: ['failed'] }).filter(
-    item => item.lastError?.code === 'not_found',
+    ({ entity, lastError }) =>
+      lastError?.code === 'not_found' && entity !== 'member' && entity !== 'drawing',
   );
   for (const { entityId } of items) requeueFailedItems(database, entityId);
 }

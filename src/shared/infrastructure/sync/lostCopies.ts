@@ -10,8 +10,14 @@ import {
 } from '../database/schema';
 
 type CopyData = NonNullable<Change['data']>;
-
+type Copy = Pick<typeof lostCopyTable.$inferSelect, 'projectId' | 'entity' | 'data'>;
 type UnverifiedWrite = typeof unverifiedWriteTable.$inferSelect;
+
+export interface LossSummary {
+  lostCount: number;
+  /** False while the user has not opened the list since the latest loss. */
+  isAcknowledged: boolean;
+}
 
 const EVIDENCE_ENTITIES: Change['entity'][] = ['record', 'logEntry', 'drawing'];
 
@@ -24,16 +30,17 @@ export function createLossCondition(database: LocalDatabase): SQL {
   return inArray(lostCopyTable.projectId, resyncedProjectIds);
 }
 
-export function countLostCopies(
-  database: LocalDatabase,
-  { isAcknowledged }: { isAcknowledged: boolean },
-): number {
-  const row = database
-    .select({ copyCount: count() })
+export function getLossSummary(database: LocalDatabase): LossSummary {
+  const groups = database
+    .select({ isAcknowledged: lostCopyTable.isAcknowledged, copyCount: count() })
     .from(lostCopyTable)
-    .where(and(createLossCondition(database), eq(lostCopyTable.isAcknowledged, isAcknowledged)))
-    .get();
-  return row?.copyCount ?? 0;
+    .where(createLossCondition(database))
+    .groupBy(lostCopyTable.isAcknowledged)
+    .all();
+  return {
+    lostCount: groups.reduce((total, group) => total + group.copyCount, 0),
+    isAcknowledged: groups.every(group => group.isAcknowledged),
+  };
 }
 
 export function listUnverifiedWrites(
@@ -47,8 +54,18 @@ export function listUnverifiedWrites(
     .all();
 }
 
-export function retainCopy(database: LocalDatabase, copy: typeof lostCopyTable.$inferInsert): void {
-  database.insert(lostCopyTable).values(copy).onConflictDoNothing().run();
+/** Identifies the content of a copy, which `version` cannot, since versions repeat after a restore. */
+function getRevision(data: CopyData): string {
+  if ('serialNo' in data) return data.actions.at(-1)?.id ?? '';
+  return 'updatedAt' in data ? data.updatedAt : '';
+}
+
+export function retainCopy(database: LocalDatabase, { projectId, entity, data }: Copy): void {
+  database
+    .insert(lostCopyTable)
+    .values({ id: `${data.id}:${getRevision(data)}`, projectId, entity, entityId: data.id, data })
+    .onConflictDoNothing()
+    .run();
 }
 
 export function retainUnverifiedWrites(database: LocalDatabase, projectId: string): void {
@@ -57,13 +74,17 @@ export function retainUnverifiedWrites(database: LocalDatabase, projectId: strin
   }
 }
 
+/** Like `retainCopy`, without moving the documents through JavaScript. */
 export function retainRecords(database: LocalDatabase, ids: string[]): void {
   const { id, projectId, data } = recordDocumentTable;
   const records = database
     .select({
-      id,
+      id: sql<string>`${id} || ':' || coalesce(json_extract(${data}, '$.actions[#-1].id'), '')`.as(
+        'copy_id',
+      ),
       projectId,
       entity: sql<'record'>`'record'`.as('entity'),
+      entityId: id,
       data,
       isAcknowledged: sql<boolean>`false`.as('is_acknowledged'),
     })
@@ -72,50 +93,48 @@ export function retainRecords(database: LocalDatabase, ids: string[]): void {
   database.insert(lostCopyTable).select(records).onConflictDoNothing().run();
 }
 
-function containsCopy(serverData: CopyData, copy: CopyData): boolean {
-  if ('serialNo' in serverData && 'serialNo' in copy) {
-    return serverData.actions.some(action => action.id === copy.actions.at(-1)?.id);
+/** Returns whether `serverData`, which is null after a deletion, is `copy` or a successor of it. */
+function containsCopy(serverData: CopyData | null, { entity, data }: Copy): boolean {
+  // Evidence cannot be deleted, so only a deletion of anything else follows from the copy.
+  if (serverData === null) return !EVIDENCE_ENTITIES.includes(entity);
+  if ('serialNo' in serverData && 'serialNo' in data) {
+    return serverData.actions.some(action => action.id === data.actions.at(-1)?.id);
   }
-  return !('version' in serverData && 'version' in copy) || serverData.version >= copy.version;
+  return !('version' in serverData && 'version' in data) || serverData.version >= data.version;
 }
 
 /** Versions repeat after a restore, so a later edit reaches the lost version without its text. */
-function lacksLogText(serverData: CopyData, copy: CopyData): boolean {
-  if (!('activities' in serverData && 'activities' in copy)) return false;
+function isLogTextMissing(serverData: CopyData | null, { data }: Copy): boolean {
+  if (!(serverData && 'activities' in serverData && 'activities' in data)) return false;
   return (['activities', 'problems', 'actions'] as const).some(key =>
-    copy[key].split('\n').some(line => !serverData[key].includes(line.trim())),
-  );
-}
-
-function isConfirmedLost(database: LocalDatabase, id: string): boolean {
-  const condition = and(eq(lostCopyTable.id, id), createLossCondition(database));
-  return (
-    database.select({ id: lostCopyTable.id }).from(lostCopyTable).where(condition).get() !==
-    undefined
+    data[key].split('\n').some(line => !serverData[key].includes(line.trim())),
   );
 }
 
 /** Deletes the lost copies and unverified writes that `changes` prove to be on the server. */
 export function releaseVerifiedCopies(database: LocalDatabase, changes: Change[]): void {
-  const serverDataById = new Map(changes.map(change => [change.id, change.data]));
-  for (const table of [lostCopyTable, unverifiedWriteTable]) {
-    const copies = database
-      .select({ id: table.id, entity: table.entity, data: table.data })
-      .from(table)
-      .where(inArray(table.id, [...serverDataById.keys()]))
-      .all();
-    for (const { id, entity, data } of copies) {
-      const serverData = serverDataById.get(id);
-      // Evidence cannot be deleted, so only a deletion of anything else follows from the copy.
-      const isVerified = serverData
-        ? containsCopy(serverData, data)
-        : !EVIDENCE_ENTITIES.includes(entity);
-      const isStillLost =
-        table === lostCopyTable &&
-        serverData &&
-        lacksLogText(serverData, data) &&
-        isConfirmedLost(database, id);
-      if (isVerified && !isStillLost) database.delete(table).where(eq(table.id, id)).run();
-    }
+  const ids = changes.map(change => change.id);
+  const getServerData = ({ data }: Copy): CopyData | null =>
+    changes.find(change => change.id === data.id)?.data ?? null;
+
+  const writes = database
+    .select()
+    .from(unverifiedWriteTable)
+    .where(inArray(unverifiedWriteTable.id, ids))
+    .all();
+  for (const write of writes) {
+    if (!containsCopy(getServerData(write), write)) continue;
+    database.delete(unverifiedWriteTable).where(eq(unverifiedWriteTable.id, write.id)).run();
+  }
+
+  const copies = database
+    .select()
+    .from(lostCopyTable)
+    .where(inArray(lostCopyTable.entityId, ids))
+    .all();
+  for (const copy of copies) {
+    const serverData = getServerData(copy);
+    if (!containsCopy(serverData, copy) || isLogTextMissing(serverData, copy)) continue;
+    database.delete(lostCopyTable).where(eq(lostCopyTable.id, copy.id)).run();
   }
 }

@@ -84,7 +84,7 @@ function deleteEvidenceBatch(
     .limit(BATCH_SIZE)
     .all();
   if (reason === 'server_restored') {
-    for (const data of copies) retainCopy(database, { id: data.id, projectId, entity, data });
+    for (const data of copies) retainCopy(database, { projectId, entity, data });
   }
   const ids = copies.map(copy => copy.id);
   return database.delete(table).where(inArray(table.id, ids)).run().changes;

@@ -126,7 +126,7 @@ describe('a cache over its limit', () => {
     expect(await attachmentStore.hasFile(fixture.pdf)).toBe(true);
   });
 
-  it('shrinks at launch, and spares the files of a draft', async () => {
+  it('evicts at launch only the files that no draft refers to', async () => {
     const fixture = await createSyncFixture();
     const draftPhoto = await storeLargeCachedPhoto(fixture);
     const otherPhoto = await storeLargeCachedPhoto(fixture);

@@ -50,11 +50,11 @@ describe('after the server is restored from a backup', () => {
 
     const { database } = await restartWorkspace();
 
-    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ id: recordId }]);
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ entityId: recordId }]);
     expect(listStoredRecords(database)).toEqual([]);
   });
 
-  it('shows the server’s status and retains the approval that it lost', async () => {
+  it('moves a lost approval from the server copies to the lost copies', async () => {
     const { server, database, syncEngine, addRecord, applyAction } = await createSyncFixture();
     const record = addRecord('firstPiece');
     const backup = server.createBackup();
@@ -99,7 +99,7 @@ describe('after the server is restored from a backup', () => {
     network.clearFaults();
     await syncEngine.pull();
 
-    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ id: recordId }]);
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([{ entityId: recordId }]);
     expect(listStoredRecords(database)).toEqual([]);
   });
 
@@ -125,5 +125,73 @@ describe('after the server is restored from a backup', () => {
     await syncEngine.pushNow();
 
     expect(listRecords()).toMatchObject([{ serialNo: 'CW-0001', attachments: files }]);
+  });
+});
+
+describe('after a second restore', () => {
+  /** The first restore loses an approval, and the supervisor then returns the record instead. */
+  async function loseApproval() {
+    const fixture = await createSyncFixture();
+    const { server, syncEngine, addRecord, applyAction } = fixture;
+    const record = addRecord('firstPiece');
+    const firstBackup = server.createBackup();
+    const submittedBackup = server.createBackup();
+    applyAction(record, 'approve');
+    const approvedBackup = server.createBackup();
+    await syncEngine.pull();
+    server.restoreBackup(firstBackup);
+    applyAction(record, 'return');
+    await syncEngine.pull();
+    return { ...fixture, submittedBackup, approvedBackup };
+  }
+
+  it('retains what each restore lost of one record', async () => {
+    const { server, database, syncEngine, submittedBackup } = await loseApproval();
+
+    server.restoreBackup(submittedBackup);
+    await syncEngine.pull();
+
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([
+      { data: { status: 'approved' } },
+      { data: { status: 'returned' } },
+    ]);
+  });
+
+  it('releases the earlier copy when the second backup has it', async () => {
+    const { server, database, syncEngine, approvedBackup } = await loseApproval();
+
+    server.restoreBackup(approvedBackup);
+    await syncEngine.pull();
+
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([
+      { data: { status: 'returned' } },
+    ]);
+  });
+
+  it('keeps a log entry’s lost text although the server has reached its version', async () => {
+    const { server, supervisor, database, syncEngine, addLogEntry, addWorkTeam } =
+      await createSyncFixture('supervisor');
+    const entry = addLogEntry();
+    const saveActivities = (activities: string) =>
+      server.callOperation(supervisor, 'saveLogEntry', {
+        id: entry.id,
+        body: { ...entry, activities },
+      });
+    const firstBackup = server.createBackup();
+    saveActivities('Watched the cap pour');
+    await syncEngine.pull();
+    server.restoreBackup(firstBackup);
+    await syncEngine.pull();
+    saveActivities('Checked the drains');
+    const secondBackup = server.createBackup();
+    addWorkTeam();
+    await syncEngine.pull();
+
+    server.restoreBackup(secondBackup);
+    await syncEngine.pull();
+
+    expect(database.select().from(lostCopyTable).all()).toMatchObject([
+      { data: { activities: 'Watched the cap pour' } },
+    ]);
   });
 });

@@ -1,14 +1,16 @@
 import {
   createActionRequest,
+  createPhone,
   createProjectFixture,
   createPutRequest,
   createRecordContent,
   createSubmitRequest,
+  openTestWorkspace,
   storeLocalPhoto,
 } from '../../../../test';
 import { sendWrite } from '../../application/sendWrite';
 import { applyQueuedWrites } from '../outbox/applyQueuedWrites';
-import { requeueFailedItems } from '../outbox/outboxStore';
+import { listOutboxItems, requeueFailedItems } from '../outbox/outboxStore';
 import { createSyncFixture, type SyncFixture } from './createSyncFixture';
 
 it.each<[string, string, string, (network: SyncFixture['network']) => void]>([
@@ -76,26 +78,30 @@ it('sends a refused record again when the user retries it', async () => {
   expect(listRecords()).toMatchObject([{ status: 'submitted' }]);
 });
 
-it('keeps the unsent work for a project that the user has lost, and uploads that for another', async () => {
-  const {
-    server,
-    contractor,
-    removeMember,
-    submitRecord,
-    attemptWrite,
-    restartWorkspace,
-    listOutbox,
-  } = await createSyncFixture();
-  const other = createProjectFixture({ server, code: 'OTHER' });
-  removeMember(contractor);
+describe('after removal from a project', () => {
+  async function submitAfterRemoval() {
+    const fixture = await createSyncFixture();
+    fixture.removeMember(fixture.contractor);
+    const { files } = await fixture.submitRecord({ photoCount: 1 });
+    return { ...fixture, files };
+  }
 
-  const { files } = await submitRecord({ photoCount: 1 });
-  await attemptWrite(createSubmitRequest(createRecordContent(other.workItem, 'qualityCheck')));
+  it('keeps the unsent record with its files', async () => {
+    const { files, restartWorkspace, listOutbox } = await submitAfterRemoval();
 
-  expect(other.listRecords()).toHaveLength(1);
-  expect(listOutbox()).toMatchObject([{ state: 'failed', lastError: { code: 'not_found' } }]);
-  const { attachmentStore } = await restartWorkspace();
-  expect(await Promise.all(files.map(file => attachmentStore.hasFile(file)))).toEqual([true]);
+    expect(listOutbox()).toMatchObject([{ state: 'failed', lastError: { code: 'not_found' } }]);
+    const { attachmentStore } = await restartWorkspace();
+    expect(await Promise.all(files.map(file => attachmentStore.hasFile(file)))).toEqual([true]);
+  });
+
+  it('uploads a later record of another project', async () => {
+    const { server, attemptWrite } = await submitAfterRemoval();
+    const other = createProjectFixture({ server, code: 'OTHER' });
+
+    await attemptWrite(createSubmitRequest(createRecordContent(other.workItem, 'qualityCheck')));
+
+    expect(other.listRecords()).toHaveLength(1);
+  });
 });
 
 it('confirms the deletion of a work item that somebody else deleted first', async () => {
@@ -185,4 +191,19 @@ describe('correcting an edit that was refused in the background', () => {
 
     expect(getShownTeam()).toMatchObject({ leader: 'Wang Fang', outboxState: 'failed' });
   });
+});
+
+it('leaves a refused drawing to its author after they are invited again', async () => {
+  const fixture = createProjectFixture();
+  const secondAdmin = fixture.addMember('admin', 'Sun Li');
+  const drawing = fixture.addDrawing();
+  const workspace = await openTestWorkspace(createPhone(fixture.server, secondAdmin));
+  fixture.removeMember(secondAdmin);
+  workspace.enqueueWrite(createPutRequest('drawing', { ...drawing, title: 'Stale title' }));
+  await workspace.syncEngine.syncNow();
+
+  fixture.inviteMember('admin', secondAdmin.email);
+  await workspace.syncEngine.pull();
+
+  expect(listOutboxItems(workspace.database)).toMatchObject([{ state: 'failed' }]);
 });

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocalQuery } from '../../application/useLocalQuery';
+import { useLossSummary } from '../../application/useLossSummary';
 import { useNow } from '../../application/useNow';
 import { useRefresh } from '../../application/useRefresh';
 import { useSyncStatus } from '../../application/useSyncStatus';
@@ -15,7 +16,6 @@ import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import { formatElapsedTime } from '../../i18n/dateFormats';
 import { describeError } from '../../i18n/describeError';
 import { listOutboxHeaders } from '../../infrastructure/outbox/outboxStore';
-import { countLostCopies } from '../../infrastructure/sync/lostCopies';
 import { findLastPullTime } from '../../infrastructure/sync/pullChanges';
 import { Banner } from '../feedback/Banner';
 
@@ -62,9 +62,7 @@ function useBanner(): ReactElement | null {
   const isSessionExpired = useSyncStatus('isSessionExpired');
   const isOffline = useSyncStatus('isOffline');
   const pullError = useSyncStatus('pullError');
-  const { data: lostCount = 0 } = useLocalQuery(['unacknowledgedLostCount'], database =>
-    countLostCopies(database, { isAcknowledged: false }),
-  );
+  const loss = useLossSummary();
 
   if (isSessionExpired) {
     return (
@@ -77,8 +75,8 @@ function useBanner(): ReactElement | null {
       />
     );
   }
+  if (!loss.isAcknowledged) return <RestoreBanner lostCount={loss.lostCount} />;
   if (isOffline) return <OfflineBanner />;
-  if (lostCount > 0) return <RestoreBanner lostCount={lostCount} />;
   if (!pullError) return null;
   return (
     <Banner

@@ -65,18 +65,25 @@ export const pullStateTable = sqliteTable('pull_states', {
   pendingReset: text().$type<ResetReason>(),
 });
 
-/** Server copies that the server no longer has after it was restored from a backup. */
+/**
+ * Server copies that the server no longer has after it was restored from a backup. An entity has
+ * several when successive restores lost different revisions of it.
+ */
 export const lostCopyTable = sqliteTable(
   'lost_copies',
   {
     id: text().primaryKey(),
     projectId: text().notNull(),
     entity: text().$type<Change['entity']>().notNull(),
+    entityId: text().notNull(),
     data: text({ mode: 'json' }).$type<NonNullable<Change['data']>>().notNull(),
     /** True once the user has opened the list that holds it. */
     isAcknowledged: integer({ mode: 'boolean' }).notNull().default(false),
   },
-  table => [index('lost_copies_by_project').on(table.projectId, table.isAcknowledged)],
+  table => [
+    index('lost_copies_by_project').on(table.projectId, table.isAcknowledged),
+    index('lost_copies_by_entity').on(table.entityId),
+  ],
 );
 
 /** Files that the server also has, and that can therefore be evicted. */
