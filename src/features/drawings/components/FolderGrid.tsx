@@ -43,7 +43,11 @@ function FolderTile({
       >
         {!isNarrow && <IconTile icon={icon} tone={isSelected ? 'blue' : 'gray'} />}
         <View className="flex-1">
-          <Text variant="rowTitle" color={isSelected ? 'blue' : 'foreground'} numberOfLines={2}>
+          <Text
+            variant={isNarrow ? 'labelStrong' : 'rowTitle'}
+            color={isSelected ? 'blue' : 'foreground'}
+            numberOfLines={2}
+          >
             {label}
           </Text>
           <Text variant="secondary" numberOfLines={1}>

@@ -1,25 +1,15 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRefresh } from '../../../shared/application/useRefresh';
-import { useSyncStatus } from '../../../shared/application/useSyncStatus';
-import { EmptyView, ScreenScrollView, SkeletonList } from '../../../shared/ui';
+import { EmptyView, ScreenScrollView } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 
-interface NoDrawingsViewProps {
-  /** Until the first pull completes, an empty list does not mean that the project has no drawings. */
-  hasCompletedPull: boolean;
-  onUpload?: () => void;
-}
-
-export function NoDrawingsView({ hasCompletedPull, onUpload }: NoDrawingsViewProps): ReactElement {
+export function NoDrawingsView({ onUpload }: { onUpload?: () => void }): ReactElement {
   const { t } = useTranslation();
   const refresh = useRefresh();
-  const isPulling = useSyncStatus('isPulling');
-  if (!hasCompletedPull && isPulling) return <SkeletonList />;
-
   const action = onUpload && {
     icon: Upload,
     label: t('drawings.upload.newDrawing'),
@@ -27,22 +17,14 @@ export function NoDrawingsView({ hasCompletedPull, onUpload }: NoDrawingsViewPro
   };
   return (
     <ScreenScrollView onRefresh={refresh}>
-      {hasCompletedPull ? (
+      <DownloadGate>
         <EmptyView
           icon={DraftingCompass}
           title={t('drawings.empty.title')}
           hint={t(onUpload ? 'drawings.empty.adminHint' : 'drawings.empty.memberHint')}
           action={action}
         />
-      ) : (
-        <EmptyView
-          icon={CloudOff}
-          tone="gray"
-          title={t('drawings.notPulled.title')}
-          hint={t('drawings.notPulled.hint')}
-          action={action}
-        />
-      )}
+      </DownloadGate>
     </ScreenScrollView>
   );
 }

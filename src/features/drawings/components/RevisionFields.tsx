@@ -19,14 +19,15 @@ interface RevisionFieldsProps {
   onSubmitEditing: () => void;
 }
 
-/** The drawing number beside the shorter revision. An error spans the width of both. */
+/** The drawing number beside the shorter revision. Their errors span the width of both. */
 export function RevisionFields({ form, onSubmitEditing }: RevisionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const revisionInputRef = useRef<TextInput>(null);
   const { error: numberError, ...numberProps } = bindTextField(form, 'number');
   const { error: revisionError, ...revisionProps } = bindTextField(form, 'revision');
+  const errors = [numberError, revisionError].filter(error => error !== undefined);
   return (
-    <Field error={numberError ?? revisionError}>
+    <Field error={errors.length > 0 ? errors.join('\n') : undefined}>
       <View className="flex-row items-end gap-2.5">
         <Field label={t('drawings.fields.number')} className="flex-1">
           <TextBox

@@ -7,8 +7,10 @@ import type { AttachedFile, Drawing } from '../../../shared/domain/models';
 import { isSameName } from '../../../shared/domain/names';
 import { type DrawingRevision, selectRevisions } from './drawingRegister';
 
-/** A number that has a digit, an optional revision and a title: `D-01 Rev B General layout.pdf`. */
-const FILE_NAME_PATTERN = /^([A-Z][A-Z.-]*\d[A-Z\d.-]*)[ _]+(?:Rev[ _]([A-Z\d]+)[ _]+)?(.+)\.pdf$/i;
+/** Starts with a letter and has a digit: `D-01`. */
+const NUMBER_PATTERN = /^[A-Z][A-Z.-]*\d[A-Z\d.-]*(?= )/i;
+/** `Rev B` or `B 版`, as a separate word. */
+const REVISION_PATTERN = / (?:Rev\.? ([A-Z\d]+)|([A-Z\d]+) ?版)(?= |$)/i;
 
 type DrawingTexts = Pick<Drawing, 'number' | 'revision' | 'title' | 'folder'>;
 export type DrawingFormValues = DrawingTexts & { file: AttachedFile | null };
@@ -37,9 +39,17 @@ export function getDrawingFormValues(
   };
 }
 
+/** Reads `D-01 Rev B General layout.pdf`. A name that starts with no number gives empty texts. */
 function parseFileName(fileName = ''): Omit<DrawingTexts, 'folder'> {
-  const [, number = '', revision = '', title = ''] = FILE_NAME_PATTERN.exec(fileName) ?? [];
-  return { number, revision, title };
+  const baseName = fileName.replace(/\.pdf$/i, '').replace(/[\s_]+/g, ' ');
+  const number = NUMBER_PATTERN.exec(baseName)?.[0];
+  if (!number) return { number: '', revision: '', title: '' };
+  const [, englishRevision, chineseRevision] = REVISION_PATTERN.exec(baseName) ?? [];
+  return {
+    number,
+    revision: englishRevision ?? chineseRevision ?? '',
+    title: baseName.slice(number.length).replace(REVISION_PATTERN, '').trim(),
+  };
 }
 
 /** Sets the file of a new drawing, and takes each text that the user has not typed from its name. */

@@ -3,9 +3,7 @@ import { useState } from 'react';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
-import type { RoadProject } from '../../../shared/domain/models';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
-import { getDownloadFraction } from '../../projects';
 import type { DrawingFolder } from '../domain/drawingRegister';
 import {
   listDrawingFolders,
@@ -21,7 +19,6 @@ export interface DrawingListing {
   revisions: ListedRevision[];
   currentCount: number;
   savedCount: number;
-  hasCompletedPull: boolean;
 }
 
 interface DrawingList {
@@ -33,11 +30,10 @@ interface DrawingList {
 
 function readListing(
   database: LocalDatabase,
-  project: RoadProject,
+  projectId: string,
   selectedFolderName: string | null,
   searchText: string,
 ): DrawingListing {
-  const projectId = project.id;
   const folders = listDrawingFolders(database, projectId);
   const isSearching = searchText.trim() !== '';
   const openFolder = folders.find(({ name }) => name === selectedFolderName) ?? folders[0];
@@ -50,17 +46,16 @@ function readListing(
     revisions,
     currentCount: folders.reduce((sum, folder) => sum + folder.currentCount, 0),
     savedCount: folders.reduce((sum, folder) => sum + folder.savedCount, 0),
-    hasCompletedPull: getDownloadFraction(database, project) === null,
   };
 }
 
 export function useDrawingList(): DrawingList {
-  const project = useCurrentProject();
+  const { id: projectId } = useCurrentProject();
   const [searchText, setSearchText] = useState('');
   const [selectedFolderName, selectFolder] = useState<string | null>(null);
   const query = useLocalQuery(
-    ['drawingListing', project, selectedFolderName, searchText],
-    database => readListing(database, project, selectedFolderName, searchText),
+    ['drawingListing', projectId, selectedFolderName, searchText],
+    database => readListing(database, projectId, selectedFolderName, searchText),
     { shouldKeepPreviousData: true },
   );
   return { query, searchText, setSearchText, selectFolder };

@@ -56,10 +56,7 @@ export function DrawingsScreen(): ReactElement {
               />
             </>
           ) : (
-            <NoDrawingsView
-              hasCompletedPull={listing.hasCompletedPull}
-              onUpload={canUpload ? openUpload : undefined}
-            />
+            <NoDrawingsView onUpload={canUpload ? openUpload : undefined} />
           )
         }
       </QueryView>

@@ -19,10 +19,6 @@ export const drawings = {
       'Upload the PDFs that the site builds from. Everyone then sees the current revision.',
     memberHint: 'The drawings that your project’s admin uploads appear here.',
   },
-  notPulled: {
-    title: 'Drawing list not downloaded',
-    hint: 'It arrives as soon as this phone reaches the server.',
-  },
   offline: {
     save: 'Save for offline',
     stop: 'Stop',

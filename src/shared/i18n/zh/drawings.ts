@@ -20,10 +20,6 @@ export const drawings: Translations['drawings'] = {
     adminHint: '上传施工图 PDF，所有成员即可查看现行版本。',
     memberHint: '项目管理员上传的图纸会显示在这里。',
   },
-  notPulled: {
-    title: '图纸目录尚未下载',
-    hint: '连接服务器后会自动下载。',
-  },
   offline: {
     save: '离线保存',
     stop: '停止',

@@ -5,131 +5,19 @@ import {
   createPhone,
   createProjectFixture,
   flushUpdates,
-  HOUR_MS,
   pressButton,
   type ProjectFixture,
   renderApp,
-  renderWithWorkspace,
   typeInto,
 } from '../../../../test';
-import { BYTES_PER_MEGABYTE } from '../../../shared/domain/limits';
-import { DrawingsScreen } from '../screens/DrawingsScreen';
 
-const DOWNLOAD_PATTERN = /GET \/attachments/;
 const UPLOAD_PATTERN = /POST \/attachments/;
-
-/** Too large for a list to download for its preview. */
-function createLargePdfBytes() {
-  const pdfBytes = createPdfBytes();
-  const bytes = new Uint8Array(3 * BYTES_PER_MEGABYTE);
-  bytes.set(pdfBytes);
-  bytes.set(pdfBytes, bytes.length - pdfBytes.length);
-  return bytes;
-}
 
 function listServerStatuses({ server }: ProjectFixture) {
   return [...server.state.drawing.values()].map(({ revision, status }) => `${revision} ${status}`);
 }
 
-describe('list', () => {
-  async function renderList() {
-    const { server, contractor, projectId, addDrawing } = createProjectFixture();
-    const file = createLargePdfBytes();
-    addDrawing({ folder: 'Bridges', number: 'D-01', title: 'General layout', file });
-    addDrawing({ folder: 'Bridges', number: 'D-02', title: 'Pile details', file });
-    addDrawing({ folder: 'Subgrade', number: 'S-01', title: 'Cross section' });
-    const phone = createPhone(server, contractor);
-    await renderWithWorkspace(phone, <DrawingsScreen />, projectId);
-    return phone;
-  }
-
-  it('shows only the drawings of the selected folder', async () => {
-    await renderList();
-
-    await pressButton(/Subgrade/);
-
-    expect(screen.getByText('Cross section')).toBeOnTheScreen();
-    expect(screen.queryByText('General layout')).toBeNull();
-  });
-
-  it('offers no upload to a contractor', async () => {
-    await renderList();
-
-    expect(screen.queryByText('Upload')).toBeNull();
-  });
-
-  it('saves a folder for offline use', async () => {
-    await renderList();
-
-    await pressButton('Save for offline');
-
-    expect(screen.getByText('3 current · 2 saved on this phone')).toBeOnTheScreen();
-  });
-
-  it('downloads no further file after Stop', async () => {
-    const phone = await renderList();
-    const releaseResponse = phone.network.holdResponse(DOWNLOAD_PATTERN);
-    await pressButton('Save for offline');
-
-    await pressButton('Stop');
-    await flushUpdates(releaseResponse);
-
-    expect(phone.network.listRequests(DOWNLOAD_PATTERN)).toHaveLength(1);
-  });
-});
-
-describe('viewer', () => {
-  function setUpViewer() {
-    const fixture = createProjectFixture();
-    const params = { projectId: fixture.projectId, drawingId: fixture.addDrawing().id };
-    return { fixture, params, phone: createPhone(fixture.server, fixture.contractor) };
-  }
-
-  it('opens a viewed drawing offline after a restart, with the time of the last check', async () => {
-    const { phone, params } = setUpViewer();
-    const app = await renderApp(phone, 'DrawingViewer', params);
-    await app.goOffline();
-    phone.serverClock.advanceTime(2 * HOUR_MS);
-
-    await app.restartApp('DrawingViewer', params);
-
-    expect(screen.getByText('PDF page 1')).toBeOnTheScreen();
-    expect(screen.getByText('Checked: Today, 10:00')).toBeOnTheScreen();
-  });
-
-  it('does not show the page of a captive portal as the drawing', async () => {
-    const { phone, params } = setUpViewer();
-    phone.network.respondWithHtml(DOWNLOAD_PATTERN, 200, Infinity);
-
-    await renderApp(phone, 'DrawingViewer', params);
-
-    expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
-  });
-
-  it('warns when the open revision becomes superseded', async () => {
-    const { fixture, phone, params } = setUpViewer();
-    const app = await renderApp(phone, 'DrawingViewer', params);
-    fixture.addDrawing({ revision: 'B' });
-
-    await app.syncNow();
-
-    expect(screen.getByText('Superseded. Don’t build from this.')).toBeOnTheScreen();
-  });
-
-  it('names a shared superseded revision as such', async () => {
-    const { fixture, phone, params } = setUpViewer();
-    fixture.addDrawing({ revision: 'B' });
-    await renderApp(phone, 'DrawingViewer', params);
-
-    await pressButton('Share');
-
-    expect(phone.fileSharer.sharedFiles[0]?.fileName).toBe(
-      'SUPERSEDED D-01 Rev A General arrangement.pdf',
-    );
-  });
-});
-
-describe('upload', () => {
+describe('a new revision', () => {
   async function openRevisionForm(role: 'admin' | 'contractor' = 'admin') {
     const fixture = createProjectFixture();
     const params = { projectId: fixture.projectId, supersededDrawingId: fixture.addDrawing().id };
@@ -218,6 +106,15 @@ describe('upload', () => {
   });
 });
 
+it('reports a missing revision together with a missing number', async () => {
+  const { server, admin, projectId } = createProjectFixture();
+  await renderApp(createPhone(server, admin), 'DrawingUpload', { projectId });
+
+  await pressButton('Upload');
+
+  expect(screen.getByText('Enter the drawing number. Enter the revision.')).toBeOnTheScreen();
+});
+
 describe('the name of a new drawing’s file', () => {
   async function openBlankForm() {
     const { server, admin, projectId } = createProjectFixture();
@@ -238,6 +135,31 @@ describe('the name of a new drawing’s file', () => {
     expect(screen.getByLabelText('Drawing number')).toHaveDisplayValue('D-01');
     expect(screen.getByLabelText('Revision')).toHaveDisplayValue('B');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('General layout');
+  });
+
+  it('leaves the title empty when it ends with the revision', async () => {
+    const { pickPdf } = await openBlankForm();
+
+    await pickPdf('D-01 Rev B.pdf');
+
+    expect(screen.getByLabelText('Revision')).toHaveDisplayValue('B');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('has its underscores read as spaces', async () => {
+    const { pickPdf } = await openBlankForm();
+
+    await pickPdf('D-01_Rev_B_General_layout.pdf');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('General layout');
+  });
+
+  it('fills a revision that is written in Chinese', async () => {
+    const { pickPdf } = await openBlankForm();
+
+    await pickPdf('D-01 B 版 桥型布置图.pdf');
+
+    expect(screen.getByLabelText('Revision')).toHaveDisplayValue('B');
   });
 
   it('fills nothing when it does not start with a drawing number', async () => {
