@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useServices } from '../../../shared/application/servicesContext';
@@ -16,15 +16,9 @@ export function useEditedWorkItem(
   const { operatingSystem } = useServices();
   const project = useCurrentProject();
   const [newId] = useState(() => operatingSystem.createUuid());
-  // A deletion on another device must not close the form over what the user typed.
-  const lastFoundNode = useRef<WorkItemWithAncestors | null>(null);
 
   const readNode = (database: LocalDatabase): WorkItemWithAncestors | null => {
-    if ('workItemId' in params) {
-      const [node] = listWithAncestors(database, [params.workItemId]);
-      lastFoundNode.current = node ?? lastFoundNode.current;
-      return lastFoundNode.current;
-    }
+    if ('workItemId' in params) return listWithAncestors(database, [params.workItemId])[0] ?? null;
     const [parent] = listWithAncestors(database, params.parentId ? [params.parentId] : []);
     if (params.parentId && !parent) return null;
     return {

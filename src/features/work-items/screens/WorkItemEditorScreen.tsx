@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
-import { EmptyView, NotAllowedView, QueryView, Screen, ScreenHeader } from '../../../shared/ui';
+import {
+  EmptyView,
+  NotAllowedView,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  useLastFoundResource,
+} from '../../../shared/ui';
 import { WorkItemEditor } from '../components/WorkItemEditor';
 import { useEditedWorkItem } from '../hooks/useEditedWorkItem';
 
@@ -12,9 +19,10 @@ export function WorkItemEditorScreen({ route }: MainScreenProps<'WorkItemEditor'
   const { t } = useTranslation();
   const project = useCurrentProject();
   const query = useEditedWorkItem(route.params);
+  const node = useLastFoundResource(query.data);
   const canEdit = project.role === 'admin' && !project.archived;
 
-  if (canEdit && query.data) return <WorkItemEditor {...query.data} />;
+  if (canEdit && node) return <WorkItemEditor {...node} />;
   return (
     <Screen>
       <ScreenHeader variant="editor" title={t('workItems.fieldLabel')} />

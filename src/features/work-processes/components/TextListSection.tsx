@@ -39,7 +39,8 @@ export const TextListSection = memo(function TextListSection({
               <TextField
                 key={index}
                 isLabelHidden
-                isWrapping={path === 'checkpoints'}
+                isWrapping
+                shouldKeepLineBreaks
                 label={t(`workProcesses.${path}.row`, { number })}
                 placeholder={t(`workProcesses.${path}.add`)}
                 value={text}

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createTextSchema, createUniqueNameSchema } from '../../../shared/domain/fieldSchemas';
 import {
+  MAX_CHECKPOINT_LABEL_LENGTH,
   MAX_LIST_LENGTH,
   MAX_LONG_TEXT_LENGTH,
   MAX_NAME_LENGTH,
@@ -14,9 +15,7 @@ import {
 } from '../../measurements';
 import type { ProcessContent } from './workProcesses';
 
-const MAX_CHECKPOINT_LENGTH = 1_000;
-
-export interface ProcessFormValues extends Omit<ProcessContent, 'measurements'> {
+interface ProcessFormValues extends Omit<ProcessContent, 'measurements'> {
   measurements: MeasurementValues[];
 }
 
@@ -36,7 +35,7 @@ export function createProcessFormSchema(takenNames: string[]): z.ZodType<Process
     method: createTextSchema(MAX_LONG_TEXT_LENGTH),
     qualityRequirements: createTextSchema(MAX_LONG_TEXT_LENGTH),
     safetyMeasures: createTextSchema(MAX_LONG_TEXT_LENGTH),
-    checkpoints: createTextListSchema(MAX_CHECKPOINT_LENGTH),
+    checkpoints: createTextListSchema(MAX_CHECKPOINT_LABEL_LENGTH),
     parameterNames: createTextListSchema(MAX_NAME_LENGTH),
     measurements: measurementListSchema.transform(measurements =>
       measurements.map(({ readings, ...definition }) => definition),

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useServices } from '../../../shared/application/servicesContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
-import { NotAllowedView, QueryView, Screen, ScreenHeader } from '../../../shared/ui';
+import {
+  NotAllowedView,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  useLastFoundResource,
+} from '../../../shared/ui';
 import { MissingProcessView } from '../components/MissingProcessView';
 import { WorkProcessEditor } from '../components/WorkProcessEditor';
 import { getStarterProcess, STARTER_KEYS } from '../domain/starterProcesses';
@@ -25,7 +31,7 @@ export function WorkProcessEditorScreen({
   }));
   const query = useWorkProcess(params.workProcessId ?? newProcess.id);
   const isNew = params.workProcessId === undefined;
-  const process = isNew ? newProcess : query.data?.process;
+  const process = useLastFoundResource(isNew ? newProcess : query.data?.process);
   const canEdit = canEditWorkProcesses(project);
   const title = t(isNew ? 'workProcesses.create' : 'workProcesses.edit');
 

@@ -18,6 +18,7 @@ import {
   SyncBanner,
   useSheet,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { canEditWorkProcesses, describeProcess } from '../domain/workProcesses';
 import { useWorkProcesses } from '../hooks/useWorkProcesses';
 
@@ -51,13 +52,15 @@ export function WorkProcessesScreen({
       <QueryView query={query}>
         {processes =>
           processes.length === 0 ? (
-            <EmptyView
-              icon={Workflow}
-              title={t('workProcesses.empty.title')}
-              hint={t('workProcesses.empty.hint')}
-              action={canEdit ? libraryAction : undefined}
-              secondaryAction={canEdit ? blankAction : undefined}
-            />
+            <DownloadGate>
+              <EmptyView
+                icon={Workflow}
+                title={t('workProcesses.empty.title')}
+                hint={t('workProcesses.empty.hint')}
+                action={canEdit ? libraryAction : undefined}
+                secondaryAction={canEdit ? blankAction : undefined}
+              />
+            </DownloadGate>
           ) : (
             <LookupList
               entries={processes}

@@ -36,6 +36,15 @@ function openProcess(user = fixture.supervisor) {
   });
 }
 
+it('does not call the list empty before the project has downloaded', async () => {
+  const phone = createPhone(fixture.server, fixture.admin);
+  phone.network.holdResponse(/changes/);
+
+  await renderApp(phone, 'WorkProcesses', { projectId: fixture.projectId });
+
+  expect(screen.getByText('Still downloading')).toBeOnTheScreen();
+});
+
 describe('adding a process', () => {
   it('saves a starter with the limit that the admin reviewed', async () => {
     const { server, admin, projectId } = fixture;
@@ -64,6 +73,15 @@ describe('adding a process', () => {
     expect(listServerProcesses()).toMatchObject([
       { checkpoints: ['Bed is firm', 'Joints are filled'] },
     ]);
+  });
+
+  it('stores a pasted line break in the name as a space', async () => {
+    await openEditor();
+
+    await typeInto('Process name', 'Pier\ncolumn');
+    await pressButton('Save');
+
+    expect(listServerProcesses()[0]?.name).toBe('Pier column');
   });
 
   it('refuses a duplicate name while offline', async () => {
@@ -106,6 +124,19 @@ describe('a process that a submitted record names', () => {
 
     expect(listServerProcesses()).toMatchObject([{ archived: true }]);
   });
+});
+
+it('keeps what was typed when the process is deleted on another device', async () => {
+  const { server, admin, supervisor, projectId } = fixture;
+  const { id } = fixture.addWorkProcess({ name: 'Pier column' });
+  const params = { projectId, workProcessId: id };
+  const app = await renderApp(createPhone(server, admin), 'WorkProcessEditor', params);
+  await typeInto('Method', 'Pour in layers.');
+
+  server.callOperation(supervisor, 'deleteWorkProcess', { id });
+  await app.syncNow();
+
+  expect(screen.getByLabelText('Method')).toHaveDisplayValue('Pour in layers.');
 });
 
 it('deletes an unused process after a confirmation', async () => {

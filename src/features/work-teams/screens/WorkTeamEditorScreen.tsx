@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useServices } from '../../../shared/application/servicesContext';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
-import { NotAllowedView, QueryView, Screen, ScreenHeader } from '../../../shared/ui';
+import {
+  NotAllowedView,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  useLastFoundResource,
+} from '../../../shared/ui';
 import { MissingTeamView } from '../components/MissingTeamView';
 import { WorkTeamEditor } from '../components/WorkTeamEditor';
 import { canEditWorkTeams } from '../domain/workTeams';
@@ -20,7 +26,7 @@ export function WorkTeamEditorScreen({
   const [newTeam] = useState(() => createBlankTeam(operatingSystem.createUuid(), project.id));
   const query = useWorkTeam(params.workTeamId ?? newTeam.id);
   const isNew = params.workTeamId === undefined;
-  const team = isNew ? newTeam : query.data?.team;
+  const team = useLastFoundResource(isNew ? newTeam : query.data?.team);
   const canEdit = canEditWorkTeams(project);
   const title = t(isNew ? 'workTeams.create' : 'workTeams.edit');
 

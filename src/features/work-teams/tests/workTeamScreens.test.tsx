@@ -82,6 +82,19 @@ it('restores a roster that was being typed when the app was killed', async () =>
   expect(screen.getByLabelText('Add workers')).toHaveDisplayValue('Ana Silva, Welder');
 });
 
+it('keeps what was typed when the team is deleted on another device', async () => {
+  const { server, admin, contractor, projectId } = fixture;
+  const { id } = fixture.addWorkTeam({ name: 'Bridge 1' });
+  const params = { projectId, workTeamId: id };
+  const app = await renderApp(createPhone(server, contractor), 'WorkTeamEditor', params);
+  await typeInto('Add workers', 'Ana Silva, Welder');
+
+  server.callOperation(admin, 'deleteWorkTeam', { id });
+  await app.syncNow();
+
+  expect(screen.getByLabelText('Add workers')).toHaveDisplayValue('Ana Silva, Welder');
+});
+
 describe('WorkTeamField', () => {
   function renderField(value = '') {
     const phone = createPhone(fixture.server, fixture.contractor);

@@ -73,7 +73,7 @@ export function LookupList<Entry extends LookupEntry>({
                   {label}
                 </Text>
               ) : null}
-              {label ? ' · ' : null}
+              {label ? '\n' : null}
               {describeEntry(entry)}
             </>
           }
