@@ -1,4 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
+import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -60,6 +61,7 @@ export function MemberInvitationScreen({
       {...headerProps}
       form={form}
       conflictSheet={conflictSheet}
+      submitIcon={Send}
       submitLabel={t('members.invite.submit')}
     >
       <TextField

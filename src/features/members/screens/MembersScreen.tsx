@@ -15,6 +15,7 @@ import {
   ScreenHeader,
   SyncBanner,
 } from '../../../shared/ui';
+import { DownloadGate } from '../../projects';
 import { MemberDirectory } from '../components/MemberDirectory';
 import { useMembers } from '../hooks/useMembers';
 
@@ -32,12 +33,14 @@ export function MembersScreen({ navigation }: MainScreenProps<'Members'>): React
     onPress: () => navigation.navigate('MemberInvitation', { projectId: project.id }),
   };
   const emptyView = (
-    <EmptyView
-      icon={Users}
-      title={t('members.empty.title')}
-      hint={t('members.empty.hint')}
-      action={canInvite ? inviteAction : undefined}
-    />
+    <DownloadGate>
+      <EmptyView
+        icon={Users}
+        title={t('members.empty.title')}
+        hint={t('members.empty.hint')}
+        action={canInvite ? inviteAction : undefined}
+      />
+    </DownloadGate>
   );
 
   return (

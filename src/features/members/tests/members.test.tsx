@@ -37,6 +37,16 @@ describe('inviting', () => {
     expect(screen.getByText(/Invite the contractor’s inspectors/)).toBeOnTheScreen();
   });
 
+  it('does not call the admin the only member before the project has downloaded', async () => {
+    const { server, admin, projectId } = createProjectFixture();
+    const phone = createPhone(server, admin);
+    phone.network.holdResponse(/changes/);
+
+    await renderApp(phone, 'Members', { projectId });
+
+    expect(screen.getByText('Still downloading')).toBeOnTheScreen();
+  });
+
   it('stores the invitation with the chosen role', async () => {
     const fixture = createProjectFixture();
     await openMembersScreen(fixture);

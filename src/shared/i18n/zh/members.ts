@@ -10,7 +10,7 @@ export const members: Translations['members'] = {
   invitation: '邀请',
   ownName: '{{name}}（我）',
   empty: {
-    title: '还没有其他成员',
+    title: '暂无其他成员',
     hint: '请邀请施工单位质检员和监理工程师。',
   },
   invite: {
