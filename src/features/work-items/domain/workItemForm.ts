@@ -22,7 +22,7 @@ export const workItemFormSchema = z
   })
   .check(createStakeOrderCheck('stakeFrom', 'stakeTo'));
 
-export type WorkItemFormValues = z.input<typeof workItemFormSchema>;
+type WorkItemFormValues = z.input<typeof workItemFormSchema>;
 
 export function getWorkItemFormValues(workItem: WorkItem): WorkItemFormValues {
   const { name, stakeFrom, stakeTo, code, alignment, workProcess } = workItem;

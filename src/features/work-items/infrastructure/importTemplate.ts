@@ -26,7 +26,7 @@ export function listTemplateRows(): TemplateRow[] {
       names: [words.subgrade, words.earthworks, words.fill],
       stakes: ['K0+000', 'K1+200'],
       code: 'A01',
-      process: words.compaction,
+      process: t('workProcesses.starters.processes.embankmentFill.name'),
     },
     { names: ['', '', words.cutting], stakes: ['K1+200', 'K2+050'], code: 'A02', process: '' },
     {

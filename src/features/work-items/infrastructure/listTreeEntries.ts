@@ -9,7 +9,7 @@ import { WORK_ITEM_COLUMNS } from './workItemQueries';
 
 const MAX_EXPANDED_NODE_COUNT = 100;
 
-export interface TreeFilter {
+interface TreeFilter {
   projectId: string;
   shouldIncludeArchived: boolean;
   /** The nodes that the user expanded or collapsed. */

@@ -57,13 +57,20 @@ async function openImport(bytes = encodeReport()) {
 }
 
 describe('the work item import', () => {
-  it('previews each adjustment and adds nothing', async () => {
+  it('previews each adjustment', async () => {
+    await openImport();
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText('Widened to whole metres from K6+000.5~K7+000')).toBeOnTheScreen();
+  });
+
+  it('adds nothing before the user confirms', async () => {
     const { server } = await openImport();
     const storedCount = server.state.workItem.size;
 
     await pressButton('Choose file');
 
-    expect(screen.getByText('Widened to whole metres from K6+000.5~K7+000')).toBeOnTheScreen();
     expect(server.state.workItem.size).toBe(storedCount);
   });
 

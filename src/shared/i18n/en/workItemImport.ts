@@ -35,7 +35,6 @@ export const workItemImport = {
     earthworks: 'Earthworks',
     fill: 'Fill',
     cutting: 'Cutting',
-    compaction: 'Compaction',
     bridge: 'Bridge',
     piers: 'Piers',
     caps: 'Caps',
@@ -88,7 +87,7 @@ export const workItemImport = {
     quote_unclosed: 'A quotation mark here has no partner. Remove it, or save the sheet as .xlsx.',
     too_many_rows: 'It has more than 20,000 rows. Split it and import each part.',
     header_missing:
-      'No header row was found. Put Unit, Sub-unit, Item, Start stake and End stake above the columns, as in the template.',
+      'No header row was found. Put Unit, Sub-unit, Item, Start stake and End stake above the columns, as in the template. Hidden sheets aren’t read.',
     no_rows: 'There are no rows below the header. Add one row for each work item.',
     several_sheets:
       'Several sheets hold work items ({{value}}). Save each one that you need as its own file.',

@@ -15,7 +15,7 @@ export const workItems = {
   },
   picker: {
     title: 'Choose a work item',
-    recent: 'Recently used',
+    recent: 'Recent',
     all: 'All work items',
     clear: 'Any work item',
     emptyHint: 'The project’s admin adds work items. They appear here as soon as that’s done.',

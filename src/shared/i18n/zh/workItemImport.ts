@@ -31,7 +31,6 @@ export const workItemImport: Translations['workItemImport'] = {
     earthworks: '土石方',
     fill: '填方',
     cutting: '挖方',
-    compaction: '碾压',
     bridge: '桥梁工程',
     piers: '下部构造',
     caps: '盖梁',
@@ -80,7 +79,7 @@ export const workItemImport: Translations['workItemImport'] = {
     quote_unclosed: '此行的引号不成对。请删除该引号，或将表格另存为 .xlsx。',
     too_many_rows: '表格超过 20,000 行。请拆分后分别导入。',
     header_missing:
-      '未找到表头。请参照模板，在各列上方写明单位工程、分部工程、分项工程、起点桩号、终点桩号。',
+      '未找到表头。请参照模板，在各列上方写明单位工程、分部工程、分项工程、起点桩号、终点桩号。隐藏的工作表不会被读取。',
     no_rows: '表头下没有内容。请为每个工程部位填写一行。',
     several_sheets: '多个工作表都含有工程划分（{{value}}）。请把需要的工作表分别另存为单独的文件。',
     column_repeated: '前面已有含义相同的列。请将不需要的一列改名或删除。',

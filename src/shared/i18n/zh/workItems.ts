@@ -12,12 +12,12 @@ export const workItems: Translations['workItems'] = {
   levels: { unit: '单位工程', subunit: '分部工程', item: '分项工程' },
   add: { unit: '添加单位工程', subunit: '添加分部工程', item: '添加分项工程' },
   empty: {
-    title: '还没有工程划分',
+    title: '暂无工程划分',
     hint: '请划分单位、分部和分项工程，每条记录都归属其中之一。',
   },
   picker: {
     title: '选择工程部位',
-    recent: '最近使用',
+    recent: '近期部位',
     all: '全部工程部位',
     clear: '不限工程部位',
     emptyHint: '工程划分由项目管理员添加，完成后会显示在这里。',
@@ -57,7 +57,7 @@ export const workItems: Translations['workItems'] = {
     optional: '选填',
     code: '编号',
     alignment: '线别',
-    alignmentHint: '桩号 K 前的字母：左线 Z、右线 Y、A 匝道 A。主线留空。',
+    alignmentHint: '桩号 K 前的字母：左线填 Z，右线填 Y，A 匝道填 A，主线留空。',
     workProcess: '工序',
     workProcessHint: '在此部位新建记录时，自动填入该工序的检查项和限值。',
     unknownProcess: '项目中还没有同名工序，新记录不会自动填入检查项。',

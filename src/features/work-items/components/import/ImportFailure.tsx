@@ -1,11 +1,12 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeError, UserFacingError } from '../../../../shared/i18n/describeError';
+import { TransportError } from '../../../../shared/infrastructure/api/errors';
 import { EmptyView } from '../../../../shared/ui';
 import type { WorkItemImport } from '../../hooks/useWorkItemImport';
 import { ImportActionBar } from './ImportActionBar';
@@ -23,6 +24,7 @@ export function ImportFailure({ fileName, workItemImport }: ImportFailureProps):
   const { report, previewError, retryPreview } = workItemImport;
   const errors = report?.errors ?? [];
   const [firstError] = errors;
+  const isOffline = previewError instanceof TransportError;
   const canRetry = previewError !== null && !(previewError instanceof UserFacingError);
   const retryAction = { icon: RefreshCw, label: t('common.tryAgain'), onPress: retryPreview };
   const hint = firstError
@@ -39,8 +41,8 @@ export function ImportFailure({ fileName, workItemImport }: ImportFailureProps):
             <ImportFileCard fileName={fileName} status={t('workItemImport.problems.notImported')} />
           </View>
           <EmptyView
-            icon={canRetry ? TriangleAlert : FileX}
-            tone="red"
+            icon={isOffline ? CloudOff : FileX}
+            tone={isOffline ? 'gray' : 'red'}
             title={t(`workItemImport.problems.${canRetry ? 'checkFailed' : 'fileTitle'}`)}
             hint={hint}
           />
