@@ -56,6 +56,7 @@ export function ProjectEditor({
       submitLabel={t(isNew ? 'projects.create' : 'common.save')}
     >
       <TextField
+        isWrapping
         label={t('projects.fields.name')}
         placeholder={t('projects.fields.namePlaceholder')}
         autoCapitalize="words"
@@ -83,6 +84,7 @@ export function ProjectEditor({
       </Section>
       <Section title={t('projects.sections.organisations')}>
         <TextField
+          isWrapping
           label={t('projects.fields.contractorOrg')}
           autoCapitalize="words"
           returnKeyType="next"
@@ -92,6 +94,7 @@ export function ProjectEditor({
         />
         <TextField
           ref={supervisorInputRef}
+          isWrapping
           label={t('projects.fields.supervisorOrg')}
           hint={t('projects.fields.organisationHint')}
           autoCapitalize="words"
