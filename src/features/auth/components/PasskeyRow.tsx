@@ -32,6 +32,7 @@ export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElement {
           ) : (
             <IconButton
               icon={Trash2}
+              color="muted-foreground"
               label={t('passkeys.removal.label', { name })}
               onPress={sheet.open}
             />

@@ -1,11 +1,9 @@
 import { t } from 'i18next';
 
-import { MS_PER_MINUTE } from '../../../shared/domain/timeUnits';
+import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '../../../shared/domain/timeUnits';
 import { formatElapsedTime } from '../../../shared/i18n/dateFormats';
 import { describeError } from '../../../shared/i18n/describeError';
 import { hasErrorCode } from '../../../shared/infrastructure/api/errors';
-
-const SECONDS_PER_MINUTE = 60;
 
 export function describeSignInError(error: Error): string {
   if (hasErrorCode(error, 'validation_failed') && error.body.fields?.email) {

@@ -40,9 +40,7 @@ export function PasskeysScreen(): ReactElement {
                       <PasskeyRow key={passkey.id} passkey={passkey} />
                     ))}
                   </ListCard>
-                  <Text variant="secondary">
-                    {t('passkeys.explanation')} {t('passkeys.codeFallback')}
-                  </Text>
+                  <Text variant="secondary">{t('passkeys.listHint')}</Text>
                 </Section>
               ) : (
                 <EmptyView

@@ -125,12 +125,20 @@ describe('requesting a code', () => {
 });
 
 describe('entering a code', () => {
-  it('clears a wrong code and says so', async () => {
+  async function enterWrongCode() {
     const { server } = await openCodeEntryScreen();
-
     await enterCode(server.getSignInCode(EMAIL) === '000000' ? '111111' : '000000');
+  }
+
+  it('reports a wrong code', async () => {
+    await enterWrongCode();
 
     expect(screen.getByText(/That code isn’t right/)).toBeOnTheScreen();
+  });
+
+  it('clears a wrong code', async () => {
+    await enterWrongCode();
+
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
   });
 

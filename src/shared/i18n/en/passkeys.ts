@@ -2,7 +2,8 @@ export const passkeys = {
   title: 'Passkeys',
   summary: 'Sign in without waiting for a code',
   explanation: 'A passkey signs you in with your face, fingerprint or screen lock.',
-  codeFallback: 'You can still sign in with a code.',
+  listHint:
+    'A passkey signs you in with your face, fingerprint or screen lock. You can still sign in with a code.',
   sharedPhoneWarning:
     'Don’t add one on a shared phone. Anyone who can unlock it could sign in as you.',
   listTitle: 'Your passkeys · {{passkeyCount}}',
