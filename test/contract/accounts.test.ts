@@ -5,29 +5,30 @@ import { type ContractCase, runOnBothServers } from './support/runOnBothServers'
 import { REFUSED_EMAIL } from './support/servers';
 
 async function requestCode({ server, admin }: ContractProject, email: string) {
-  await admin.call('requestSignInCode', { body: { email, language: 'zh' } });
+  await admin.callOperation('requestSignInCode', { body: { email, language: 'zh' } });
   const code = await server.getSignInCode(email);
   const wrongCode = code === '000000' ? '000001' : '000000';
   return {
-    sendRightCode: () => admin.call('verifySignInCode', { body: { email, code } }),
-    sendWrongCode: () => admin.call('verifySignInCode', { body: { email, code: wrongCode } }),
+    sendRightCode: () => admin.callOperation('verifySignInCode', { body: { email, code } }),
+    sendWrongCode: () =>
+      admin.callOperation('verifySignInCode', { body: { email, code: wrongCode } }),
   };
 }
 
 const CASES: ContractCase[] = [
-  ['a health check', 'success', ({ admin }) => admin.call('getHealth')],
+  ['a health check', 'success', ({ admin }) => admin.callOperation('getHealth')],
   [
     'the first sign-in of an address that was invited in upper case',
     'success',
     async project => {
       const { admin, projectId } = project;
       const email = `${randomUUID()}@example.com`;
-      await admin.call('saveMember', {
+      await admin.callOperation('saveMember', {
         id: randomUUID(),
         body: { projectId, role: 'contractor', inviteEmail: `${email.toUpperCase()} ` },
       });
       await (await requestCode(project, email)).sendRightCode();
-      await admin.call('listMembers', { id: projectId });
+      await admin.callOperation('listMembers', { id: projectId });
     },
   ],
   [
@@ -58,27 +59,27 @@ const CASES: ContractCase[] = [
     'a request after sign-out',
     'unauthenticated',
     async ({ admin }) => {
-      await admin.call('signOut');
-      await admin.call('getCurrentUser');
+      await admin.callOperation('signOut');
+      await admin.callOperation('getCurrentUser');
     },
   ],
   [
     'a request after signing out the other devices',
     'success',
     async ({ admin }) => {
-      await admin.call('signOutOtherDevices');
-      await admin.call('getCurrentUser');
+      await admin.callOperation('signOutOtherDevices');
+      await admin.callOperation('getCurrentUser');
     },
   ],
   [
     'a profile change',
     'success',
     async ({ contractor, projectId }) => {
-      await contractor.call('updateProfile', {
+      await contractor.callOperation('updateProfile', {
         body: { displayName: ' Li Wei ', isDigestEnabled: false },
       });
-      await contractor.call('getCurrentUser');
-      await contractor.call('listChanges', { id: projectId });
+      await contractor.callOperation('getCurrentUser');
+      await contractor.callOperation('listChanges', { id: projectId });
     },
   ],
 ];

@@ -12,7 +12,7 @@ const CASES: ContractCase[] = [
       const { id } = await contractor.uploadPhoto(draft);
       await contractor.applyAction(draft, 'submit');
       await contractor.uploadPhoto(draft, { id });
-      await supervisor.call('downloadAttachment', { id });
+      await supervisor.callOperation('downloadAttachment', { id });
     },
   ],
   [
@@ -21,7 +21,7 @@ const CASES: ContractCase[] = [
     async ({ contractor, addRecord }) => {
       const returned = await addRecord('concealedWork', 'returned', { photoCount: 3 });
       const [removedId, , keptId = ''] = returned.attachments.map(attachment => attachment.id);
-      await contractor.call('removeAttachment', { id: removedId });
+      await contractor.callOperation('removeAttachment', { id: removedId });
       const { id } = await contractor.uploadPhoto(returned);
       await contractor.applyAction(returned, 'submit', {
         attachmentIds: [id, keptId],
@@ -34,7 +34,7 @@ const CASES: ContractCase[] = [
     'not_found',
     async ({ contractor, supervisor, addRecord }) => {
       const { id } = await contractor.uploadPhoto(await addRecord('briefing', 'draft'));
-      await supervisor.call('downloadAttachment', { id });
+      await supervisor.callOperation('downloadAttachment', { id });
     },
   ],
   [
@@ -42,7 +42,7 @@ const CASES: ContractCase[] = [
     'not_found',
     async ({ contractor, supervisor, addRecord }) => {
       const { id } = await contractor.uploadPhoto(await addRecord('instruction', 'issued'));
-      await supervisor.call('downloadAttachment', { id });
+      await supervisor.callOperation('downloadAttachment', { id });
     },
   ],
   [
@@ -52,7 +52,7 @@ const CASES: ContractCase[] = [
       const draft = await addRecord('briefing', 'draft');
       const { id } = await contractor.uploadPhoto(draft);
       await contractor.applyAction(draft, 'submit', { attachmentIds: [] });
-      await supervisor.call('downloadAttachment', { id });
+      await supervisor.callOperation('downloadAttachment', { id });
     },
   ],
   [

@@ -7,29 +7,32 @@ const CASES: ContractCase[] = [
     'a first pull in pages',
     'success',
     async ({ admin, projectId }) => {
-      const { nextCursor } = await admin.call('listChanges', {
+      const { nextCursor } = await admin.callOperation('listChanges', {
         id: projectId,
         query: { limit: '3' },
       });
-      await admin.call('listChanges', { id: projectId, query: { limit: '3', cursor: nextCursor } });
+      await admin.callOperation('listChanges', {
+        id: projectId,
+        query: { limit: '3', cursor: nextCursor },
+      });
     },
   ],
   [
     'a pull with nothing new',
     'success',
     async ({ admin, projectId }) => {
-      const { nextCursor } = await admin.call('listChanges', { id: projectId });
-      await admin.call('listChanges', { id: projectId, query: { cursor: nextCursor } });
+      const { nextCursor } = await admin.callOperation('listChanges', { id: projectId });
+      await admin.callOperation('listChanges', { id: projectId, query: { cursor: nextCursor } });
     },
   ],
   [
     'a pull after an edit and a deletion',
     'success',
     async ({ admin, projectId, unit, workItem }) => {
-      const { nextCursor } = await admin.call('listChanges', { id: projectId });
-      await admin.call('deleteWorkItem', { id: workItem.id });
-      await admin.call('saveWorkItem', { id: unit.id, body: unit });
-      await admin.call('listChanges', { id: projectId, query: { cursor: nextCursor } });
+      const { nextCursor } = await admin.callOperation('listChanges', { id: projectId });
+      await admin.callOperation('deleteWorkItem', { id: workItem.id });
+      await admin.callOperation('saveWorkItem', { id: unit.id, body: unit });
+      await admin.callOperation('listChanges', { id: projectId, query: { cursor: nextCursor } });
     },
   ],
   [
@@ -37,21 +40,24 @@ const CASES: ContractCase[] = [
     'success',
     async ({ admin, contractor, supervisor, projectId, addRecord }) => {
       await addRecord('briefing', 'draft', { photoCount: 1 });
-      await supervisor.call('saveLogEntry', {
+      await supervisor.callOperation('saveLogEntry', {
         id: randomUUID(),
         body: { projectId, date: '2025-03-16' },
       });
       for (const user of [admin, contractor, supervisor])
-        await user.call('listChanges', { id: projectId });
+        await user.callOperation('listChanges', { id: projectId });
     },
   ],
   [
     'a pull after a role change',
     'success',
     async ({ contractor, projectId }) => {
-      const { nextCursor } = await contractor.call('listChanges', { id: projectId });
+      const { nextCursor } = await contractor.callOperation('listChanges', { id: projectId });
       await contractor.changeRole('supervisor');
-      await contractor.call('listChanges', { id: projectId, query: { cursor: nextCursor } });
+      await contractor.callOperation('listChanges', {
+        id: projectId,
+        query: { cursor: nextCursor },
+      });
     },
   ],
 ];

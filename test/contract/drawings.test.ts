@@ -10,10 +10,10 @@ async function addDrawing(
   fields: Partial<ApiSchemas['DrawingInput']> = {},
 ) {
   const id = randomUUID();
-  const file = await admin.call('uploadAttachment', {
+  const file = await admin.callOperation('uploadAttachment', {
     body: { id: randomUUID(), projectId, drawingId: id, kind: 'pdf', file: createPdfBytes() },
   });
-  return admin.call('saveDrawing', {
+  return admin.callOperation('saveDrawing', {
     id,
     body: {
       projectId,
@@ -33,7 +33,7 @@ const CASES: ContractCase[] = [
     async project => {
       const { id } = await addDrawing(project);
       await addDrawing(project, { revision: 'B', supersedesDrawingId: id });
-      await project.contractor.call('listDrawings', { id: project.projectId });
+      await project.contractor.callOperation('listDrawings', { id: project.projectId });
     },
   ],
   [
@@ -62,7 +62,7 @@ const CASES: ContractCase[] = [
     'success',
     async project => {
       const drawing = await addDrawing(project);
-      await project.admin.call('saveDrawing', {
+      await project.admin.callOperation('saveDrawing', {
         id: drawing.id,
         body: { ...drawing, title: 'Deck' },
       });
@@ -73,7 +73,7 @@ const CASES: ContractCase[] = [
     'validation_failed',
     async project => {
       const drawing = await addDrawing(project);
-      await project.admin.call('saveDrawing', {
+      await project.admin.callOperation('saveDrawing', {
         id: drawing.id,
         body: { ...drawing, number: 'D-02' },
       });
@@ -84,7 +84,7 @@ const CASES: ContractCase[] = [
     'forbidden',
     async project => {
       const drawing = await addDrawing(project);
-      await project.supervisor.call('saveDrawing', { id: drawing.id, body: drawing });
+      await project.supervisor.callOperation('saveDrawing', { id: drawing.id, body: drawing });
     },
   ],
 ];

@@ -4,7 +4,7 @@ import type { ContractProject } from './support/createContractProject';
 import { type ContractCase, runOnBothServers } from './support/runOnBothServers';
 
 function addLogEntry({ supervisor, projectId }: ContractProject, date = '2025-03-16') {
-  return supervisor.call('saveLogEntry', {
+  return supervisor.callOperation('saveLogEntry', {
     id: randomUUID(),
     body: { projectId, date, temperatureC: -5 },
   });
@@ -16,11 +16,11 @@ const CASES: ContractCase[] = [
     'success',
     async project => {
       const entry = await addLogEntry(project);
-      await project.supervisor.call('saveLogEntry', {
+      await project.supervisor.callOperation('saveLogEntry', {
         id: entry.id,
         body: { ...entry, weather: 'Snow' },
       });
-      await project.admin.call('listLogEntries', { id: project.projectId });
+      await project.admin.callOperation('listLogEntries', { id: project.projectId });
     },
   ],
   [
@@ -29,7 +29,7 @@ const CASES: ContractCase[] = [
     async project => {
       const entry = await addLogEntry(project);
       const otherSupervisor = await project.addMember('supervisor');
-      await otherSupervisor.call('saveLogEntry', { id: entry.id, body: entry });
+      await otherSupervisor.callOperation('saveLogEntry', { id: entry.id, body: entry });
     },
   ],
   [
@@ -44,7 +44,7 @@ const CASES: ContractCase[] = [
   [
     'a contractor who lists the log',
     'forbidden',
-    ({ contractor, projectId }) => contractor.call('listLogEntries', { id: projectId }),
+    ({ contractor, projectId }) => contractor.callOperation('listLogEntries', { id: projectId }),
   ],
 ];
 

@@ -5,26 +5,38 @@ import { type ContractCase, runOnBothServers } from './support/runOnBothServers'
 
 function sendUnregisteredCredential({ admin }: ContractProject, challengeId: string) {
   const response = { clientDataJSON: 'e30', authenticatorData: 'e30', signature: 'e30' };
-  return admin.call('signInWithPasskey', {
+  return admin.callOperation('signInWithPasskey', {
     body: { challengeId, credential: { id: randomUUID(), response } },
   });
 }
 
 const CASES: ContractCase[] = [
-  ['the question of passkey support', 'success', ({ admin }) => admin.call('getPasskeySupport')],
-  ['an empty list of passkeys', 'success', ({ admin }) => admin.call('listPasskeys')],
+  [
+    'the question of passkey support',
+    'success',
+    ({ admin }) => admin.callOperation('getPasskeySupport'),
+  ],
+  ['an empty list of passkeys', 'success', ({ admin }) => admin.callOperation('listPasskeys')],
   [
     'the removal of an absent passkey',
     'success',
-    ({ admin }) => admin.call('deletePasskey', { id: randomUUID() }),
+    ({ admin }) => admin.callOperation('deletePasskey', { id: randomUUID() }),
   ],
-  ['the iOS association file', 'not_found', ({ admin }) => admin.call('getAppleAssociation')],
-  ['the Android association file', 'not_found', ({ admin }) => admin.call('getAndroidAssociation')],
+  [
+    'the iOS association file',
+    'not_found',
+    ({ admin }) => admin.callOperation('getAppleAssociation'),
+  ],
+  [
+    'the Android association file',
+    'not_found',
+    ({ admin }) => admin.callOperation('getAndroidAssociation'),
+  ],
   [
     'a sign-in with an unregistered passkey',
     'passkey_unknown',
     async project => {
-      const { challengeId } = await project.admin.call('createPasskeySignInChallenge');
+      const { challengeId } = await project.admin.callOperation('createPasskeySignInChallenge');
       await sendUnregisteredCredential(project, challengeId);
     },
   ],
@@ -32,7 +44,9 @@ const CASES: ContractCase[] = [
     'a sign-in with a registration challenge',
     'passkey_invalid',
     async project => {
-      const { challengeId } = await project.admin.call('createPasskeyRegistrationChallenge');
+      const { challengeId } = await project.admin.callOperation(
+        'createPasskeyRegistrationChallenge',
+      );
       await sendUnregisteredCredential(project, challengeId);
     },
   ],

@@ -7,7 +7,7 @@ const CASES: ContractCase[] = [
     'a project from a user who may not create one',
     'forbidden',
     ({ contractor, project }) =>
-      contractor.call('saveProject', {
+      contractor.callOperation('saveProject', {
         id: randomUUID(),
         body: { ...project, code: randomUUID() },
       }),
@@ -16,7 +16,7 @@ const CASES: ContractCase[] = [
     'a project code that differs only in case',
     'duplicate_project_code',
     ({ admin, project }) =>
-      admin.call('saveProject', {
+      admin.callOperation('saveProject', {
         id: randomUUID(),
         body: { ...project, code: project.code.toUpperCase() },
       }),
@@ -25,34 +25,37 @@ const CASES: ContractCase[] = [
     'a project that ends before its start',
     'validation_failed',
     ({ admin, project }) =>
-      admin.call('saveProject', { id: project.id, body: { ...project, startStake: 'K30+000' } }),
+      admin.callOperation('saveProject', {
+        id: project.id,
+        body: { ...project, startStake: 'K30+000' },
+      }),
   ],
   [
     'a project edit from a stale version',
     'version_conflict',
     async ({ admin, project }) => {
-      await admin.call('saveProject', { id: project.id, body: project });
-      await admin.call('saveProject', { id: project.id, body: project });
+      await admin.callOperation('saveProject', { id: project.id, body: project });
+      await admin.callOperation('saveProject', { id: project.id, body: project });
     },
   ],
   [
     'an edit repeated with its idempotency key',
     'success',
     async ({ admin, project }) => {
-      await admin.call('saveProject', { id: project.id, body: project }, 'key');
-      await admin.call('saveProject', { id: project.id, body: project }, 'key');
+      await admin.callOperation('saveProject', { id: project.id, body: project }, 'key');
+      await admin.callOperation('saveProject', { id: project.id, body: project }, 'key');
     },
   ],
   [
     'an idempotency key with another body',
     'idempotency_key_reused',
     async ({ admin, project }) => {
-      const savedProject = await admin.call(
+      const savedProject = await admin.callOperation(
         'saveProject',
         { id: project.id, body: project },
         'key',
       );
-      await admin.call('saveProject', { id: project.id, body: savedProject }, 'key');
+      await admin.callOperation('saveProject', { id: project.id, body: savedProject }, 'key');
     },
   ],
   [
@@ -60,7 +63,10 @@ const CASES: ContractCase[] = [
     'project_archived',
     async ({ admin, supervisor, project, addRecord }) => {
       const record = await addRecord('briefing', 'submitted');
-      await admin.call('saveProject', { id: project.id, body: { ...project, archived: true } });
+      await admin.callOperation('saveProject', {
+        id: project.id,
+        body: { ...project, archived: true },
+      });
       await supervisor.applyAction(record, 'approve');
     },
   ],
@@ -68,13 +74,13 @@ const CASES: ContractCase[] = [
     'a second invitation of one address',
     'duplicate_member',
     ({ admin, contractor }) =>
-      admin.call('saveMember', { id: randomUUID(), body: contractor.member }),
+      admin.callOperation('saveMember', { id: randomUUID(), body: contractor.member }),
   ],
   [
     'a contractor who makes themselves admin',
     'forbidden',
     ({ contractor }) =>
-      contractor.call('saveMember', {
+      contractor.callOperation('saveMember', {
         id: contractor.member.id,
         body: { ...contractor.member, role: 'admin' },
       }),
@@ -83,36 +89,36 @@ const CASES: ContractCase[] = [
     'the removal of the only admin',
     'last_admin',
     async ({ admin, projectId }) => {
-      const { items } = await admin.call('listMembers', { id: projectId });
-      await admin.call('removeMember', { id: items[0]?.id });
+      const { items } = await admin.callOperation('listMembers', { id: projectId });
+      await admin.callOperation('removeMember', { id: items[0]?.id });
     },
   ],
   [
     'a pull by a removed member',
     'not_found',
     async ({ admin, contractor, projectId }) => {
-      await admin.call('removeMember', { id: contractor.member.id });
-      await contractor.call('listProjects');
-      await contractor.call('listChanges', { id: projectId });
+      await admin.callOperation('removeMember', { id: contractor.member.id });
+      await contractor.callOperation('listProjects');
+      await contractor.callOperation('listChanges', { id: projectId });
     },
   ],
   [
     'a new invitation of a removed member',
     'success',
     async ({ admin, contractor, projectId }) => {
-      await admin.call('removeMember', { id: contractor.member.id });
-      await admin.call('saveMember', {
+      await admin.callOperation('removeMember', { id: contractor.member.id });
+      await admin.callOperation('saveMember', {
         id: randomUUID(),
         body: { projectId, inviteEmail: contractor.email, role: 'supervisor' },
       });
-      await contractor.call('listProjects');
+      await contractor.callOperation('listProjects');
     },
   ],
   [
     'a role change of a removed member',
     'member_removed',
     async ({ admin, contractor }) => {
-      await admin.call('removeMember', { id: contractor.member.id });
+      await admin.callOperation('removeMember', { id: contractor.member.id });
       await contractor.changeRole('supervisor');
     },
   ],
@@ -120,17 +126,18 @@ const CASES: ContractCase[] = [
     'resending an open invitation',
     'success',
     async ({ admin, projectId }) => {
-      const { id } = await admin.call('saveMember', {
+      const { id } = await admin.callOperation('saveMember', {
         id: randomUUID(),
         body: { projectId, inviteEmail: `${randomUUID()}@example.com`, role: 'contractor' },
       });
-      await admin.call('resendInvitation', { id });
+      await admin.callOperation('resendInvitation', { id });
     },
   ],
   [
     'resending an accepted invitation',
     'duplicate_member',
-    ({ admin, contractor }) => admin.call('resendInvitation', { id: contractor.member.id }),
+    ({ admin, contractor }) =>
+      admin.callOperation('resendInvitation', { id: contractor.member.id }),
   ],
 ];
 

@@ -14,7 +14,7 @@ const CASES: ContractCase[] = [
     'success',
     async ({ contractor, supervisor, addRecord }) => {
       const returned = await addRecord('firstPiece', 'returned');
-      const corrected = await contractor.call('saveRecord', {
+      const corrected = await contractor.callOperation('saveRecord', {
         id: returned.id,
         body: { ...returned, title: 'Pier 4 cap' },
       });
@@ -45,15 +45,18 @@ const CASES: ContractCase[] = [
       await addRecord('briefing', 'draft');
       await addRecord('briefing', 'returned');
       await addRecord('instruction', 'issued');
-      await supervisor.call('listRecords', { id: projectId, query: { type: 'briefing' } });
-      await supervisor.call('listRecords', { id: projectId, query: { status: 'returned,issued' } });
+      await supervisor.callOperation('listRecords', { id: projectId, query: { type: 'briefing' } });
+      await supervisor.callOperation('listRecords', {
+        id: projectId,
+        query: { status: 'returned,issued' },
+      });
     },
   ],
   [
     'a patrol from a contractor',
     'forbidden',
     ({ contractor, workItem }) =>
-      contractor.call('saveRecord', {
+      contractor.callOperation('saveRecord', {
         id: randomUUID(),
         body: createRecordContent(workItem, 'patrol'),
       }),
@@ -63,7 +66,7 @@ const CASES: ContractCase[] = [
     'not_found',
     async ({ supervisor, addRecord }) => {
       const { id } = await addRecord('briefing', 'draft');
-      await supervisor.call('getRecord', { id });
+      await supervisor.callOperation('getRecord', { id });
     },
   ],
   [
@@ -71,7 +74,7 @@ const CASES: ContractCase[] = [
     'invalid_transition',
     async ({ contractor, addRecord }) => {
       const record = await addRecord('briefing', 'submitted');
-      await contractor.call('saveRecord', { id: record.id, body: record });
+      await contractor.callOperation('saveRecord', { id: record.id, body: record });
     },
   ],
   [
@@ -79,8 +82,8 @@ const CASES: ContractCase[] = [
     'success',
     async ({ contractor, projectId, addRecord }) => {
       const { id } = await addRecord('briefing', 'draft', { photoCount: 1 });
-      await contractor.call('deleteRecord', { id });
-      await contractor.call('listChanges', { id: projectId });
+      await contractor.callOperation('deleteRecord', { id });
+      await contractor.callOperation('listChanges', { id: projectId });
     },
   ],
   [
@@ -88,7 +91,7 @@ const CASES: ContractCase[] = [
     'invalid_transition',
     async ({ contractor, addRecord }) => {
       const { id } = await addRecord('briefing', 'returned');
-      await contractor.call('deleteRecord', { id });
+      await contractor.callOperation('deleteRecord', { id });
     },
   ],
   [
@@ -194,7 +197,7 @@ it.each([
 ])('refuses a record with %j', async fields => {
   const outcome = await runOnBothServers(({ contractor, workItem }) => {
     const body = { ...createRecordContent(workItem, 'qualityCheck'), ...fields } as RecordInput;
-    return contractor.call('saveRecord', { id: randomUUID(), body });
+    return contractor.callOperation('saveRecord', { id: randomUUID(), body });
   });
 
   expect(outcome).toBe('validation_failed');

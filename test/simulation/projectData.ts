@@ -34,7 +34,7 @@ export async function readServerData(user: ContractUser, projectId: string): Pro
   const changes: Change[] = [];
   let page = { items: changes, nextCursor: '', hasMore: true };
   while (page.hasMore) {
-    page = await user.call('listChanges', {
+    page = await user.callOperation('listChanges', {
       id: projectId,
       query: { cursor: page.nextCursor, limit: '500' },
     });

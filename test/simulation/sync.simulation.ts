@@ -1,4 +1,5 @@
-import { unverifiedWriteTable } from '../../src/shared/infrastructure/database/schema';
+import { CONTRACTOR_TYPES } from '../../src/shared/domain/recordFields';
+import { approvalCountTable, unverifiedWriteTable } from '../../src/shared/infrastructure/database/schema';
 import { getOperationFiles } from '../../src/shared/infrastructure/outbox/operations';
 import { listOutboxItems } from '../../src/shared/infrastructure/outbox/outboxStore';
 import { TemporaryServer } from '../real-server/TemporaryServer';
@@ -109,7 +110,7 @@ it('stores every file exactly once', () => {
 
 it('serves every file with the bytes that were attached', async () => {
   for (const { id, sha256 } of getAcceptedFiles().values()) {
-    const bytes: unknown = await simulation.admin.call('downloadAttachment', { id });
+    const bytes: unknown = await simulation.admin.callOperation('downloadAttachment', { id });
 
     expect(computeSha256(bytes as Uint8Array)).toBe(sha256);
   }
@@ -152,6 +153,18 @@ it('leaves every phone with the server’s data', async () => {
     expect(readPhoneData(workspace.database)).toEqual(
       await readServerData(user, simulation.projectId),
     );
+  }
+});
+
+it('counts each approval once on every phone', () => {
+  for (const { workspace } of simulation.phones) {
+    const approvedRecords = readPhoneData(workspace.database).records.filter(
+      ({ status, type }) => status === 'approved' && CONTRACTOR_TYPES.includes(type),
+    );
+
+    const counts = workspace.database.select().from(approvalCountTable).get();
+
+    expect(counts?.approvedCount ?? 0).toBe(approvedRecords.length);
   }
 });
 

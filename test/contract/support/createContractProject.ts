@@ -35,7 +35,7 @@ export type ContractUser = Awaited<ReturnType<typeof createUser>>;
 async function createUser(server: ProjectServer, canCreateProjects = false) {
   const user = await server.signIn(`${randomUUID()}@example.com`, { canCreateProjects });
 
-  async function call<Id extends OperationId>(
+  async function callOperation<Id extends OperationId>(
     operationId: Id,
     input?: OperationInput<Id>,
     idempotencyKey?: string,
@@ -50,7 +50,7 @@ async function createUser(server: ProjectServer, canCreateProjects = false) {
     action: RequestedAction,
     fields: Partial<ApiSchemas['ActionInput']> = {},
   ) {
-    return call(`${action}Record`, {
+    return callOperation(`${action}Record`, {
       id,
       body: { version, comment: ' Checked on site ', ...fields },
     });
@@ -60,7 +60,7 @@ async function createUser(server: ProjectServer, canCreateProjects = false) {
     { id: recordId, projectId }: QualityRecord,
     fields: Partial<RequestBody<'uploadAttachment'>> = {},
   ) {
-    return call('uploadAttachment', {
+    return callOperation('uploadAttachment', {
       body: {
         id: randomUUID(),
         projectId,
@@ -72,33 +72,33 @@ async function createUser(server: ProjectServer, canCreateProjects = false) {
     });
   }
 
-  return { ...user, call, applyAction, uploadPhoto };
+  return { ...user, callOperation, applyAction, uploadPhoto };
 }
 
 /** Builds a project through the API alone, so that it works on either server. */
 export async function createContractProject<Server extends ProjectServer>(server: Server) {
   const projectId: string = randomUUID();
   const admin = await createUser(server, true);
-  const project = await admin.call('saveProject', {
+  const project = await admin.callOperation('saveProject', {
     id: projectId,
     body: { name: ' East Ring Road ', code: projectId, startStake: 'K0+000', endStake: 'K20+000' },
   });
 
   async function addMember(role: Role) {
     const user = await createUser(server);
-    const member = await admin.call('saveMember', {
+    const member = await admin.callOperation('saveMember', {
       id: randomUUID(),
       body: { projectId, role, inviteEmail: user.email },
     });
-    await user.call('listProjects');
+    await user.callOperation('listProjects');
     const changeRole = (nextRole: Role) =>
-      admin.call('saveMember', { id: member.id, body: { ...member, role: nextRole } });
+      admin.callOperation('saveMember', { id: member.id, body: { ...member, role: nextRole } });
     return { ...user, member, changeRole };
   }
   const contractor = await addMember('contractor');
   const supervisor = await addMember('supervisor');
 
-  const unit = await admin.call('saveWorkItem', {
+  const unit = await admin.callOperation('saveWorkItem', {
     id: randomUUID(),
     body: {
       projectId,
@@ -108,7 +108,7 @@ export async function createContractProject<Server extends ProjectServer>(server
       stakeTo: 'K5+000',
     },
   });
-  const workItem = await admin.call('saveWorkItem', {
+  const workItem = await admin.callOperation('saveWorkItem', {
     id: randomUUID(),
     body: { ...unit, parentId: unit.id, level: 'item', name: 'Pier caps', alignment: 'Left' },
   });
@@ -123,7 +123,7 @@ export async function createContractProject<Server extends ProjectServer>(server
   ) {
     const author = getAuthor(type);
     const body = createRecordContent(workItem, type, fields) as RecordInput;
-    let record = await author.call('saveRecord', { id: randomUUID(), body });
+    let record = await author.callOperation('saveRecord', { id: randomUUID(), body });
     for (let index = 0; index < photoCount; index += 1) await author.uploadPhoto(record);
     for (const action of getActionsByStatus(type)[status] ?? []) {
       const responder = action === 'reply' ? contractor : supervisor;
