@@ -1,3 +1,5 @@
+import { joinParts } from './joinParts';
+
 const METERS_PER_KILOMETER = 1_000;
 const MAX_COMPACT_ALIGNMENT_LENGTH = 3;
 const STAKE_PATTERN = /^K(\d{1,4})\+(\d{3})$/;
@@ -56,12 +58,17 @@ export function formatCompactStake(meters: number, alignment = ''): string {
   return formatStake(meters, getCompactAlignment(alignment));
 }
 
-/** Returns one stake for a point and both for a range. A draft may lack either. */
+/**
+ * Returns one stake for a point and both for a range. A draft may lack either. An alignment that is
+ * a name follows the stakes: `K0+120 – K0+300 · North link`.
+ */
 export function formatStakeRange({ stakeFrom, stakeTo }: StakeRange, alignment = ''): string {
-  return [...new Set([stakeFrom, stakeTo])]
+  const prefix = getCompactAlignment(alignment);
+  const stakes = [...new Set([stakeFrom, stakeTo])]
     .filter(stake => stake !== '')
-    .map(stake => alignment + stake)
-    .join(' – ');
+    .map(stake => prefix + stake);
+  const hasTrailingName = prefix === '' && stakes.length > 0;
+  return joinParts(stakes.join(' – '), hasTrailingName && alignment);
 }
 
 /** Returns the stake that text with too few meter digits probably means: `K12+050` for `K12+50`. */

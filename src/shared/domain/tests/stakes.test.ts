@@ -69,6 +69,13 @@ it.each([
   expect(getLengthKilometers({ stakeFrom, stakeTo })).toBe(kilometers);
 });
 
+it.each([
+  ['A', 'AK0+120 – AK0+300'],
+  ['North link', 'K0+120 – K0+300 · North link'],
+])('formats a range on alignment %s as %s', (alignment, text) => {
+  expect(formatStakeRange({ stakeFrom: 'K0+120', stakeTo: 'K0+300' }, alignment)).toBe(text);
+});
+
 describe('formatCompactStake', () => {
   it('keeps a short alignment', () => {
     expect(formatCompactStake(120, 'A')).toBe('AK0+120');
