@@ -36,9 +36,12 @@ export function useSectionScroll(): SectionScroll {
         getSectionTop(heights.current, index) <= contentOffset.y + ACTIVATION_DISTANCE,
     );
     const topIndex = Math.max(reachedSections.length - 1, 0);
-    // The last sections may be too short to reach the top, so there the requested one stays current.
-    const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
-    setActiveIndex(isAtEnd ? Math.max(topIndex, requestedIndex.current) : topIndex);
+    const isAtEnd =
+      contentOffset.y > 0 && contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+    // The last sections may be too short to reach the top, where `topIndex` would select them.
+    const endIndex =
+      requestedIndex.current >= topIndex ? requestedIndex.current : heights.current.length - 1;
+    setActiveIndex(isAtEnd ? endIndex : topIndex);
   };
 
   const setSectionHeight = (index: number, height: number): void => {

@@ -56,7 +56,7 @@ export const measurements: Translations['measurements'] = {
     designValue: '直接记录偏差时填 0，也可以稍后再填。',
     extremeLowerLimit: '任一实测值低于此值，该项目即不合格。',
     minusSign: '低于设计值的偏差需要带负号。',
-    keyItem: '关键项目合格率不低于 {{keyPercentage}}%，一般项目不低于 {{generalPercentage}}%',
+    keyItem: '合格率须达 {{keyPercentage}}%，一般项目为 {{generalPercentage}}%',
     preview: '单点要求：{{limits}}',
     relative: '相对于设计值的偏差，如 −10 和 15。',
     representativeLowerLimit: '平均值扣除离散影响后，不得低于此值。',
