@@ -57,7 +57,7 @@ export function TextBox({
         multiline={isWrapping}
         submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 px-0 py-3 text-[16px] text-foreground ${isMonospaced ? 'font-mono font-medium' : 'font-sans'} ${inputProps.multiline ? 'min-h-28 leading-[22px]' : 'min-h-[46px]'}`}
+        className={`max-h-72 min-w-0 flex-1 px-0 py-3 text-[16px] text-foreground ${isMonospaced ? 'font-mono font-medium' : 'font-sans'} ${inputProps.multiline ? 'min-h-28 leading-[22px]' : 'min-h-[46px]'}`}
         style={styles.input}
         onChangeText={text =>
           onChangeText?.(shouldKeepLineBreaks ? text : text.replace(/[\r\n]+/g, ' '))
