@@ -154,6 +154,15 @@ it('lists the record that a server restore lost', async () => {
   expect(screen.getByText('Lost check')).toBeOnTheScreen();
 });
 
+it('recovers the lost record as a draft', async () => {
+  await renderApp((await createReleasedPhone()).phone, 'RetainedCopies');
+
+  await pressButton(/Lost check/);
+  await pressButton('Recover as draft');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lost check');
+});
+
 it('counts the approvals that the phone already had', async () => {
   const { database } = await openTestWorkspace((await createReleasedPhone()).phone);
 

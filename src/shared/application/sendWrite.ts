@@ -9,7 +9,7 @@ import {
 
 const FIRST_ATTEMPT_TIMEOUT_MS = 6_000;
 
-export type WriteOutcome =
+type WriteOutcome =
   { status: 'confirmed' | 'queued' | 'conflict' } | { status: 'refused'; code: FailureCode };
 
 async function waitWithTimeout(promise: Promise<void>, timeoutMs: number): Promise<void> {

@@ -14,7 +14,7 @@ import {
   getDraftBlocker,
 } from '../domain/draftBlocker';
 
-export interface BlockedDraft extends DraftHeader {
+interface BlockedDraft extends DraftHeader {
   blocker: DraftBlocker;
 }
 

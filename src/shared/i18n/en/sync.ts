@@ -97,9 +97,9 @@ export const sync = {
     readings: 'Readings',
   },
   autosave: {
-    idle: 'Saves on this phone as you type',
-    justNow: 'Saved on this phone just now',
-    savedAt: 'Saved on this phone at {{time}}',
-    failed: 'Not saved.',
+    idle: 'Saves as you type',
+    justNow: 'Saved on this phone',
+    savedAt: 'Draft saved at {{time}}',
+    failed: 'Not saved',
   },
 };

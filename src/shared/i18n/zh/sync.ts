@@ -97,6 +97,6 @@ export const sync: Translations['sync'] = {
     idle: '输入时自动保存到本机',
     justNow: '刚刚已保存到本机',
     savedAt: '{{time}} 已保存到本机',
-    failed: '未保存。',
+    failed: '未保存',
   },
 };

@@ -11,7 +11,7 @@ const UPLOAD_RESPONSE_TIMEOUT_MS = 120_000;
 /** Only our server sends this header. A captive portal or a proxy's error page does not. */
 const SERVER_TIME_HEADER = 'x-server-time';
 
-export interface ApiObserver {
+interface ApiObserver {
   onServerResponse(status: number): void;
   onServerTime(serverTimeMs: number): void;
   onTransportError(): void;
@@ -22,7 +22,7 @@ interface ApiClientOptions {
   observer?: ApiObserver;
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   body?: object;
   params?: Record<string, string | number | boolean | null | undefined>;
   idempotencyKey?: string;
