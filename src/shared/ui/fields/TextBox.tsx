@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, type Ref, useContext, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconSource } from '../primitives/Icon';
@@ -6,6 +14,7 @@ import { usePalette } from '../theme/themeContext';
 import { getInputBoxClassName } from './Field';
 import { InputFocusContext } from './inputFocusContext';
 import { useBaseInputProps } from './useBaseInputProps';
+import { useDelayedFocus } from './useDelayedFocus';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className'> {
   /** Read by screen readers. */
@@ -30,9 +39,11 @@ export function TextBox({
   isMonospaced = false,
   isWrapping = false,
   shouldKeepLineBreaks = !isWrapping,
+  autoFocus = false,
   onChangeText,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: TextBoxProps): ReactElement {
   const palette = usePalette();
@@ -40,6 +51,9 @@ export function TextBox({
   const notifyFocus = useContext(InputFocusContext);
   const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const isInSheet = notifyFocus !== null;
+  const inputRef = useDelayedFocus(autoFocus && isInSheet);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, [inputRef]);
   return (
     <View
       ref={boxRef}
@@ -53,7 +67,9 @@ export function TextBox({
     >
       {icon && <Icon icon={icon} size={18} color="muted-foreground" />}
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        autoFocus={autoFocus && !isInSheet}
         multiline={isWrapping}
         submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -1,6 +1,6 @@
 import { Animated, Easing } from 'react-native';
 
-const TRANSITION_MS = 180;
+export const TRANSITION_MS = 180;
 
 /** Returns the kit's standard animation of `value`, which runs on the UI thread. */
 export function createTransition(

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
+import { TextInput } from 'react-native';
 
 import {
   createPhone,
@@ -9,7 +10,7 @@ import {
   pressButton,
   renderWithWorkspace,
 } from '../../../../test';
-import { ConfirmSheet } from '..';
+import { ConfirmSheet, Sheet, TextBox } from '..';
 
 const TITLE = 'Delete this draft?';
 
@@ -86,4 +87,17 @@ it('confirms once after a double tap', async () => {
   });
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
+it('focuses an autoFocus field once the sheet has opened', async () => {
+  const { server, contractor } = createProjectFixture();
+
+  await renderWithWorkspace(
+    createPhone(server, contractor),
+    <Sheet isVisible title="Go to stake" onClose={jest.fn()}>
+      <TextBox autoFocus label="Stake" />
+    </Sheet>,
+  );
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });
