@@ -3,7 +3,7 @@ import { createApiError } from '../fake-server/errors';
 import type { HttpRequest, HttpResponse, HttpServer } from '../fake-server/http';
 import type { FakeClock } from './FakeClock';
 
-interface Exchange {
+export interface Exchange {
   request: HttpRequest;
   /** Passes the request, or a changed one, to the server. */
   forwardRequest: (request?: HttpRequest) => Promise<HttpResponse>;
