@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../../shared/application/useNow';
-import { suggestStake } from '../../../shared/domain/stakes';
+import { formatStake, suggestStake } from '../../../shared/domain/stakes';
 import {
   CardSegment,
   EmptyView,
@@ -53,7 +53,9 @@ export function SearchResults(props: SearchResultsProps): ReactElement {
   const searchText = formatSearchQuery(searchQuery);
   const heading =
     searchQuery.kind === 'stake'
-      ? t('search.recordsAtStake', { stake: searchText })
+      ? t('search.recordsAtStake', {
+          stake: formatStake(searchQuery.meters, searchQuery.alignment),
+        })
       : t('search.records');
 
   return (

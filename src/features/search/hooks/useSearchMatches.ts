@@ -21,7 +21,7 @@ export function useSearchMatches(searchQuery: SearchQuery): PagedMatches {
   const request = { projectId, query: searchQuery, limit };
   const query = useQuery({
     queryKey: createLocalKey(['search', request]),
-    queryFn: () => searchProject(database, request),
+    queryFn: ({ signal }) => searchProject(database, { ...request, signal }),
     placeholderData: keepPreviousData,
   });
   const loadNextPage = (): void => {

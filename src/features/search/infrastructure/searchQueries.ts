@@ -1,6 +1,6 @@
 import { and, desc, eq, exists, gte, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 
-import { type AlignedStake, MAIN_ALIGNMENTS } from '../../../shared/domain/stakes';
+import { MAIN_ALIGNMENTS } from '../../../shared/domain/stakes';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { createRecordsInRangeCondition } from '../../../shared/infrastructure/database/recordsInRange';
 import {
@@ -10,7 +10,12 @@ import {
 } from '../../../shared/infrastructure/database/schema';
 import { yieldToEventLoop } from '../../../shared/infrastructure/sync/yieldToEventLoop';
 import { searchWorkItems, type WorkItemEntry } from '../../work-items';
-import { formatSearchQuery, type SearchQuery, type TextQuery } from '../domain/searchQuery';
+import {
+  formatSearchQuery,
+  type SearchQuery,
+  type StakeQuery,
+  type TextQuery,
+} from '../domain/searchQuery';
 
 /** SQLite blocks the JavaScript thread, so one statement scans the text of about this many records. */
 const BATCH_SIZE = 5_000;
@@ -26,6 +31,13 @@ interface SearchRequest<Query = SearchQuery> {
   /** Of the matching records, the latest `limit` are returned. */
   limit: number;
   batchSize?: number;
+  /** Stops the scan after the current batch, with the matches so far. */
+  signal?: AbortSignal;
+}
+
+/** `instr` has no wildcards, so `%` and `_` match themselves. */
+function createContainsCondition(text: string): SQL {
+  return sql`instr(${recordSummaryTable.searchText}, ${text})`;
 }
 
 function listLatestRecords(
@@ -44,7 +56,7 @@ function listLatestRecords(
 
 export function listRecordsAtStake(
   database: LocalDatabase,
-  { projectId, query: { alignment, meters }, limit }: SearchRequest<AlignedStake>,
+  { projectId, query: { alignment, meters, words }, limit }: SearchRequest<StakeQuery>,
 ): RecordSummary[] {
   const workItem = database
     .select({ id: workItemTable.id })
@@ -59,12 +71,8 @@ export function listRecordsAtStake(
     fromMeters: meters,
     toMeters: meters,
   });
-  return listLatestRecords(database, and(isAtStake, exists(workItem)), limit);
-}
-
-/** `instr` has no wildcards, so `%` and `_` match themselves. */
-function createContainsCondition(text: string): SQL {
-  return sql`instr(${recordSummaryTable.searchText}, ${text})`;
+  const isMatch = and(isAtStake, exists(workItem), ...words.map(createContainsCondition));
+  return listLatestRecords(database, isMatch, limit);
 }
 
 /** Searches the latest batch before `endTime`. The last batch has no `startTime`. */
@@ -111,18 +119,27 @@ async function searchRecordText(
   const records = [...batch.records];
   while (batch.startTime && records.length < request.limit) {
     await yieldToEventLoop();
+    if (request.signal?.aborted) break;
     batch = searchRecordBatch(database, request, batch.startTime);
     records.push(...batch.records);
   }
   return records.slice(0, request.limit);
 }
 
+/** A stake also matches the units above each work item, which the work item's path already names. */
 export function listMatchingWorkItems(
   database: LocalDatabase,
   { projectId, query }: SearchRequest,
 ): WorkItemEntry[] {
   const searchText = formatSearchQuery(query);
-  return searchWorkItems(database, { projectId, searchText, shouldIncludeArchived: false });
+  const entries = searchWorkItems(database, {
+    projectId,
+    searchText,
+    shouldIncludeArchived: false,
+  });
+  if (query.kind === 'text') return entries;
+  const parentIds = new Set(entries.map(({ workItem }) => workItem.parentId));
+  return entries.filter(({ workItem }) => !parentIds.has(workItem.id));
 }
 
 export async function searchProject(

@@ -18,7 +18,7 @@ beforeEach(() => {
 async function searchFor(searchText: string) {
   const { server, contractor, projectId } = fixture;
   const app = await renderApp(createPhone(server, contractor), 'Search', { projectId });
-  await typeInto('Title, serial number or stake', searchText);
+  await typeInto('Title, number or stake', searchText);
   return app;
 }
 
@@ -37,6 +37,12 @@ it('finds the work items that cover a stake', async () => {
   await searchFor('K2+380');
 
   expect(await screen.findByText('Pier caps')).toBeOnTheScreen();
+});
+
+it('does not list the unit above a work item at a stake', async () => {
+  await searchFor('K2+380');
+
+  expect(await screen.findAllByRole('button', { name: /River Bridge/ })).toHaveLength(1);
 });
 
 it('writes the stake of a record on a ramp with its alignment', async () => {

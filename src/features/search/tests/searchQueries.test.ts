@@ -36,10 +36,17 @@ async function searchTitles(
   { admin, projectId, server }: ProjectFixture,
   searchText: string,
   limit = 10,
+  signal?: AbortSignal,
 ) {
   const { database } = await openTestWorkspace(createPhone(server, admin));
   const query = parseSearchText(searchText)!;
-  const { records } = await searchProject(database, { projectId, query, limit, batchSize: 2 });
+  const { records } = await searchProject(database, {
+    projectId,
+    query,
+    limit,
+    batchSize: 2,
+    signal,
+  });
   return records.map(record => record.title);
 }
 
@@ -47,11 +54,16 @@ it.each([
   ['COLUMN pier', ['Pier column 3-1']],
   ['FP-0001', ['Pier column 3-1']],
   ['fp1', ['Pier column 3-1']],
+  ['ＦＰ－１', ['Pier column 3-1']],
   ['K7+380', ['Pier column 3-1']],
   ['ｋ７＋５００', ['Pier column 3-1']],
   ['7+320', ['Pier column 3-1']],
   ['K7+501', []],
   ['AK7+380', ['Ramp patrol']],
+  ['A K7 + 380', ['Ramp patrol']],
+  ['pier K7+380', ['Pier column 3-1']],
+  ['K7+380 column', ['Pier column 3-1']],
+  ['deck K7+380', []],
   ['压实', ['路基压实度 96%']],
   ['%', ['路基压实度 96%']],
   ['_', ['Опора lift_4']],
@@ -74,6 +86,15 @@ describe('a search over several batches', () => {
     const fixture = createPatrolFixture([5, 1, 3, 2, 4]);
 
     expect(await searchTitles(fixture, 'patrol', 3)).toEqual(['Patrol 1', 'Patrol 3', 'Patrol 2']);
+  });
+
+  it('stops after the current batch when it is aborted', async () => {
+    const fixture = createPatrolFixture([1, 2, 3]);
+    const controller = new AbortController();
+
+    controller.abort();
+
+    expect(await searchTitles(fixture, 'patrol', 10, controller.signal)).toHaveLength(2);
   });
 
   it('returns each record once when more than a batch share a time', async () => {

@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  placeholder: 'Title, serial number or stake',
+  placeholder: 'Title, number or stake',
   examples: {
     title: 'Search the whole project by',
     words: { title: 'Words', hint: 'Part of a title or a work item’s name' },
