@@ -25,7 +25,7 @@ function CountTile({
   const onPress = useRecordTypeLink(workItem, type, recordCount > 0);
   const content = (
     <>
-      <View className="flex-row items-baseline gap-1.5">
+      <View className="flex-row items-baseline justify-between gap-3">
         <Text variant="heading" color={recordCount > 0 ? 'foreground' : 'muted-foreground'}>
           {recordCount}
         </Text>

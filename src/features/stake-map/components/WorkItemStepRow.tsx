@@ -10,10 +10,22 @@ import type { WorkItemPage } from '../infrastructure/workItemPage';
 import type { WorkItemStep } from '../infrastructure/workItemSteps';
 import { getStepAppearance } from './stepAppearance';
 
+/** Returns whether `piece` was rejected and its team has another piece for the same process. */
+function isReplaced(piece: RecordSummary, pieces: RecordSummary[]): boolean {
+  return (
+    piece.status === 'rejected' &&
+    pieces.some(
+      ({ processKey, status, teamKey }) =>
+        status !== 'rejected' && teamKey === piece.teamKey && processKey === piece.processKey,
+    )
+  );
+}
+
 /** The sample stands for the piece of the team that built it. */
 function TeamPieces({ step: { records, sample } }: { step: WorkItemStep }): ReactElement {
   const isSampleListed = sample && !records.some(record => record.teamKey === sample.teamKey);
-  const pieces = isSampleListed ? [sample, ...records] : records;
+  const currentRecords = records.filter(record => !isReplaced(record, records));
+  const pieces = isSampleListed ? [sample, ...currentRecords] : currentRecords;
   return (
     <View className="gap-2 rounded-input bg-muted px-3 py-2.5">
       {pieces.map(({ id, status, teamName, type }) => (

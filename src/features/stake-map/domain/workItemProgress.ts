@@ -12,7 +12,7 @@ const STEP_STATUSES = ['returned', 'submitted', 'approved', 'rejected'] as const
 
 export type StepStatus = (typeof STEP_STATUSES)[number];
 
-export type WorkItemProgress =
+type WorkItemProgress =
   { type: RecordType; status: StepStatus } | { type: 'instruction'; status: 'issued' };
 
 /** Counts every status unless `statuses` is given. */

@@ -38,11 +38,13 @@ function isStepStarted({ localEntry, processRecord, sample, status }: WorkItemSt
   return Boolean(status ?? processRecord ?? sample ?? localEntry);
 }
 
+function findDraftStep(steps: WorkItemStep[]): NextStep | null {
+  const draft = steps.find(step => step.localEntry?.hasDraft)?.localEntry;
+  return draft ? { kind: 'draft', recordId: draft.id } : null;
+}
+
 /** Returns the step after the furthest one that is approved or on its way, or null at the end. */
 function getContractorStep(steps: WorkItemStep[]): NextStep | null {
-  const draft = steps.find(step => step.localEntry?.hasDraft)?.localEntry;
-  if (draft) return { kind: 'draft', recordId: draft.id };
-
   const lastIndex = steps.findLastIndex(isStepStarted);
   const lastStep = steps[lastIndex];
   if (lastStep?.type === 'firstPiece') {
@@ -85,14 +87,15 @@ function findNextStep(
   database: LocalDatabase,
   project: RoadProject,
   userId: string,
-  workItem: WorkItem,
-  steps: WorkItemStep[],
+  { approvedCount, children, steps, workItem }: Omit<WorkItemPage, 'nextStep'>,
 ): NextStep | null {
   if (project.archived || project.role === 'admin') return null;
   const record = findAwaitingRecord(database, project.role, userId, workItem);
   if (record) return { kind: 'act', record };
   if (workItem.archived) return null;
-  if (project.role === 'contractor') return getContractorStep(steps);
+  // Once work is under way, each part is at a step of its own.
+  if (children.length > 0 && approvedCount > 0) return findDraftStep(steps);
+  if (project.role === 'contractor') return findDraftStep(steps) ?? getContractorStep(steps);
   return steps.at(-1)?.status === 'approved' ? null : { kind: 'create', type: 'patrol' };
 }
 
@@ -114,21 +117,17 @@ export function getWorkItemPage(
   const archived = [node.workItem, ...ancestors].some(workItem => workItem.archived);
   const workItem = { ...node.workItem, archived };
   const counts = listRecordCounts(database, workItem);
-  const steps = listWorkItemSteps(database, workItem, counts);
   const approvedCount = countApprovedRecords(counts);
   const isChild = and(
     eq(workItemTable.projectId, project.id),
     eq(workItemTable.parentId, workItemId),
   );
+  const children = sortWorkItems(database.select().from(workItemTable).where(isChild).all());
+  const steps = listWorkItemSteps(database, workItem, counts, children.length > 0);
+  const page = { workItem, counts, approvedCount, steps, ancestors, children };
   return {
-    workItem,
-    counts,
-    approvedCount,
-    steps,
-    ancestors,
-    children: sortWorkItems(database.select().from(workItemTable).where(isChild).all()),
+    ...page,
     nextStep:
-      findNextStep(database, project, userId, workItem, steps) ??
-      getFallbackStep(project, approvedCount),
+      findNextStep(database, project, userId, page) ?? getFallbackStep(project, approvedCount),
   };
 }

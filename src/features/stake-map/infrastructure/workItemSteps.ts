@@ -37,7 +37,7 @@ export interface WorkItemStep {
   isSkipped: boolean;
 }
 
-function listFewRecords(
+function listStepRecords(
   database: LocalDatabase,
   workItem: WorkItem,
   type: RecordType,
@@ -87,6 +87,7 @@ export function listWorkItemSteps(
   database: LocalDatabase,
   workItem: WorkItem,
   counts: RecordCount[],
+  hasChildren: boolean,
 ): WorkItemStep[] {
   const localEntries = listLocalEntries(database, workItem.projectId).filter(
     entry => entry.workItemId === workItem.id,
@@ -102,9 +103,11 @@ export function listWorkItemSteps(
       status,
       processRecord,
       sample: type === 'teamFirstPiece' ? findTeamSample(database, workItem) : null,
-      records: listFewRecords(database, workItem, type, counts),
+      records: listStepRecords(database, workItem, type, counts),
       localEntry: localEntries.find(entry => entry.type === type) ?? null,
       isSkipped:
+        // A child may follow its process's approved record outside this subtree.
+        !hasChildren &&
         !status &&
         !processRecord &&
         index < lastStartedIndex &&

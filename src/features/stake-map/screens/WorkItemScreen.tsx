@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { formatStakeRange, getCompactAlignment } from '../../../shared/domain/stakes';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import { EmptyView, QueryView, Screen, ScreenHeader, SyncBanner, Text } from '../../../shared/ui';
-import { formatWorkItemStakes } from '../../work-items';
 import { WorkItemOverview } from '../components/WorkItemOverview';
 import { getWorkItemPage } from '../infrastructure/workItemPage';
 
@@ -29,7 +29,9 @@ export function WorkItemScreen({ route }: MainScreenProps<'WorkItem'>): ReactEle
         subtitle={
           workItem && (
             <>
-              <Text variant="mono">{formatWorkItemStakes(workItem)}</Text>
+              <Text variant="mono">
+                {formatStakeRange(workItem, getCompactAlignment(workItem.alignment))}
+              </Text>
               {unit && ` · ${unit.name}`}
             </>
           )

@@ -78,3 +78,13 @@ it('does not call a unit complete because one of its items is', async () => {
     /1 approved record/,
   );
 });
+
+it('lists a team once when a new piece replaces its rejected one', async () => {
+  fixture.addRecord('teamFirstPiece', { status: 'rejected', extra: { teamName: 'Bridge 2' } });
+  fixture.addRecord('teamFirstPiece', { status: 'approved', extra: { teamName: 'Bridge 2' } });
+
+  await openWorkItem();
+
+  expect(screen.getAllByText('Bridge 2')).toHaveLength(1);
+  expect(screen.queryByText('Rejected')).toBeNull();
+});

@@ -79,6 +79,14 @@ describe('the next step', () => {
     });
   });
 
+  it("is not one part's next step on the page of its unit", async () => {
+    fixture.addRecord('qualityCheck', { status: 'approved' });
+
+    const { nextStep } = await readPage(fixture.contractor, fixture.unit.id);
+
+    expect(nextStep).toEqual({ kind: 'document' });
+  });
+
   it('is the QC document after the completion test', async () => {
     fixture.addRecord('completionTest', { status: 'approved' });
 
@@ -109,6 +117,23 @@ it("points to the process's sample on another work item", async () => {
   const { steps } = await readPage(fixture.contractor, deck.id);
 
   expect(steps[1]).toMatchObject({ status: null, processRecord: { id: sample.id } });
+});
+
+it("marks no step of a unit as missing when its part follows another unit's sample", async () => {
+  fixture.addRecord('briefing', { status: 'approved', extra: { workProcess: 'Rebar fixing' } });
+  fixture.addRecord('firstPiece', { status: 'approved' });
+  const unit = fixture.addWorkItem({ name: 'Creek Bridge', level: 'unit', parentId: null });
+  const deck = fixture.addWorkItem({
+    name: 'Deck',
+    level: 'item',
+    parentId: unit.id,
+    workProcess: 'Rebar fixing',
+  });
+  fixture.addRecord('qualityCheck', { workItemId: deck.id });
+
+  const { steps } = await readPage(fixture.contractor, unit.id);
+
+  expect(steps.filter(step => step.isSkipped)).toEqual([]);
 });
 
 it("includes the records of a unit's descendants", async () => {
