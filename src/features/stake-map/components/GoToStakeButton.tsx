@@ -9,11 +9,13 @@ import {
   bindTextField,
   Button,
   Field,
+  IconButton,
   Pill,
   Sheet,
   StakeBox,
   useSchemaForm,
   useSheet,
+  useWindowLayout,
 } from '../../../shared/ui';
 import { getExactCursor, type RouteCursor } from '../domain/routeCursor';
 import type { RouteLine } from '../domain/routeLines';
@@ -38,10 +40,11 @@ export function GoToStakeButton({ line, onCursorChange }: GoToStakeButtonProps):
   });
   const { error, ...binding } = bindTextField(form, 'stake');
   const label = t('stakeMap.goToStake.label');
+  const OpenButton = useWindowLayout().hasLargeText ? IconButton : Pill;
 
   return (
     <>
-      <Pill icon={Milestone} label={t('stakeMap.goToStake.action')} onPress={sheet.open} />
+      <OpenButton icon={Milestone} label={t('stakeMap.goToStake.action')} onPress={sheet.open} />
       <Sheet
         isVisible={sheet.isVisible}
         onClose={sheet.close}

@@ -14,7 +14,7 @@ import {
   SyncBanner,
   useSheet,
 } from '../../../shared/ui';
-import { getRecordLocation } from '../domain/routeCursor';
+import { getNewRecordPosition } from '../domain/routeCursor';
 import { formatLineStake, getLineKey } from '../domain/routeLines';
 import { type RoutePosition, useRoutePosition } from '../hooks/useRoutePosition';
 import type { RouteLayout } from '../infrastructure/routeQueries';
@@ -52,7 +52,7 @@ export function RouteView({ layout }: { layout: RouteLayout }): ReactElement {
   const menu = useSheet();
   const { lines, line, units, cursor, contents, selectLine, setCursor } = useRoutePosition(layout);
   const kilometers = getLengthKilometers({ stakeFrom: startStake, stakeTo: endStake });
-  const { meters, workItemId } = getRecordLocation(cursor, contents?.workItems ?? []);
+  const { meters, workItemId } = getNewRecordPosition(cursor, contents?.workItems ?? []);
   const canAddRecords = role !== 'admin' && !archived;
 
   return (

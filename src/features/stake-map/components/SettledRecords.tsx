@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { ListCard, Section, ShowMoreButton } from '../../../shared/ui';
 import { RecordSummaryRow } from '../../records';
 import type { RouteLine } from '../domain/routeLines';
 import type { MeterRange } from '../domain/stripSegments';
+import { useQueuedQuery } from '../hooks/useQueuedQuery';
 import { getSettledRecords } from '../infrastructure/stakeQueries';
 
 const FIRST_PAGE_SIZE = 5;
@@ -20,7 +20,7 @@ interface SettledRecordsProps {
 export function SettledRecords({ line, range, nowMs }: SettledRecordsProps): ReactElement | null {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
-  const { data } = useLocalQuery(
+  const { data } = useQueuedQuery(
     ['settledRecords', line, range, limit],
     database => getSettledRecords(database, line, range, limit),
     { shouldKeepPreviousData: true },

@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { IconButton } from '../../../shared/ui';
 import type { RouteLine } from '../domain/routeLines';
+import { useQueuedQuery } from '../hooks/useQueuedQuery';
 import { useWorkItemOpening } from '../hooks/useWorkItemOpening';
 import { getUnitStrip } from '../infrastructure/stripQueries';
 import type { DragHandlers } from './DragArea';
@@ -25,7 +25,7 @@ export const UnitLane = memo(function UnitLane({
 }: UnitLaneProps): ReactElement {
   const { t } = useTranslation();
   const openWorkItem = useWorkItemOpening();
-  const { data: strip } = useLocalQuery(['unitStrip', line, unitId], database =>
+  const { data: strip } = useQueuedQuery(['unitStrip', line, unitId], database =>
     getUnitStrip(database, line, unitId),
   );
   return (

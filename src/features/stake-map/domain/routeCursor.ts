@@ -43,7 +43,7 @@ export function getSteppedFraction(meters: number, direction: 1 | -1, line: Mete
 }
 
 /** Returns where a new record starts: on the cursor's only work item, at its nearest stake. */
-export function getRecordLocation(
+export function getNewRecordPosition(
   { meters }: RouteCursor,
   workItems: (MeterRange & { id: string })[],
 ): { meters: number; workItemId?: string } {

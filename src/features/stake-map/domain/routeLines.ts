@@ -1,9 +1,6 @@
 import type { RoadProject } from '../../../shared/domain/models';
-import { formatStake, getStakeMeters } from '../../../shared/domain/stakes';
+import { formatCompactStake, getStakeMeters } from '../../../shared/domain/stakes';
 import { getLengthMeters, type MeterRange } from './stripSegments';
-
-/** A longer alignment is a name, which the line's pill shows. */
-const MAX_STAKE_PREFIX_LENGTH = 3;
 
 /** The main line, or one ramp, whose stakes count from its own zero. */
 export interface RouteLine extends MeterRange {
@@ -32,8 +29,7 @@ export function getLineKey({ ramp }: RouteLine): string {
 
 /** `K7+380` on the main line and `AK0+120` on ramp A. */
 export function formatLineStake({ ramp }: RouteLine, meters: number): string {
-  const alignment = ramp?.alignment ?? '';
-  return formatStake(meters, alignment.length > MAX_STAKE_PREFIX_LENGTH ? '' : alignment);
+  return formatCompactStake(meters, ramp?.alignment);
 }
 
 /** Keeps the order of `units`. Of equally near ones the shortest win, as a bridge over the subgrade. */

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { getExactCursor, type RouteCursor } from '../domain/routeCursor';
 import { getLineKey, type RouteLine, type RouteUnit } from '../domain/routeLines';
 import type { RouteLayout } from '../infrastructure/routeQueries';
 import { getStakeContents, type StakeContents } from '../infrastructure/stakeQueries';
+import { useQueuedQuery } from './useQueuedQuery';
 
 export interface RoutePosition {
   /** The lines that have work items. */
@@ -30,7 +30,7 @@ export function useRoutePosition({
   const [lineKey, setLineKey] = useState(getLineKey(firstLine));
   const [cursor, setCursor] = useState(getInitialCursor(firstLine));
   const line = lines.find(candidate => getLineKey(candidate) === lineKey) ?? firstLine;
-  const { data: contents } = useLocalQuery(
+  const { data: contents } = useQueuedQuery(
     ['stakeContents', line, cursor],
     database => getStakeContents(database, line, cursor),
     { shouldKeepPreviousData: true },

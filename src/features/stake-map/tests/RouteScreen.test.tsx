@@ -81,6 +81,21 @@ it('does not ask for work items before the project has downloaded', async () => 
   expect(screen.queryByText('Add work items')).toBeNull();
 });
 
+it('shows a record that arrived while another screen was open', async () => {
+  const fixture = createProjectFixture();
+  const app = await renderApp(createPhone(fixture.server, fixture.admin), 'ProjectTabs', {
+    projectId: fixture.projectId,
+    screen: 'Route',
+  });
+  await pressButton('Open River Bridge');
+  fixture.addRecord('firstPiece');
+  await app.syncNow();
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText(/^River Bridge: .*In review from/)).toBeOnTheScreen();
+});
+
 it('shows more of the earlier records in place', async () => {
   const fixture = createProjectFixture();
   for (let index = 0; index < 6; index += 1) fixture.addRecord('patrol', { title: 'Night patrol' });

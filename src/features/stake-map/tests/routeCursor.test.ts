@@ -1,7 +1,7 @@
 import {
   getDraggedCursor,
   getExactCursor,
-  getRecordLocation,
+  getNewRecordPosition,
   getSteppedFraction,
 } from '../domain/routeCursor';
 import { selectNearestUnits } from '../domain/routeLines';
@@ -24,16 +24,18 @@ describe('a new record', () => {
   const culvert = { id: 'culvert', fromMeters: 7_380, toMeters: 7_380 };
 
   it('starts on the only work item near the cursor', () => {
-    expect(getRecordLocation(getExactCursor(7_200), [culvert])).toEqual({
+    expect(getNewRecordPosition(getExactCursor(7_200), [culvert])).toEqual({
       meters: 7_380,
       workItemId: 'culvert',
     });
   });
 
   it('has no work item when several lie there', () => {
-    expect(getRecordLocation(getExactCursor(7_380), [culvert, { id: 'fill', ...ROAD }])).toEqual({
-      meters: 7_380,
-    });
+    expect(getNewRecordPosition(getExactCursor(7_380), [culvert, { id: 'fill', ...ROAD }])).toEqual(
+      {
+        meters: 7_380,
+      },
+    );
   });
 });
 

@@ -41,7 +41,7 @@ export const stakeMap = {
   empty: {
     title: 'No route yet',
     hint: 'The route appears once the admin adds work items.',
-    adminHint: 'Add work items to see quality along the road.',
+    adminHint: 'Add work items to draw the road here.',
     action: 'Add work items',
   },
   progress: {

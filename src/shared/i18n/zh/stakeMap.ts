@@ -20,7 +20,7 @@ export const stakeMap: Translations['stakeMap'] = {
   states: {
     notStarted: '未开始',
     approved: '已批准',
-    inReview: '审批中',
+    inReview: '待审批',
     returned: '已退回',
     instruction: '监理指令',
   },
@@ -49,7 +49,7 @@ export const stakeMap: Translations['stakeMap'] = {
   progress: {
     instruction: '监理指令未闭合',
     returned: '{{type}}已退回',
-    submitted: '{{type}}审批中',
+    submitted: '{{type}}待审批',
     approved: '{{type}}已批准',
     rejected: '{{type}}已驳回',
   },
@@ -60,7 +60,7 @@ export const stakeMap: Translations['stakeMap'] = {
     archived: { title: '已归档。', message: '已有记录仍保留，不能再新建记录。' },
     counts: {
       approved: '{{count}} 条已批准',
-      submitted: '{{count}} 条审批中',
+      submitted: '{{count}} 条待审批',
       returned: '{{count}} 条已退回',
       rejected: '{{count}} 条已驳回',
     },
