@@ -3,7 +3,7 @@ import { createApiUser } from '../support/ApiUser';
 import { expect, test } from '../support/fixtures';
 import { openProject } from '../support/homeNavigation';
 import { createLongTextFixture } from '../support/longTextFixture';
-import { createEmptyProjectFixture } from '../support/projectFixture';
+import { createEmptyProjectFixture, createProjectFixture } from '../support/projectFixture';
 
 test('a supervisor', async ({ openPhone, t, captureScreen }) => {
   const phone = await openPhone('supervisor@example.com');
@@ -31,7 +31,7 @@ test('a supervisor', async ({ openPhone, t, captureScreen }) => {
 
   await openProject(phone, 'Airport Road Widening');
   await phone.tapTab(t('common.tabs.todo'));
-  await captureScreen(phone, 'todo--empty');
+  await captureScreen(phone, 'todo--admin');
 });
 
 test('a contractor without a signal', async ({ openPhone, t, captureScreen }) => {
@@ -59,6 +59,15 @@ test('a new project', async ({ openPhone, t, captureScreen }) => {
   const supervisorPhone = await openPhone(supervisor.email);
   await openProject(supervisorPhone, project.name);
   await captureScreen(supervisorPhone, 'project-home--awaiting-setup');
+});
+
+test('an empty to-do list', async ({ openPhone, t, captureScreen }) => {
+  const { contractor, project } = await createProjectFixture();
+  const phone = await openPhone(contractor.email);
+  await openProject(phone, project.name);
+  await phone.tapTab(t('common.tabs.todo'));
+  await phone.expectText(t('home.todo.emptyTitle'));
+  await captureScreen(phone, 'todo--empty');
 });
 
 test('a project that is downloading', async ({ openPhone, t, captureScreen }) => {

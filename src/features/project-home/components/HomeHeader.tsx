@@ -6,14 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
-import {
-  HeaderTitleArea,
-  Icon,
-  IconButton,
-  Text,
-  Touchable,
-  useWindowLayout,
-} from '../../../shared/ui';
+import { Icon, IconButton, Text, Touchable, useWindowLayout } from '../../../shared/ui';
 import { SyncStatusButton } from './SyncStatusButton';
 
 export function HomeHeader(): ReactElement {
@@ -24,27 +17,25 @@ export function HomeHeader(): ReactElement {
   const roleName = t(`common.roles.${role}`);
   return (
     <View className="min-h-16 flex-row items-center pb-2 pl-gutter pr-1.5 pt-3">
-      <HeaderTitleArea>
-        <Touchable
-          aria-label={t('home.switchProject', { name, code, roleName })}
-          onPress={() => navigation.dispatch(StackActions.popToTop())}
-          className="min-h-touch justify-center"
-        >
-          <View className="flex-row items-center gap-0.5">
-            <Text
-              variant={isNarrow ? 'heading' : 'titleCompact'}
-              numberOfLines={2}
-              className="shrink"
-            >
-              {name}
-            </Text>
-            <Icon icon={ChevronDown} size={isNarrow ? 16 : 20} color="muted-foreground" />
-          </View>
-          <Text variant="secondary" numberOfLines={1}>
-            <Text variant="mono">{code}</Text> · {roleName}
+      <Touchable
+        aria-label={t('home.switchProject', { name, code, roleName })}
+        onPress={() => navigation.dispatch(StackActions.popToTop())}
+        className="min-h-touch flex-1 justify-center"
+      >
+        <View className="-mr-2 flex-row items-center gap-0.5">
+          <Text
+            variant={isNarrow ? 'heading' : 'titleCompact'}
+            numberOfLines={2}
+            className="shrink"
+          >
+            {name}
           </Text>
-        </Touchable>
-      </HeaderTitleArea>
+          <Icon icon={ChevronDown} size={isNarrow ? 16 : 20} color="muted-foreground" />
+        </View>
+        <Text variant="secondary" numberOfLines={1}>
+          <Text variant="mono">{code}</Text> · {roleName}
+        </Text>
+      </Touchable>
       <IconButton
         icon={Search}
         label={t('common.search')}

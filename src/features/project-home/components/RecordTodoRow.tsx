@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { joinParts } from '../../../shared/domain/joinParts';
 import { preventLineBreaks } from '../../../shared/domain/preventLineBreaks';
-import { formatStake } from '../../../shared/domain/stakes';
+import { formatCompactStake } from '../../../shared/domain/stakes';
 import {
   formatElapsedTime,
   formatRelativeDateTime,
@@ -49,9 +49,7 @@ export function RecordTodoRow({ item, nowMs }: { item: RecordTodo; nowMs: number
 
   if (!isOverdue(record, nowMs)) {
     const stake = (
-      <Text variant="mono" numberOfLines={1} ellipsizeMode="head" className="max-w-[30%]">
-        {formatStake(record.fromMeters, record.alignment)}
-      </Text>
+      <Text variant="mono">{formatCompactStake(record.fromMeters, record.alignment)}</Text>
     );
     return <RecordRow record={record} subtitle={task} trailing={isNarrow ? undefined : stake} />;
   }

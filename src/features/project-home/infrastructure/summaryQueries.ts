@@ -10,7 +10,7 @@ import {
 
 export type RecordSelection = 'approved' | 'overdue' | 'passedFirstTime' | 'notPassedFirstTime';
 
-export interface SummaryFigures {
+interface SummaryFigures {
   approvedCount: number;
   overdueCount: number;
   /** Rounded down, so that 100 means every record. Null until a record has been reviewed. */

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentProject } from '../../../shared/application/projectContext';
 import { useRefresh } from '../../../shared/application/useRefresh';
-import { Banner, QueryView, Screen, ScreenScrollView, SyncBanner } from '../../../shared/ui';
+import {
+  Banner,
+  QueryView,
+  Screen,
+  ScreenScrollView,
+  SyncBanner,
+  ToastFooter,
+} from '../../../shared/ui';
 import { HomeHeader } from '../components/HomeHeader';
 import { ModuleGrid } from '../components/ModuleGrid';
 import { ProjectLinks } from '../components/ProjectLinks';
@@ -41,6 +48,7 @@ export function HomeScreen(): ReactElement {
           </ScreenScrollView>
         )}
       </QueryView>
+      <ToastFooter />
     </Screen>
   );
 }

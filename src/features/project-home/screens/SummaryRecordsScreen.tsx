@@ -32,12 +32,13 @@ export function SummaryRecordsScreen({ route }: MainScreenProps<'SummaryRecords'
   const openRecord = useRecordOpening();
   const [selection, setSelection] = useState<RecordSelection>(figure);
   const { query, loadNextPage } = useSelectedRecords(selection, nowMs);
+  const totalCount = query.data?.totalCount ?? 0;
 
   return (
     <Screen>
       <ScreenHeader
         title={t(`home.summary.${selection}`)}
-        subtitle={query.data && t('home.summary.recordCount', { count: query.data.totalCount })}
+        subtitle={totalCount > 0 && t('home.summary.recordCount', { count: totalCount })}
       />
       <SyncBanner />
       {figure === 'passedFirstTime' && (

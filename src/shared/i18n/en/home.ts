@@ -39,7 +39,7 @@ export const home = {
       },
       overdue: {
         title: 'Nothing is overdue',
-        hint: 'An instruction shows here once its reply is late.',
+        hint: 'Instructions with a late reply show here.',
       },
       passedFirstTime: {
         title: 'None yet',
