@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TEAM_RECORD_TYPES } from '../../../shared/domain/recordFields';
-import { Text } from '../../../shared/ui';
+import { Text, useWindowLayout } from '../../../shared/ui';
 import { MatrixColumns, STEP_COLUMN_CLASS_NAME } from './MatrixColumns';
 
-/** The column titles keep their size, since the cells do. Each cell's label repeats its title. */
+/** The column titles scale only where the columns span the card. Each cell's label repeats its title. */
 export function ProcessHeading({ processName }: { processName: string }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useWindowLayout();
   return (
     <View className="border-b border-border bg-background">
       <MatrixColumns
         label={
-          <Text role="heading" variant="cardTitle" numberOfLines={3} className="py-2 pl-3.5 pr-1">
+          <Text role="heading" variant="cardTitle" numberOfLines={3} className="my-2 ml-3.5 mr-1">
             {processName}
           </Text>
         }
@@ -23,7 +24,7 @@ export function ProcessHeading({ processName }: { processName: string }): ReactE
             <Text
               variant="caption"
               color="muted-foreground"
-              allowFontScaling={false}
+              allowFontScaling={hasLargeText}
               className="text-center"
             >
               {t(`readiness.columns.${type}`)}

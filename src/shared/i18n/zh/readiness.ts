@@ -13,7 +13,7 @@ export const readiness: Translations['readiness'] = {
   columns: { briefing: '技术\n交底', firstPiece: '首件\n认可', teamFirstPiece: '班组\n首件' },
   states: {
     approved: '已批准',
-    submitted: '审批中',
+    submitted: '待审批',
     queued: '等待上传',
     refused: '上传被拒',
     returned: '已退回',
@@ -23,7 +23,7 @@ export const readiness: Translations['readiness'] = {
     missing: '未开始',
   },
   summaries: {
-    submitted: '{{step}}审批中',
+    submitted: '{{step}}待审批',
     queued: '{{step}}等待上传',
     refused: '{{step}}上传被拒',
     returned: '{{step}}已退回',
@@ -38,7 +38,7 @@ export const readiness: Translations['readiness'] = {
   },
   empty: {
     title: '尚无班组承担工序',
-    hint: '为各班组选择承担的工序后，即可查看谁具备开工条件。',
+    hint: '为班组选择工序，即可查看谁可以开工。',
     readerHint: '施工单位为班组选择工序后，将显示在这里。',
     action: '打开班组列表',
   },
