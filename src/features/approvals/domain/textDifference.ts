@@ -1,8 +1,12 @@
+import { diffArrays } from 'diff';
+
 /** A clause or one reading of a list, with the punctuation that ends it. */
 const CLAUSE_PATTERN = /[\s\S]+?(?:[,.;:!?]\s+|[，。；：！？、\n]|$)/g;
 /** A Latin word or a number is one token, and so is any other character. */
 const TOKEN_PATTERN = /-?[A-Za-z0-9]+(?:\.\d+)?|[\s\S]/gu;
 const CONTEXT_TOKEN_COUNT = 24;
+/** The time to match clauses grows with the square of this. A text with more counts as rewritten. */
+const MAX_EDITED_CLAUSE_COUNT = 100;
 
 export interface TextSegment {
   kind: 'unchanged' | 'removed' | 'added';
@@ -11,31 +15,6 @@ export interface TextSegment {
 
 function splitText(text: string, pattern: RegExp): string[] {
   return text.match(pattern) ?? [];
-}
-
-/** Returns the index pairs of a longest common subsequence, in order. */
-function listCommonIndexes(first: string[], second: string[]): [number, number][] {
-  // Each cell holds the length of that subsequence for the items from its row and column on.
-  const lengths = first.map(() => new Uint16Array(second.length));
-  const getLength = (row: number, column: number): number => lengths[row]?.[column] ?? 0;
-  for (const [row, cells] of [...lengths.entries()].reverse()) {
-    for (let column = second.length - 1; column >= 0; column -= 1) {
-      cells[column] =
-        first[row] === second[column]
-          ? getLength(row + 1, column + 1) + 1
-          : Math.max(getLength(row + 1, column), getLength(row, column + 1));
-    }
-  }
-
-  const pairs: [number, number][] = [];
-  let row = 0;
-  let column = 0;
-  while (getLength(row, column) > 0) {
-    if (first[row] === second[column]) pairs.push([row++, column++]);
-    else if (getLength(row + 1, column) >= getLength(row, column + 1)) row += 1;
-    else column += 1;
-  }
-  return pairs;
 }
 
 function countCommonTokens(first: string[], second: string[]): number {
@@ -60,19 +39,29 @@ function compareTokens(previousText: string, currentText: string): TextSegment[]
   ];
 }
 
+/** Compares clause by clause when none was added or removed. */
+function compareReplacement(removedClauses: string[], addedClauses: string[]): TextSegment[] {
+  return removedClauses.length === addedClauses.length
+    ? removedClauses.flatMap((clause, index) => compareTokens(clause, addedClauses[index] ?? ''))
+    : compareTokens(removedClauses.join(''), addedClauses.join(''));
+}
+
 /** Matches whole clauses first, so that a rewritten sentence is not split at every common word. */
-function compareClauses(previous: string[], current: string[]): TextSegment[] {
-  const commonIndexes = listCommonIndexes(previous, current);
-  const endIndexes: [number, number][] = [...commonIndexes, [previous.length, current.length]];
-  return endIndexes.flatMap(([previousEnd, currentEnd], index): TextSegment[] => {
-    const [previousMatch, currentMatch] = commonIndexes[index - 1] ?? [-1, -1];
-    return [
-      ...compareTokens(
-        previous.slice(previousMatch + 1, previousEnd).join(''),
-        current.slice(currentMatch + 1, currentEnd).join(''),
-      ),
-      { kind: 'unchanged', text: current[currentEnd] ?? '' },
-    ];
+function compareClauses(previousText: string, currentText: string): TextSegment[] {
+  const changes = diffArrays(
+    splitText(previousText, CLAUSE_PATTERN),
+    splitText(currentText, CLAUSE_PATTERN),
+    { maxEditLength: MAX_EDITED_CLAUSE_COUNT },
+  );
+  if (!changes) return compareTokens(previousText, currentText);
+
+  // A replacement is a removal that an addition follows.
+  return changes.flatMap(({ added, removed, value }, index): TextSegment[] => {
+    const text = value.join('');
+    const nextChange = changes[index + 1];
+    if (removed) return compareReplacement(value, nextChange?.added ? nextChange.value : []);
+    if (added) return changes[index - 1]?.removed ? [] : [{ kind: 'added', text }];
+    return [{ kind: 'unchanged', text }];
   });
 }
 
@@ -95,9 +84,7 @@ function shortenText(text: string, headCount: number, tailCount: number): string
 
 /** Returns each edit in reading order, with at most `CONTEXT_TOKEN_COUNT` tokens on either side. */
 export function getTextDifference(previousText: string, currentText: string): TextSegment[] {
-  const segments = mergeAdjacentSegments(
-    compareClauses(splitText(previousText, CLAUSE_PATTERN), splitText(currentText, CLAUSE_PATTERN)),
-  );
+  const segments = mergeAdjacentSegments(compareClauses(previousText, currentText));
   return segments.map((segment, index) => {
     if (segment.kind !== 'unchanged') return segment;
     const headCount = index === 0 ? 0 : CONTEXT_TOKEN_COUNT;

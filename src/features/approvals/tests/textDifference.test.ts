@@ -28,9 +28,16 @@ it.each([
     'Right side. Dry. Ten passes',
     '[-Left][+Right] side. Dry. [-Six][+Ten] passes',
   ],
+  ['Six passes. Loose edge', 'Ten passes. Firm edge', '[-Six][+Ten] passes. [-Loose][+Firm] edge'],
   ['左幅，天气晴。碾压六遍', '右幅，天气晴。碾压八遍', '[-左][+右]幅，天气晴。碾压[-六][+八]遍'],
 ])('leaves the text between two edits of "%s" unmarked', (previous, current, expected) => {
   expect(formatDifference(previous, current)).toBe(expected);
+});
+
+it('marks one span in a text with hundreds of edits', () => {
+  const segments = getTextDifference('左，好，'.repeat(1_250), '右，好，'.repeat(1_250));
+
+  expect(segments.map(({ kind }) => kind)).toEqual(['removed', 'added', 'unchanged']);
 });
 
 it('shortens a long unchanged opening', () => {
