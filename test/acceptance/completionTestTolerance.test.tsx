@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createPhone, createProjectFixture, pressButton, renderApp, typeInto } from '..';
 
-it('fails 203 against 200 ± 2, and asks for an override comment on Approve', async () => {
+/** A contractor submits 203 against 200 ± 2, and a supervisor opens the record. */
+async function openCompletionTest() {
   const { server, contractor, supervisor, projectId, workItem, listRecords } =
     createProjectFixture();
   const phone = createPhone(server, contractor);
@@ -20,13 +21,29 @@ it('fails 203 against 200 ± 2, and asks for an override comment on Approve', as
   await pressButton('Submit for approval');
   phone.storeSession(supervisor);
   await app.restartApp('RecordDetail', { projectId, recordId: listRecords()[0]!.id });
+}
+
+it('fails 203 against 200 ± 2', async () => {
+  await openCompletionTest();
+
   expect(screen.getByText('Failed')).toBeOnTheScreen();
+});
+
+it('asks for an override comment on Approve', async () => {
+  await openCompletionTest();
 
   await pressButton('Approve');
   await pressButton('Override and approve');
-  expect(screen.getByText(/Give a reason of at least 5 characters/)).toBeOnTheScreen();
 
+  expect(screen.getByText(/Give a reason of at least 5 characters/)).toBeOnTheScreen();
+});
+
+it('marks an approval with a comment as an override', async () => {
+  await openCompletionTest();
+
+  await pressButton('Approve');
   await typeInto('Override comment', 'Accepted by the designer');
   await pressButton('Override and approve');
+
   expect(screen.getByText('Failed item overridden')).toBeOnTheScreen();
 });

@@ -80,8 +80,8 @@ it('includes a patrol that is waiting to upload', async () => {
 });
 
 it('lists the decisions of the author alone', async () => {
-  const colleague = fixture.addMember('supervisor', 'Wang Fang');
-  fixture.applyAction(fixture.addRecord('qualityCheck'), 'approve', { actor: colleague });
+  const otherSupervisor = fixture.addMember('supervisor', 'Wang Fang');
+  fixture.applyAction(fixture.addRecord('qualityCheck'), 'approve', { actor: otherSupervisor });
   fixture.addRecord('firstPiece', { status: 'returned' });
   fixture.addRecord('patrol');
   const { database, userId } = await openOfflineWorkspace();
