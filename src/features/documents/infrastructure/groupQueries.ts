@@ -24,40 +24,40 @@ export interface DocumentGroup {
 const { occurredAt, status, type, workItemId } = recordSummaryTable;
 const isApproved = eq(status, 'approved');
 
-/** Matches the work items that have an approved record whose title or serial number has `searchText`. */
-function createRecordCondition(database: LocalDatabase, searchText: string): SQL {
-  // On long rows, GLOB is faster than instr. Brackets make a wildcard match itself.
-  const pattern = `*${searchText.toLowerCase().replace(/[*?[]/g, '[$&]')}*`;
-  const hasText = sql`${approvedTextTable.searchText} glob ${pattern}`;
-  const id = approvedTextTable.workItemId;
-  const ids = database
-    .select({ id })
-    .from(approvedTextTable)
-    .where(hasText)
-    .limit(MIN_COMMON_MATCH_COUNT)
-    .all()
-    .map(match => match.id);
-  if (ids.length < MIN_COMMON_MATCH_COUNT) return inArray(workItemTable.id, ids);
-
-  // A common word fills a page early, so testing each work item is faster than listing all matches.
-  return exists(
-    database
-      .select({ id })
-      .from(approvedTextTable)
-      .where(and(eq(id, workItemTable.id), hasText)),
-  );
-}
-
+/** Matches the project's work items by their own text, or that of an approved record. */
 function createMatchCondition(
   database: LocalDatabase,
   projectId: string,
   searchText: string,
 ): SQL | undefined {
-  if (searchText === '') return undefined;
-  return or(
-    createSearchCondition(database, projectId, searchText),
-    createRecordCondition(database, searchText),
-  );
+  const isInProject = eq(workItemTable.projectId, projectId);
+  if (searchText === '') return isInProject;
+  const isMatchingWorkItem = createSearchCondition(database, projectId, searchText);
+  // On long rows, GLOB is faster than instr. Brackets make a wildcard match itself.
+  const pattern = `*${searchText.toLowerCase().replace(/[*?[]/g, '[$&]')}*`;
+  const hasMatchingRecord = sql`${approvedTextTable.searchText} glob ${pattern}`;
+
+  const matchIds = database
+    .select({ id: approvedTextTable.workItemId })
+    .from(approvedTextTable)
+    .where(and(hasMatchingRecord, eq(approvedTextTable.projectId, projectId)))
+    .unionAll(
+      database
+        .select({ id: workItemTable.id })
+        .from(workItemTable)
+        .where(and(isInProject, isMatchingWorkItem)),
+    )
+    .limit(MIN_COMMON_MATCH_COUNT)
+    .all()
+    .map(match => match.id);
+  if (matchIds.length < MIN_COMMON_MATCH_COUNT) return inArray(workItemTable.id, matchIds);
+
+  // A common word fills a page early, so testing each work item is faster than listing all matches.
+  const recordMatches = database
+    .select({ id: approvedTextTable.workItemId })
+    .from(approvedTextTable)
+    .where(and(hasMatchingRecord, eq(approvedTextTable.workItemId, workItemTable.id)));
+  return and(isInProject, or(isMatchingWorkItem, exists(recordMatches)));
 }
 
 export function countApprovedRecords(database: LocalDatabase, projectId: string): number {
@@ -85,11 +85,7 @@ export function listDocumentGroups(
     .select()
     .from(workItemTable)
     .where(
-      and(
-        eq(workItemTable.projectId, projectId),
-        createMatchCondition(database, projectId, searchText.trim()),
-        exists(approvedRecords),
-      ),
+      and(createMatchCondition(database, projectId, searchText.trim()), exists(approvedRecords)),
     )
     .orderBy(workItemTable.alignment, workItemTable.fromMeters, workItemTable.toMeters)
     .limit(limit)

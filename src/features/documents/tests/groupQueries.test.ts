@@ -70,6 +70,14 @@ it('finds no group by a record that is not approved', async () => {
   expect(listDocumentGroups(database, projectId, 'honeycomb', 30)).toEqual([]);
 });
 
+it('finds no group by a record of another project', async () => {
+  const { server, admin, addRecord } = createProjectFixture();
+  addRecord('qualityCheck', { status: 'approved', title: 'Honeycomb repair' });
+  const { database } = await openTestWorkspace(createPhone(server, admin));
+
+  expect(listDocumentGroups(database, 'other-project-id', 'honeycomb', 30)).toEqual([]);
+});
+
 it.each([
   ['pier caps', 1],
   ['river', 1],
