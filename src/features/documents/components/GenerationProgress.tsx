@@ -4,15 +4,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionBar, Button, IconTile, ProgressTrack, Text } from '../../../shared/ui';
+import {
+  ActionBar,
+  Button,
+  EmptyIllustration,
+  ProgressTrack,
+  Text,
+  useWindowLayout,
+} from '../../../shared/ui';
 
 export function GenerationProgress({ fraction }: { fraction: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isShort } = useWindowLayout();
   return (
     <>
       <View className="flex-1 items-center justify-center gap-1.5 px-8 pb-12">
-        <IconTile icon={FileText} shape="hero" />
+        {!isShort && <EmptyIllustration icon={FileText} tone="blue" />}
         <Text variant="heading" className="mt-4 text-center">
           {t('documents.viewer.preparing')}
         </Text>

@@ -76,7 +76,7 @@ export interface Cover {
 
 export interface DocumentContent {
   title: string;
-  /** Names the document on screen and in its file name. */
+  /** Names the document in its running header and its file name. */
   name: string;
   project: RoadProject;
   cover?: Cover;

@@ -1,4 +1,4 @@
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR } from '../../../shared/domain/timeUnits';
 
 /** `UTC+08:00` */
 export function formatUtcOffset(offsetMinutes: number): string {

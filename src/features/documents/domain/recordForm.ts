@@ -10,6 +10,7 @@ import type {
   RecordType,
   RoadProject,
 } from '../../../shared/domain/models';
+import { formatStakeRange } from '../../../shared/domain/stakes';
 import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
 import type { OutboxState } from '../../../shared/infrastructure/outbox/operations';
 import { getActionFiles, listPhotos } from '../../approvals';
@@ -68,14 +69,17 @@ function getWarning(printable: PrintableRecord): string {
   return t(`documents.warnings.${isSavedAsFinal(type) ? 'notFinal' : 'notApproved'}`, { status });
 }
 
-function getRowFact(row: DetailRow, { describeLink }: PrintableRecord): Fact | null {
+function getRowFact(
+  row: DetailRow,
+  { alignment, content, describeLink }: PrintableRecord,
+): Fact | null {
   const { key, label } = row;
   if (row.kind === 'link') return { label, text: describeLink(row.recordId), isWide: true };
   if (row.kind !== 'fact') return null;
   if (key === 'title') return { label, text: row.text, font: 'strong' };
   return {
     label,
-    text: row.text,
+    text: key === 'stakes' ? formatStakeRange(content, alignment) : row.text,
     font: row.isMonospaced ? 'mono' : 'regular',
     isWide: key === 'workItem',
   };
@@ -176,9 +180,8 @@ function createTimelineTable({ content, record }: PrintableRecord): TableBlock {
 }
 
 export function createRecordForm(project: RoadProject, printable: PrintableRecord): Form {
-  const { alignment, content, files, record, workItemPath } = printable;
-  const stakes = { stakeFrom: alignment + content.stakeFrom, stakeTo: alignment + content.stakeTo };
-  const rows = getDetailRows({ ...content, ...stakes }, workItemPath);
+  const { content, files, record, workItemPath } = printable;
+  const rows = getDetailRows(content, workItemPath);
   const blocks: Block[] = [
     createHeadTable(project, printable, rows),
     ...rows.flatMap(row => createRowTable(row) ?? []),

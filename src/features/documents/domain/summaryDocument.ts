@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { joinParts } from '../../../shared/domain/joinParts';
 import type { RoadProject, WorkItem } from '../../../shared/domain/models';
+import { getCompactAlignment } from '../../../shared/domain/stakes';
 import { formatFullDate } from '../../../shared/i18n/dateFormats';
 import { formatWorkItemPath, formatWorkItemStakes } from '../../work-items';
 import type { Cell, DocumentContent, DocumentIndex } from './documentModel';
@@ -31,7 +32,7 @@ function createIndexRow(printable: PrintableRecord): Cell[] {
     createMonoCell(record?.serialNo ?? ''),
     createCell(t(`records.types.${content.type}.name`)),
     createTitleCell(printable),
-    createMonoCell(alignment + content.stakeFrom),
+    createMonoCell(getCompactAlignment(alignment) + content.stakeFrom),
     createCell(formatFullDate(content.occurredAt)),
   ];
 }
@@ -44,8 +45,8 @@ function createIndex(
     columns: [
       { heading: t('documents.columns.serialNo'), width: 11 },
       { heading: t('documents.columns.type'), width: 21 },
-      { heading: t('records.fields.title'), width: 32 },
-      { heading: t('records.fields.stakes'), width: 12 },
+      { heading: t('records.fields.title'), width: 30 },
+      { heading: t('records.fields.stakes'), width: 14 },
       { heading: t('documents.columns.date'), width: 16 },
     ],
     sections: [

@@ -25,7 +25,10 @@ export function QcDocumentScreen({
   const content = query.data?.content;
   return (
     <Screen>
-      <ScreenHeader title={content?.name ?? t('documents.title')} subtitle={content?.title}>
+      <ScreenHeader
+        title={content?.cover?.subject ?? content?.name ?? t('documents.title')}
+        subtitle={content?.title}
+      >
         {'workItemId' in params && (
           <IconButton
             icon={ListChecks}

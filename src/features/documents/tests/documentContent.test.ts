@@ -100,6 +100,21 @@ describe('a record', () => {
   });
 
   it.each([
+    ['A', 'AK2+000 – AK4+000'],
+    ['North ramp', 'K2+000 – K4+000 · North ramp'],
+  ])('on the alignment %s has the stakes %s', async (alignment, expected) => {
+    const { admin, server, workItem } = fixture;
+    server.callOperation(admin, 'saveWorkItem', {
+      id: workItem.id,
+      body: { ...workItem, alignment },
+    });
+
+    const form = await readRecordForm(fixture.addRecord('patrol'));
+
+    expect(listRowTexts(form).join()).toMatch(`Stake | ${expected} |`);
+  });
+
+  it.each([
     ['qualityCheck', 'approved', undefined],
     ['qualityCheck', 'rejected', 'NOT APPROVED · Rejected'],
     ['instruction', 'replied', 'NOT CLOSED · Replied'],

@@ -8,7 +8,7 @@ export const documents = {
   list: {
     recordCount_one: '{{count}} record on file',
     recordCount_other: '{{count}} records on file',
-    search: 'Work item, stake or record',
+    search: 'Item, stake or record',
     openHint: 'Opens the summary PDF',
     showRecords_one: 'Show the record',
     showRecords_other: 'Show {{count}} records',

@@ -30,7 +30,7 @@ const BOLD_OUTLINE_WIDTH = 0.028;
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
-export type Alignment = keyof typeof ALIGNMENT_FRACTIONS;
+type Alignment = keyof typeof ALIGNMENT_FRACTIONS;
 type Position = Pick<Box, 'left' | 'top'>;
 
 interface Paint {
