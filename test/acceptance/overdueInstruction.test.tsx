@@ -10,7 +10,8 @@ import {
   typeInto,
 } from '..';
 
-it('shows an instruction due yesterday as Overdue, and a reply moves it to replied', async () => {
+/** A supervisor issues an instruction that was due yesterday, and a contractor opens it. */
+async function openOverdueInstruction() {
   const { server, contractor, supervisor, projectId, workItem, listRecords } =
     createProjectFixture();
   const phone = createPhone(server, supervisor);
@@ -27,11 +28,23 @@ it('shows an instruction due yesterday as Overdue, and a reply moves it to repli
 
   phone.storeSession(contractor);
   await app.restartApp('RecordDetail', { projectId, recordId: listRecords()[0]!.id });
+  return { listRecords };
+}
+
+it('shows an instruction due yesterday as Overdue', async () => {
+  await openOverdueInstruction();
+
   expect(screen.getByText('Overdue')).toBeOnTheScreen();
+  expect(screen.getByText(/^Reply due: Yesterday/)).toBeOnTheScreen();
+});
+
+it('moves an overdue instruction to replied on a reply', async () => {
+  const { listRecords } = await openOverdueInstruction();
 
   await pressButton('Reply');
   await typeInto('What was done', 'The drain is clear');
   await pressButton('Send reply');
+
   expect(listRecords()).toMatchObject([
     { status: 'replied', extra: { replyText: 'The drain is clear' } },
   ]);

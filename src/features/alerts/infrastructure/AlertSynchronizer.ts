@@ -2,7 +2,7 @@ import type { Services } from '../../../shared/application/ports/Services';
 import type { Workspace } from '../../../shared/infrastructure/openWorkspace';
 import type { PlannedAlert } from './alertQueries';
 
-/** Below the 50 pending alerts that AlertScheduler keeps, so that none is dropped unnoticed. */
+/** Below Android's limit of 50 pending alerts. */
 const MAX_FUTURE_ALERT_COUNT = 40;
 /** Keeps a backlog, as at the first sign-in, from filling the notification list. */
 const MAX_LATE_ALERT_COUNT = 5;

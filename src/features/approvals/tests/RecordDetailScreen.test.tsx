@@ -71,6 +71,32 @@ describe('a returned record whose author has left', () => {
   });
 });
 
+describe('a long return reason', () => {
+  const reason = `${'Roll the edge again. '.repeat(200)}Then call me.`;
+
+  /** The timeline always holds the whole reason once. */
+  async function openReturnedRecord() {
+    const fixture = createProjectFixture();
+    const record = fixture.addRecord('firstPiece');
+    fixture.applyAction(record, 'return', { comment: reason });
+    await renderRecordDetail(fixture, fixture.contractor, record);
+  }
+
+  it('is shortened in the banner', async () => {
+    await openReturnedRecord();
+
+    expect(screen.getAllByText(/Then call me/)).toHaveLength(1);
+  });
+
+  it('is shown in full after a tap on the banner', async () => {
+    await openReturnedRecord();
+
+    await pressButton(/^Returned by/);
+
+    expect(screen.getAllByText(/Then call me/)).toHaveLength(2);
+  });
+});
+
 it('shows all of 200 attendees on request', async () => {
   const fixture = createProjectFixture();
   const attendees = Array.from({ length: 200 }, (_item, index) => `Worker ${index + 1}`);

@@ -42,7 +42,13 @@ export function LogEditor({ day, state }: { day: LogDay; state: OwnEntryState })
     <Screen>
       <ScreenHeader variant="editor" title={formatLogDay(day.date)} subtitle={autosaveText}>
         {(form.dirty || state.draftValues) && (
-          <IconButton icon={Trash2} label={t('log.editor.discard')} onPress={discardSheet.open} />
+          <IconButton
+            icon={Trash2}
+            iconSize={20}
+            color="muted-foreground"
+            label={t('log.editor.discard')}
+            onPress={discardSheet.open}
+          />
         )}
       </ScreenHeader>
       <SyncBanner />

@@ -49,7 +49,7 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
       accessibilityState={{ selected: isSelected }}
       disabled={isFuture}
       onPress={() => calendar.onSelect(date)}
-      className={`min-h-touch flex-1 items-center justify-center gap-0.5 rounded-input pt-1 ${isSelected ? 'bg-primary' : idleClassName}`}
+      className={`min-h-touch flex-1 items-center justify-center gap-0.5 rounded-input pb-1 pt-1.5 ${isSelected ? 'bg-primary' : idleClassName}`}
     >
       <Text variant={isFuture ? 'body' : 'bodyMedium'} color={getDayColor(date, calendar)}>
         {dayjs(date).date()}

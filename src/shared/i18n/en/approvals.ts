@@ -23,8 +23,7 @@ export const approvals = {
     },
   },
   notices: {
-    overdue: 'Reply was due {{day}}.',
-    lateBy: '{{duration}} late.',
+    lateBy: '{{duration}} late',
     noPhoto: 'No photo.',
     noPhotoHint: 'Concealed works can’t be approved without one.',
     orphaned: '{{name}} is no longer a contractor here.',
@@ -215,6 +214,7 @@ export const approvals = {
   queue: {
     all: 'All',
     waiting: 'Waiting {{duration}}',
+    resubmitted: 'Resubmitted',
     emptyHint: 'Submitted records wait here.',
     own: {
       subtitle: '{{totalCount}} waiting for you · oldest first',

@@ -58,7 +58,7 @@ export const log = {
   },
   merge: {
     action: 'Merge both texts',
-    reason: 'This day was also written on another phone. Neither text is lost.',
+    reason: 'The server has another version of this day. Neither text is lost.',
     offerTitle: '{{day}} was also written on another phone.',
     offerMessage: 'Merge both texts.',
     title: 'Both texts are here.',

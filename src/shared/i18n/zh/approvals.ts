@@ -21,8 +21,7 @@ export const approvals: Translations['approvals'] = {
     draft: { title: '这条记录还是草稿', hint: '已保存在本机，尚未提交。', action: '继续编辑' },
   },
   notices: {
-    overdue: '回复期限为 {{day}}。',
-    lateBy: '已逾期 {{duration}}。',
+    lateBy: '已逾期 {{duration}}',
     noPhoto: '没有照片。',
     noPhotoHint: '隐蔽工程须有照片才能批准。',
     orphaned: '{{name}} 已不再是本项目的施工单位人员。',
@@ -177,7 +176,7 @@ export const approvals: Translations['approvals'] = {
     message:
       '在您审批期间，{{name}} 处理了本记录（{{action}}）。尚未发送任何内容，您填写的意见已保留。',
     unreviewedTitle: '本记录已发生变化。',
-    unreviewed: '请先查看最新版本，再作决定。',
+    unreviewed: '请先查看最新版本。',
     review: '查看最新版本',
   },
   conflict: {
@@ -210,6 +209,7 @@ export const approvals: Translations['approvals'] = {
   queue: {
     all: '全部',
     waiting: '已等待 {{duration}}',
+    resubmitted: '已重新提交',
     emptyHint: '已提交的记录按提交先后在这里排队。',
     own: { subtitle: '{{totalCount}} 条待您审批 · 最早的在前', emptyTitle: '没有待审批的记录' },
     readOnly: {

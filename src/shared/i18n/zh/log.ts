@@ -60,7 +60,7 @@ export const log: Translations['log'] = {
   },
   merge: {
     action: '合并两份内容',
-    reason: '另一部手机也写了当天的日志，两份内容都没有丢失。',
+    reason: '服务器上已有当天日志的另一个版本，两份内容都没有丢失。',
     offerTitle: '另一部手机也写了{{day}}的日志。',
     offerMessage: '合并两份内容。',
     title: '两份内容都在这里。',

@@ -58,11 +58,8 @@ export function RecordActions({
   };
 
   const renderBar = (): ReactNode => {
-    // iOS presents no sheet while another is closing, so a conflict waits for the decision's.
     if (outboxItem?.state === 'conflict') {
-      return (
-        !decision && <ConflictBar item={outboxItem} record={record} onReloaded={onReviewLatest} />
-      );
+      return <ConflictBar item={outboxItem} record={record} onReloaded={onReviewLatest} />;
     }
     if (hasUnreviewedChange) return <UnreviewedChangeBar onReview={onReviewLatest} />;
     if (outboxItem?.state === 'failed') {

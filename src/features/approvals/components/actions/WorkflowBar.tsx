@@ -41,7 +41,13 @@ export function WorkflowBar({ detail, onStart }: WorkflowBarProps): ReactElement
         {secondary && (
           <Button {...secondary} {...iconOverride} variant="secondary" className="grow" />
         )}
-        {main && <Button {...main} {...iconOverride} className="shrink grow-[3]" />}
+        {main && (
+          <Button
+            {...main}
+            {...iconOverride}
+            className={secondary ? 'shrink grow-[3]' : 'flex-1'}
+          />
+        )}
       </ActionBar>
       <MenuSheet
         isVisible={menu.isVisible}

@@ -11,12 +11,12 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentProject } from '../../../../shared/application/projectContext';
 import { useNow } from '../../../../shared/application/useNow';
 import { useWorkspace } from '../../../../shared/application/workspaceContext';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import type { QualityRecord } from '../../../../shared/domain/models';
 import { preventLineBreaks } from '../../../../shared/domain/preventLineBreaks';
 import { getProcessName, OPEN_STATUSES } from '../../../../shared/domain/recordFields';
 import {
   formatElapsedTime,
-  formatFullDate,
   formatRelativeDateTime,
   formatRelativeDay,
 } from '../../../../shared/i18n/dateFormats';
@@ -32,21 +32,13 @@ export function ScheduleBanner({ record }: { record: QualityRecord }): ReactElem
   const nowMs = useNow();
 
   if (record.status === 'issued' && record.dueAt) {
+    const dueText = t('supervision.due', { day: formatRelativeDay(record.dueAt, nowMs) });
+    const duration = formatElapsedTime(record.dueAt, nowMs);
+    const lateText = preventLineBreaks(t('approvals.notices.lateBy', { duration }));
     return isOverdue(record, nowMs) ? (
-      <Banner
-        icon={AlarmClock}
-        tone="red"
-        title={t('approvals.notices.overdue', { day: formatFullDate(record.dueAt) })}
-        message={preventLineBreaks(
-          t('approvals.notices.lateBy', { duration: formatElapsedTime(record.dueAt, nowMs) }),
-        )}
-      />
+      <Banner icon={AlarmClock} tone="red" title={joinParts(dueText, lateText)} />
     ) : (
-      <Banner
-        icon={CalendarClock}
-        tone="violet"
-        title={t('supervision.due', { day: formatRelativeDay(record.dueAt, nowMs) })}
-      />
+      <Banner icon={CalendarClock} tone="violet" title={dueText} />
     );
   }
   if (

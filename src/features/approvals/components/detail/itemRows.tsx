@@ -82,8 +82,8 @@ export function TestItemRow({ item }: { item: ItemOf<'testItems'> }): ReactEleme
 
   return (
     <View accessible className="gap-2.5 px-3.5 py-3">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-2">
+        <View className="max-w-full">
           <Text variant="rowTitle">{item.name}</Text>
           <Text variant="secondary">{formatTestLimits(item)}</Text>
         </View>
@@ -96,7 +96,7 @@ export function TestItemRow({ item }: { item: ItemOf<'testItems'> }): ReactEleme
         {figures.map(({ label, text, isFlagged }) => (
           <View
             key={label}
-            className={`flex-1 rounded-input px-3 py-2 ${isFlagged ? 'bg-red-fill' : 'bg-muted'}`}
+            className={`flex-1 justify-between rounded-input px-3 py-2 ${isFlagged ? 'bg-red-fill' : 'bg-muted'}`}
           >
             <Text variant="caption" color={isFlagged ? 'red' : 'muted-foreground'}>
               {label}

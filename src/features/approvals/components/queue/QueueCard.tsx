@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatStake } from '../../../../shared/domain/stakes';
+import { formatCompactStake } from '../../../../shared/domain/stakes';
 import { formatElapsedTime, formatRelativeDateTime } from '../../../../shared/i18n/dateFormats';
 import { Card, Chip, Icon, Text } from '../../../../shared/ui';
 import { PhotoThumbnail } from '../../../attachments';
@@ -36,7 +36,7 @@ export function QueueCard({ entry, nowMs }: { entry: QueueEntry; nowMs: number }
             {entry.title}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            <Text variant="mono">{formatStake(entry.fromMeters, entry.alignment)}</Text>
+            <Text variant="mono">{formatCompactStake(entry.fromMeters, entry.alignment)}</Text>
             {entry.submitterName !== '' && ` · ${entry.submitterName}`}
           </Text>
           <View className="flex-row flex-wrap gap-1.5 pt-2">
@@ -48,7 +48,7 @@ export function QueueCard({ entry, nowMs }: { entry: QueueEntry; nowMs: number }
               })}
             />
             {entry.returnCount > 0 && (
-              <Chip icon={Repeat2} tone="blue" label={t('records.actions.resubmit')} />
+              <Chip icon={Repeat2} tone="blue" label={t('approvals.queue.resubmitted')} />
             )}
           </View>
         </View>
