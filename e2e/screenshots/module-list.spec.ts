@@ -1,7 +1,14 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openModule, openProject } from '../support/homeNavigation';
+import type { Phone } from '../support/Phone';
 import { createProjectFixture } from '../support/projectFixture';
 import { chooseInField } from '../support/recordEditor';
+
+/** A thumbnail is an empty frame until it has downloaded. */
+function waitForThumbnails(phone: Phone) {
+  const emptyFrames = phone.page.getByRole('button').locator('[aria-hidden] > div:empty');
+  return expect(emptyFrames).toHaveCount(0);
+}
 
 test('module lists and their filters', async ({ openPhone, t, captureScreen }) => {
   const phone = await openPhone('contractor@example.com');
@@ -10,12 +17,14 @@ test('module lists and their filters', async ({ openPhone, t, captureScreen }) =
   for (const type of ['inspectionRequest', 'instruction', 'standby'] as const) {
     await openModule(phone, t(`records.types.${type}.module`));
     await phone.getButton(t('records.list.csv.share')).waitFor();
+    await waitForThumbnails(phone);
     await captureScreen(phone, `module-list--${type.replace('Request', '-request')}`);
     await phone.tapButton(t('common.back'));
   }
 
   await openModule(phone, t('records.types.firstPiece.module'));
   await phone.expectText('Pier column 3-1');
+  await waitForThumbnails(phone);
   await captureScreen(phone, 'module-list--first-piece');
 
   await phone.tapButton(t('records.list.filters.status'));
