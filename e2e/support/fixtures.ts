@@ -9,22 +9,30 @@ import { createInstance, type TFunction } from 'i18next';
 import { SIGN_IN_PARAMETER } from '../../dev/testLogins';
 import { en } from '../../src/shared/i18n/en';
 import { zh } from '../../src/shared/i18n/zh';
+import { API_URL } from './addresses';
 import { captureScreen } from './captureScreen';
 import { Phone } from './Phone';
 
 /** Console warnings and errors that the app does not cause. Any other one fails the test. */
 const IGNORED_CONSOLE_MESSAGES = [
-  // Chromium logs each refused or aborted request, which the app handles.
-  'Failed to load resource',
   // react-native-web, about a prop that React Navigation passes.
   'props.pointerEvents is deprecated',
   // react-native-web has no native animation driver, and falls back to JavaScript.
   'Animated: `useNativeDriver` is not supported',
 ];
 
+/** Chromium logs each API request that is refused with a 4xx or interrupted. The app handles both. */
+function isHandledRequestFailure(message: ConsoleMessage) {
+  return (
+    message.location().url.startsWith(API_URL) &&
+    /^Failed to load resource: .*(status of 4|net::ERR_)/.test(message.text())
+  );
+}
+
 function isConsoleProblem(message: ConsoleMessage) {
   return (
     ['warning', 'error'].includes(message.type()) &&
+    !isHandledRequestFailure(message) &&
     !IGNORED_CONSOLE_MESSAGES.some(prefix => message.text().startsWith(prefix))
   );
 }
@@ -64,7 +72,9 @@ export const test = baseTest.extend<Fixtures>({
       const page = await context.newPage();
       page.on('pageerror', error => uncaughtErrors.push(error));
       page.on('console', message => {
-        if (isConsoleProblem(message)) consoleProblems.push(message.text());
+        if (isConsoleProblem(message)) {
+          consoleProblems.push(`${message.text()} at ${message.location().url}`);
+        }
       });
       await page.goto(email ? `/?${new URLSearchParams({ [SIGN_IN_PARAMETER]: email })}` : '/');
       return new Phone(page);
