@@ -37,7 +37,8 @@ const TEST_SERVERS: PlaywrightTestConfig['webServer'] = [
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // A screenshot test spends much of its time waiting for transitions and toasts.
+  workers: 4,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -52,7 +53,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'flows', testDir: 'e2e/flows', workers: 2 },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'screenshots-zh',

@@ -37,7 +37,7 @@ export async function captureScreen(phone: Phone, name: string, language: string
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await writeScreenshot(colorScheme, 'device');
-    await checkAccessibility(page, `${colorScheme}/${name}`);
+    await checkAccessibility(page, name, colorScheme);
   }
 
   await phone.updateSettings({ hasLargeText: true });
