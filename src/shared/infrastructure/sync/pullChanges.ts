@@ -158,23 +158,25 @@ async function fetchFirstPage(context: SyncContext, projectId: string): Promise<
 
 /** Stores the feed from the stored cursor to its end, and returns the last page. */
 async function storeChangePages(context: SyncContext, projectId: string): Promise<FetchedPage> {
+  const { notifyDataChanged, flushNotification } = throttleNotifications(context);
   return storePages(
     await fetchFirstPage(context, projectId),
     page => (page.hasMore ? fetchChangePage(context, projectId, page.nextCursor) : null),
-    page => storeChangePage(context, projectId, page),
-  );
+    page => storeChangePage({ ...context, notifyDataChanged }, projectId, page),
+  ).finally(flushNotification);
 }
 
 export async function pullChanges(context: SyncContext, projectId: string): Promise<void> {
-  const { notifyDataChanged, flushNotification } = throttleNotifications(context);
-  const { confirmedItemIds } = await storeChangePages(
-    { ...context, notifyDataChanged },
-    projectId,
-  ).finally(flushNotification);
+  const { confirmedItemIds } = await storeChangePages(context, projectId);
+  const isConfirmedWriteMissing = (): boolean =>
+    listUnverifiedIds(context.database, projectId).some(id => confirmedItemIds.includes(id));
+
+  // A page omits a row that is deleted while the server reads it. The next page has the deletion.
+  if (isConfirmedWriteMissing()) await storeChangePages(context, projectId);
 
   // If the feed has ended without a confirmed write, the server was restored from a backup that is
   // newer than the cursor, which therefore still looks valid.
-  if (listUnverifiedIds(context.database, projectId).some(id => confirmedItemIds.includes(id))) {
+  if (isConfirmedWriteMissing()) {
     await resetProject(context.database, projectId, 'server_restored');
     await pullChanges(context, projectId);
   }

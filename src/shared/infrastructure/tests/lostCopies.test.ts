@@ -1,4 +1,4 @@
-import { createActionRequest, createProjectFixture } from '../../../../test';
+import { createActionRequest, createProjectFixture, createPutRequest } from '../../../../test';
 import { lostCopyTable } from '../database/schema';
 import { listOutboxItems } from '../outbox/outboxStore';
 import { createSyncFixture, flushPromises, listStoredRecords } from './createSyncFixture';
@@ -194,4 +194,21 @@ describe('after a second restore', () => {
       { data: { activities: 'Watched the cap pour' } },
     ]);
   });
+});
+
+it('does not take a row that is deleted during a pull for a restore', async () => {
+  const { server, admin, network, syncEngine, addWorkTeam, attemptWrite } =
+    await createSyncFixture('admin');
+  const team = addWorkTeam();
+  network.interceptRequests(/changes/, async ({ forwardRequest }) => {
+    const response = await forwardRequest();
+    server.callOperation(admin, 'deleteWorkTeam', { id: team.id });
+    const page = JSON.parse(response.body as string) as object;
+    return { ...response, body: JSON.stringify({ ...page, items: [] }) };
+  });
+
+  await attemptWrite(createPutRequest('workTeam', team));
+  await syncEngine.pull();
+
+  expect(network.listRequests(/changes\?limit/)).toHaveLength(1);
 });
