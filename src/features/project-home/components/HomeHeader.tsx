@@ -22,7 +22,7 @@ export function HomeHeader(): ReactElement {
         onPress={() => navigation.dispatch(StackActions.popToTop())}
         className="min-h-touch flex-1 justify-center"
       >
-        <View className="-mr-2 flex-row items-center gap-0.5">
+        <View className={`flex-row items-center gap-0.5 ${isNarrow ? '-mr-2' : ''}`}>
           <Text
             variant={isNarrow ? 'heading' : 'titleCompact'}
             numberOfLines={2}

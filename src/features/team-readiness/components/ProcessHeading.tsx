@@ -20,8 +20,9 @@ export function ProcessHeading({ processName }: { processName: string }): ReactE
         }
       >
         {TEAM_RECORD_TYPES.map(type => (
-          <View key={type} aria-hidden className={STEP_COLUMN_CLASS_NAME}>
+          <View key={type} className={STEP_COLUMN_CLASS_NAME}>
             <Text
+              aria-hidden
               variant="caption"
               color="muted-foreground"
               allowFontScaling={hasLargeText}

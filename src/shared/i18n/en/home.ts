@@ -61,7 +61,7 @@ export const home = {
     setupHint: 'Records can start once the admin adds work items.',
     emptyTitle: 'You’re all caught up',
     emptyHint: {
-      contractor: 'Instructions and returned records show here.',
+      contractor: 'Instructions to answer and records to correct show here.',
       supervisor: 'Records to review and replies to verify show here.',
       admin: 'The project is set up. Follow its progress on Home.',
     },
