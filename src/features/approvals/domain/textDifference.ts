@@ -48,6 +48,8 @@ function compareReplacement(removedClauses: string[], addedClauses: string[]): T
 
 /** Matches whole clauses first, so that a rewritten sentence is not split at every common word. */
 function compareClauses(previousText: string, currentText: string): TextSegment[] {
+  // Appended text that repeats the last clause would otherwise be marked before it.
+  if (currentText.startsWith(previousText)) return compareTokens(previousText, currentText);
   const changes = diffArrays(
     splitText(previousText, CLAUSE_PATTERN),
     splitText(currentText, CLAUSE_PATTERN),
