@@ -55,6 +55,16 @@ describe('the time of an inspection', () => {
 
     expect(screen.queryByText(/This day has passed/)).toBeNull();
   });
+
+  it('can be cleared', async () => {
+    await openNewRecord('inspectionRequest');
+    await pressButton('Requested for');
+    await pickDateTime('2027-03-17T09:00:00+08:00');
+
+    await pressButton('Clear time');
+
+    expect(screen.getByRole('combobox', { name: 'Requested for' })).toHaveTextContent('Choose');
+  });
 });
 
 it('shows a test item’s result and deviation as it is typed', async () => {

@@ -1,6 +1,7 @@
 export const inspections = {
   requestedFor: 'Requested for',
   requestedForHint: 'When the work will be ready for the supervisor.',
+  clearRequestedFor: 'Clear time',
   pastRequestedFor: 'This day has passed. When should the supervisor come?',
   requestedAt: 'Requested: {{time}}',
   coveringWork: 'Covering work',

@@ -3,6 +3,7 @@ import type { Translations } from '../en';
 export const inspections: Translations['inspections'] = {
   requestedFor: '约定验收时间',
   requestedForHint: '具备验收条件、请监理到场的时间。',
+  clearRequestedFor: '清除时间',
   pastRequestedFor: '该日期已过，请确认监理到场的时间。',
   requestedAt: '约定验收：{{time}}',
   coveringWork: '后续覆盖工程',
