@@ -29,6 +29,15 @@ it('stays empty without an error when access is denied', async () => {
   expect(screen.queryByText(/No position/)).toBeNull();
 });
 
+it('says where to turn location on when access is denied', async () => {
+  const { phone } = await openNewRecord('qualityCheck');
+  phone.geolocator.outcome = { status: 'denied' };
+
+  await pressButton('Use my location');
+
+  expect(await screen.findByText(/in your phone’s settings/)).toBeOnTheScreen();
+});
+
 it('submits without coordinates while the position never arrives', async () => {
   const { fixture, phone } = await openNewRecord('qualityCheck');
   jest.spyOn(phone.geolocator, 'getCurrentPosition').mockReturnValue(new Promise(() => {}));

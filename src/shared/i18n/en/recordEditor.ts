@@ -16,6 +16,7 @@ export const recordEditor = {
     use: 'Use my location',
     finding: 'Finding your location…',
     remove: 'Remove location',
+    denied: 'Location is off for Kilopost in your phone’s settings. The record doesn’t need it.',
     unavailable: 'No position right now. The record doesn’t need one.',
   },
   deleteDraft: {

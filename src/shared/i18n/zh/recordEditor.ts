@@ -18,6 +18,7 @@ export const recordEditor: Translations['records']['editor'] = {
     use: '使用当前位置',
     finding: '正在定位…',
     remove: '移除位置',
+    denied: '手机设置中未开启 Kilopost 的定位权限，不影响提交。',
     unavailable: '暂时无法定位，不影响提交。',
   },
   deleteDraft: {

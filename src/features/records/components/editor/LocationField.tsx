@@ -44,8 +44,8 @@ export const LocationField = memo(function LocationField({
       if (result.status === 'found') setPosition(result.position);
     },
   });
-  const hint =
-    request.data?.status === 'unavailable' ? t('records.editor.location.unavailable') : '';
+  const status = request.data?.status;
+  const hint = status && status !== 'found' ? t(`records.editor.location.${status}`) : '';
 
   return (
     <Field label={t('records.fields.location')} hint={hint}>
