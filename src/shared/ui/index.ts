@@ -50,6 +50,7 @@ export * from './layout/Section';
 export * from './layout/Step';
 export * from './layout/ToastFooter';
 export * from './layout/useBottomInset';
+export * from './layout/useColumnMargin';
 export * from './layout/useWindowLayout';
 export * from './lookups/LookupEntryMenu';
 export * from './lookups/LookupEntryNotices';

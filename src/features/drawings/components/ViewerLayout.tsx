@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { ActionBar, Screen, useBottomInset } from '../../../shared/ui';
+import { ActionBar, Screen, useBottomInset, useColumnMargin } from '../../../shared/ui';
 
 interface ViewerLayoutProps extends PropsWithChildren {
   header: ReactElement;
@@ -15,6 +15,7 @@ interface ViewerLayoutProps extends PropsWithChildren {
 export function ViewerLayout({ header, actions, children }: ViewerLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const bottomInset = useBottomInset();
+  const columnMargin = useColumnMargin();
   const isLandscape = width > height;
   return (
     <Screen isFullWidth={isLandscape}>
@@ -32,7 +33,9 @@ export function ViewerLayout({ header, actions, children }: ViewerLayoutProps): 
         ) : (
           header
         )}
-        {children}
+        <View className="flex-1" style={{ marginHorizontal: isLandscape ? 0 : -columnMargin }}>
+          {children}
+        </View>
       </View>
       {!isLandscape && <ActionBar>{actions}</ActionBar>}
     </Screen>
