@@ -49,6 +49,10 @@ export function getCopyLabel({ entity, data }: RetainedCopy): string {
     : joinParts(`${data.number} ${data.revision}`, t('profile.kinds.drawing'));
 }
 
+export function getCopySavedAt({ entity, data }: RetainedCopy): string {
+  return entity === 'drawing' ? data.createdAt : data.updatedAt;
+}
+
 export function getCopyText({ entity, data }: RetainedCopy): string {
   if (entity !== 'record') return getTypedText(data);
   const latestSnapshot = data.actions.flatMap(action => action.snapshot ?? []).at(-1);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '../../../shared/application/useLocalQuery';
 import { useWorkspace } from '../../../shared/application/workspaceContext';
+import { formatFullDateTime } from '../../../shared/i18n/dateFormats';
 import type { MainScreenProps } from '../../../shared/navigation/routes';
 import {
   Banner,
@@ -18,7 +19,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import { EntityTile } from '../components/EntityTile';
-import { getCopyLabel, getCopyTitle } from '../domain/retainedCopy';
+import { getCopyLabel, getCopySavedAt, getCopyTitle } from '../domain/retainedCopy';
 import {
   acknowledgeRetainedCopies,
   listRetainedCopies,
@@ -80,7 +81,7 @@ export function RetainedCopiesScreen({
                 <Text variant="secondary" color={STATUS_COLORS[copy.status]}>
                   {t(`profile.retained.statuses.${copy.status}`)}
                 </Text>
-                {`\n${getCopyLabel(copy)}`}
+                {`\n${getCopyLabel(copy)}\n${formatFullDateTime(getCopySavedAt(copy))}`}
               </>
             }
             onPress={() => navigation.navigate('RetainedCopy', { copyId: copy.id })}

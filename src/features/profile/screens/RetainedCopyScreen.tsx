@@ -10,7 +10,13 @@ import { LocalCopyLayout } from '../components/LocalCopyLayout';
 import { MissingCopyLayout } from '../components/MissingCopyLayout';
 import { RecoveryBar } from '../components/RecoveryBar';
 import { getTimelineText } from '../domain/recordText';
-import { getCopyFiles, getCopyLabel, getCopyText, getCopyTitle } from '../domain/retainedCopy';
+import {
+  getCopyFiles,
+  getCopyLabel,
+  getCopySavedAt,
+  getCopyText,
+  getCopyTitle,
+} from '../domain/retainedCopy';
 import { useCopyDeletion } from '../hooks/useCopyDeletion';
 import { deleteRetainedCopy, findRetainedCopy } from '../infrastructure/retainedCopies';
 
@@ -36,7 +42,7 @@ export function RetainedCopyScreen({ route }: MainScreenProps<'RetainedCopy'>): 
       projectId={copy.projectId}
       label={getCopyLabel(copy)}
       title={getCopyTitle(copy)}
-      savedAt={copy.entity === 'drawing' ? copy.data.createdAt : copy.data.updatedAt}
+      savedAt={getCopySavedAt(copy)}
       notice={
         <Banner
           icon={DatabaseBackup}
