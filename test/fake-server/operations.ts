@@ -54,7 +54,7 @@ interface OpenApiOperation {
   requestBody?: { content: Record<string, { schema: JsonSchema }> };
 }
 
-export interface Route {
+interface Route {
   operationId: OperationId;
   method: string;
   pathTemplate: string;
