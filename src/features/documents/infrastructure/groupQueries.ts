@@ -1,6 +1,7 @@
-import { and, count, desc, eq, exists, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, inArray, or, type SQL } from 'drizzle-orm';
 
 import type { RecordType, WorkItem } from '../../../shared/domain/models';
+import { createContainsCondition } from '../../../shared/infrastructure/database/createContainsCondition';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
   approvedTextTable,
@@ -33,9 +34,10 @@ function createMatchCondition(
   const isInProject = eq(workItemTable.projectId, projectId);
   if (searchText === '') return isInProject;
   const isMatchingWorkItem = createSearchCondition(database, projectId, searchText);
-  // On long rows, GLOB is faster than instr. Brackets make a wildcard match itself.
-  const pattern = `*${searchText.toLowerCase().replace(/[*?[]/g, '[$&]')}*`;
-  const hasMatchingRecord = sql`${approvedTextTable.searchText} glob ${pattern}`;
+  const hasMatchingRecord = createContainsCondition(
+    approvedTextTable.searchText,
+    searchText.toLowerCase(),
+  );
 
   const matchIds = database
     .select({ id: approvedTextTable.workItemId })

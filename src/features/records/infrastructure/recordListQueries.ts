@@ -1,6 +1,7 @@
 import { and, count, desc, eq, gte, inArray, lte, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import type { RecordType } from '../../../shared/domain/models';
+import { createContainsCondition } from '../../../shared/infrastructure/database/createContainsCondition';
 import { listDrafts } from '../../../shared/infrastructure/database/draftStore';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import {
@@ -50,7 +51,9 @@ function createCondition(query: ModuleQuery): SQL | undefined {
     workItemId ? inArray(summaries.workItemId, selectSubtreeIds(projectId, workItemId)) : undefined,
     minTime ? gte(endColumn, minTime) : undefined,
     maxTime ? lte(summaries.occurredAt, maxTime) : undefined,
-    ...getSearchWords(query.searchText).map(word => sql`instr(${summaries.searchText}, ${word})`),
+    ...getSearchWords(query.searchText).map(word =>
+      createContainsCondition(summaries.searchText, word),
+    ),
   );
 }
 

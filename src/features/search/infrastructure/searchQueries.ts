@@ -1,6 +1,7 @@
-import { and, desc, eq, exists, gte, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, gte, inArray, lt, or, type SQL } from 'drizzle-orm';
 
 import { MAIN_ALIGNMENTS } from '../../../shared/domain/stakes';
+import { createContainsCondition } from '../../../shared/infrastructure/database/createContainsCondition';
 import type { LocalDatabase } from '../../../shared/infrastructure/database/LocalDatabase';
 import { createRecordsInRangeCondition } from '../../../shared/infrastructure/database/recordsInRange';
 import {
@@ -35,9 +36,8 @@ interface SearchRequest<Query = SearchQuery> {
   signal?: AbortSignal;
 }
 
-/** `instr` has no wildcards, so `%` and `_` match themselves. */
-function createContainsCondition(text: string): SQL {
-  return sql`instr(${recordSummaryTable.searchText}, ${text})`;
+function createWordCondition(word: string): SQL {
+  return createContainsCondition(recordSummaryTable.searchText, word);
 }
 
 function listLatestRecords(
@@ -71,7 +71,7 @@ export function listRecordsAtStake(
     fromMeters: meters,
     toMeters: meters,
   });
-  const isMatch = and(isAtStake, exists(workItem), ...words.map(createContainsCondition));
+  const isMatch = and(isAtStake, exists(workItem), ...words.map(createWordCondition));
   return listLatestRecords(database, isMatch, limit);
 }
 
@@ -103,8 +103,8 @@ export function searchRecordBatch(
     isBeforeEnd,
     startTime ? gte(occurredAt, startTime) : undefined,
     or(
-      and(...words.map(createContainsCondition)),
-      serialNo ? createContainsCondition(serialNo) : undefined,
+      and(...words.map(createWordCondition)),
+      serialNo ? createWordCondition(serialNo) : undefined,
     ),
   );
   return { records: listLatestRecords(database, isMatch, limit), startTime };
