@@ -76,7 +76,7 @@ export function createOpenApiDocument(
     openapi: '3.1.0',
     info: {
       title: 'Kilopost API',
-      version: '1.0.0',
+      version: '1.1.0',
       description: "Every response carries the server's clock in the header `X-Server-Time`.",
     },
     paths,
