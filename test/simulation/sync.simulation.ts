@@ -1,5 +1,8 @@
 import { CONTRACTOR_TYPES } from '../../src/shared/domain/recordFields';
-import { approvalCountTable, unverifiedWriteTable } from '../../src/shared/infrastructure/database/schema';
+import {
+  approvalCountTable,
+  unverifiedWriteTable,
+} from '../../src/shared/infrastructure/database/schema';
 import { getOperationFiles } from '../../src/shared/infrastructure/outbox/operations';
 import { listOutboxItems } from '../../src/shared/infrastructure/outbox/outboxStore';
 import { TemporaryServer } from '../real-server/TemporaryServer';
