@@ -84,6 +84,7 @@ export function RetainedCopiesScreen({
                 {`\n${getCopyLabel(copy)}\n${formatFullDateTime(getCopySavedAt(copy))}`}
               </>
             }
+            subtitleLineCount={4}
             onPress={() => navigation.navigate('RetainedCopy', { copyId: copy.id })}
           />
         </CardSegment>

@@ -8,11 +8,14 @@ import { Touchable } from '../primitives/Touchable';
 import { useWindowLayout } from './useWindowLayout';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-3.5 py-3';
+const DEFAULT_LINE_COUNT = 2;
 
 interface ListRowProps {
   title: string;
   /** A string, or nested Text elements. */
   subtitle?: ReactNode;
+  /** At the default text size. Large text doubles it. */
+  subtitleLineCount?: number;
   /** Usually an IconTile, an Avatar or a thumbnail. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
@@ -23,20 +26,21 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = DEFAULT_LINE_COUNT,
   leading,
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
-  const maxLineCount = useWindowLayout().hasLargeText ? 4 : 2;
+  const lineCountFactor = useWindowLayout().hasLargeText ? 2 : 1;
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-px">
-        <Text variant="rowTitle" numberOfLines={maxLineCount}>
+        <Text variant="rowTitle" numberOfLines={DEFAULT_LINE_COUNT * lineCountFactor}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={maxLineCount}>
+          <Text variant="secondary" numberOfLines={subtitleLineCount * lineCountFactor}>
             {subtitle}
           </Text>
         ) : null}
