@@ -24,7 +24,7 @@ const TEST_SERVERS: PlaywrightTestConfig['webServer'] = [
   {
     name: 'Preview',
     command: [
-      'npx expo export --platform web --output-dir dist',
+      'npx expo export --platform web --no-minify --output-dir dist',
       `node ../e2e/support/serveDirectory.mjs dist ${PREVIEW_PORT}`,
     ].join(' && '),
     cwd: 'dev',
